@@ -1,0 +1,39 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const LAYERS = ['app', 'components', 'hooks', 'lib/features'];
+const layersAbove = (layer) => ({
+  group: LAYERS.slice(0, layer ? LAYERS.indexOf(layer) : undefined).map((name) => `@/${name}/*`),
+  message: 'Imports point one way: app, components, hooks, lib/features, the rest of lib.',
+});
+const sideways = { group: ['../*', '@/scripts/*'], message: 'Reach other folders of the app through @/.' };
+const appRuntime = {
+  regex: '^(react|expo|@expo/|@shopify/|@/lib/(device|storage)/)',
+  allowTypeImports: true,
+  message: 'This code also runs in Node: pass Skia and device services in.',
+};
+const rawText = { name: 'react-native', importNames: ['Text'], message: 'Use @/components/Label.' };
+const restrict = (files, patterns, paths = []) => ({
+  files,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': ['error', { patterns: [...patterns, sideways], paths }],
+  },
+});
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'public/vendor', 'android', 'ios', 'test-results', '.expo', 'expo-env.d.ts']),
+  expo,
+  {
+    files: ['{app,components,hooks,lib,plugins,scripts}/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  restrict(['components/**/*.{ts,tsx}'], [layersAbove('components')], [rawText]),
+  restrict(['hooks/**/*.ts'], [layersAbove('hooks')]),
+  restrict(['lib/**/*.ts'], [layersAbove()]),
+  restrict(['lib/features/**/*.ts'], [layersAbove('lib/features')]),
+  restrict(['lib/{imaging,pdf,text}/**/*.ts'], [layersAbove(), appRuntime]),
+]);

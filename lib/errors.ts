@@ -1,0 +1,12 @@
+import { say } from '@/lib/i18n';
+
+/** A failure whose message is written for the user. */
+export class UserError extends Error {}
+
+/** The user stopped the work; there is nothing to report. */
+export class Cancelled extends Error {}
+
+export function describeError(error: unknown): string {
+  if (error instanceof UserError) return error.message;
+  return say('error.unexpected', { reason: error instanceof Error ? error.message : String(error) });
+}

@@ -1,0 +1,23 @@
+import type { Quad } from './geometry';
+
+export const FILTERS = ['original', 'auto', 'color', 'light', 'denoise'] as const;
+export type Filter = (typeof FILTERS)[number];
+
+export const ROTATIONS = [0, 90, 180, 270] as const;
+export type Rotation = (typeof ROTATIONS)[number];
+
+/** Which part of a photo is the page. */
+export interface Crop {
+  corners: Quad;
+  /** Degrees clockwise, applied to the flattened page. */
+  rotation: Rotation;
+  /** The lens in 35 mm terms, when the photo's EXIF named it. */
+  focalLength: number | null;
+}
+
+/** How a flattened page is cleaned up. Brightness and contrast run from -100 to 100. */
+export interface Look {
+  filter: Filter;
+  brightness: number;
+  contrast: number;
+}

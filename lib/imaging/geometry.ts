@@ -1,0 +1,70 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Clockwise from the top left. Stored corners are 0-1 fractions of the upright photo. */
+export type Quad = readonly [Point, Point, Point, Point];
+
+export const FULL_FRAME: Quad = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
+
+export function mapQuad(quad: Quad, move: (corner: Point, index: number) => Point): Quad {
+  'worklet';
+  return [move(quad[0], 0), move(quad[1], 1), move(quad[2], 2), move(quad[3], 3)];
+}
+
+export function toPixels(quad: Quad, size: Size): Quad {
+  'worklet';
+  return mapQuad(quad, ({ x, y }) => ({ x: x * size.width, y: y * size.height }));
+}
+
+export function toFractions(quad: Quad, size: Size): Quad {
+  'worklet';
+  return mapQuad(quad, ({ x, y }) => ({ x: x / size.width, y: y / size.height }));
+}
+
+export function distance(a: Point, b: Point): number {
+  'worklet';
+  return Math.hypot(b.x - a.x, b.y - a.y);
+}
+
+/** Twice the area of the triangle: positive when a, b, c run clockwise on screen. */
+export function turn(a: Point, b: Point, c: Point): number {
+  'worklet';
+  return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
+}
+
+export function quadArea([a, b, c, d]: Quad): number {
+  'worklet';
+  return (turn(a, b, c) + turn(a, c, d)) / 2;
+}
+
+export function isConvex([a, b, c, d]: Quad): boolean {
+  'worklet';
+  return turn(a, b, c) > 0 && turn(b, c, d) > 0 && turn(c, d, a) > 0 && turn(d, a, b) > 0;
+}
+
+/** Where the line through a and b meets the line through c and d, or null if they are parallel. */
+export function intersect(a: Point, b: Point, c: Point, d: Point): Point | null {
+  'worklet';
+  const fromA = turn(c, d, a);
+  const span = fromA - turn(c, d, b);
+  if (Math.abs(span) < 1e-12) return null;
+  return { x: a.x + (fromA / span) * (b.x - a.x), y: a.y + (fromA / span) * (b.y - a.y) };
+}
+
+/** The size in whole pixels with its long edge at most `maxEdge`. Never larger than it was. */
+export function shrinkToEdge({ width, height }: Size, maxEdge: number): Size {
+  const scale = Math.min(1, maxEdge / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
