@@ -1,0 +1,59 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { newId } from './ids';
+import { safeFileName, type OutgoingFile } from './outgoingFile';
+
+const OWN_FOLDER = 'Copies';
+// Named one by one, because fonts and other assets that the runtime needs are cached beside them.
+const COPY_FOLDERS = [OWN_FOLDER, 'Camera', 'ImagePicker', 'ImageManipulator'];
+
+/** Writes a file where other apps and native libraries can read it, alone in a folder so that names never clash. */
+export async function copyToCache(file: Omit<OutgoingFile, 'mimeType'>): Promise<File> {
+  const bytes = await file.read();
+  const copy = new File(Paths.cache, OWN_FOLDER, newId(), safeFileName(file.name));
+  copy.create({ intermediates: true });
+  try {
+    copy.write(bytes);
+  } catch (error) {
+    deleteCacheCopy(copy);
+    throw error;
+  }
+  return copy;
+}
+
+function deleteIfPresent(folder: Directory): void {
+  if (folder.exists) folder.delete();
+}
+
+export function deleteCacheCopy(copy: File): void {
+  deleteIfPresent(copy.parentDirectory);
+}
+
+/** Lends `work` the URI of a copy that lasts only as long as the work does. */
+export async function withCacheCopy<Result>(
+  file: Omit<OutgoingFile, 'mimeType'>,
+  work: (uri: string) => Promise<Result>,
+): Promise<Result> {
+  const copy = await copyToCache(file);
+  try {
+    return await work(copy.uri);
+  } finally {
+    deleteCacheCopy(copy);
+  }
+}
+
+// iOS's document picker puts its copies in tmp/<bundle id>-Inbox.
+function pickerInboxes(): Directory[] {
+  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!temporary.exists) return [];
+  return temporary
+    .list()
+    .filter((entry): entry is Directory => entry instanceof Directory && entry.name.endsWith('-Inbox'));
+}
+
+export async function clearCacheCopies(): Promise<void> {
+  for (const name of COPY_FOLDERS) deleteIfPresent(new Directory(Paths.cache, name));
+  if (Platform.OS === 'ios')
+    pickerInboxes().forEach((inbox) => inbox.list().forEach((copy) => copy.delete()));
+}
