@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 /** A light tick under the finger. A phone that cannot give one stays silent. */
 export function tick(): void {
-  // On Android this call follows the user's touch-feedback setting, and needs no permission to vibrate.
+  // On Android this call follows the user's touch-feedback setting.
   const feedback =
     Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync();
   feedback.catch(() => {});
