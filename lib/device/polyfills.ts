@@ -1,0 +1,5 @@
+import { getRandomValues } from 'expo-crypto';
+
+import { installPolyfills } from './polyfillsForHermes';
+
+installPolyfills(getRandomValues);

@@ -1,0 +1,2 @@
+// Browsers have everything that polyfills.ts gives Hermes.
+export {};
