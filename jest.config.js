@@ -9,11 +9,40 @@ const ES_PACKAGES = [
   'domhandler',
   'domutils',
   'entities',
+  'exifreader',
   'htmlparser2',
+  'image-meta',
   'p-limit',
   'pretty-bytes',
   'yocto-queue',
 ].join('|');
+
+const NATIVE_PACKAGES = '@?react-native|@?expo|@gorhom|@shopify|standard-navigation';
+const PHONE = '<rootDir>/__tests__/support/phone';
+
+function phoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const source = '\\.[jt]sx?$';
+  const [, babel] = preset.transform[source];
+  return {
+    displayName: platform,
+    haste: preset.haste,
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs'],
+    moduleNameMapper: preset.moduleNameMapper,
+    testMatch: ['<rootDir>/__tests__/phones/**/*.test.tsx'],
+    testEnvironment: `${PHONE}/environment.js`,
+    resolver: `${PHONE}/resolver.js`,
+    setupFiles: [`${PHONE}/hermesGlobals.ts`, ...preset.setupFiles],
+    setupFilesAfterEnv: [`${PHONE}/setup.ts`],
+    // expo-router's renderer turns fake timers on, and the app's long work waits on timers.
+    fakeTimers: { advanceTimers: true },
+    transform: {
+      '\\.m?[jt]sx?$': ['babel-jest', { ...babel, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+      '\\.(jpg|png|ttf|xml)$': `${PHONE}/assetTransform.js`,
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${NATIVE_PACKAGES}|${ES_PACKAGES})`],
+  };
+}
 
 module.exports = {
   testTimeout: 120_000,
@@ -25,5 +54,7 @@ module.exports = {
       transform: { '\\.m?[jt]s$': '<rootDir>/__tests__/support/esbuildTransform.js' },
       transformIgnorePatterns: [`/node_modules/(?!${ES_PACKAGES})`],
     },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };

@@ -4,27 +4,31 @@ import type { Size } from './geometry';
 
 export type SkiaApi = typeof Skia;
 
-/** Offscreen drawing on one reused surface: in the browser each surface is a WebGL context that is never freed. */
+/** Offscreen drawing: on the GPU on phones and in the browser, on the CPU in Node. */
 export interface Graphics {
   skia: SkiaApi;
   /** The compiled form of an SkSL source, compiled once. */
   effect(source: string): SkRuntimeEffect;
-  /** Draws on a cleared canvas and returns the picture, which the caller disposes. Calls cannot nest. */
+  /**
+   * Draws on a clear canvas and returns the picture, which the caller disposes. It lives on the GPU: draw it
+   * in another render at any time, but read or encode it before the next `await`, and never put it on screen.
+   */
   render(size: Size, draw: (canvas: SkCanvas) => void): SkImage;
+  /**
+   * Disposes the image and returns its pixels in main memory, where any thread and any `<Canvas>` can draw
+   * them. A GPU context belongs to one thread on phones, and to one canvas element in the browser.
+   */
+  toMemory(image: SkImage): SkImage;
 }
 
-export function createGraphics(skia: SkiaApi): Graphics {
-  const effects = new Map<string, SkRuntimeEffect>();
-  let surface: SkSurface | null = null;
+type SurfaceMaker = (size: Size) => SkSurface | null;
 
-  function surfaceFor({ width, height }: Size): SkSurface {
-    if (surface && surface.width() >= width && surface.height() >= height) return surface;
-    const edge = Math.max(width, height) > 1024 ? 4096 : 1024;
-    surface?.dispose();
-    surface = skia.Surface.MakeOffscreen(edge, edge);
-    if (!surface) throw new Error('Skia could not make a drawing surface');
-    return surface;
-  }
+/** The browser must bring its own `makeSurface`: there, Skia opens a WebGL context for each one. */
+export function createGraphics(
+  skia: SkiaApi,
+  makeSurface: SurfaceMaker = ({ width, height }) => skia.Surface.MakeOffscreen(width, height),
+): Graphics {
+  const effects = new Map<string, SkRuntimeEffect>();
 
   return {
     skia,
@@ -35,19 +39,27 @@ export function createGraphics(skia: SkiaApi): Graphics {
       return effect;
     },
     render(size, draw) {
-      const target = surfaceFor(size);
-      const bounds = skia.XYWHRect(0, 0, size.width, size.height);
-      const canvas = target.getCanvas();
-      const depth = canvas.save();
+      const surface = makeSurface(size);
+      if (!surface) throw new Error('Skia could not make a drawing surface');
       try {
-        canvas.clipRect(bounds, 1, false);
-        canvas.clear(skia.Color('transparent'));
+        const canvas = surface.getCanvas();
+        canvas.clear(new Float32Array(4));
         draw(canvas);
+        const image = surface.makeImageSnapshot();
+        surface.flush();
+        return image;
       } finally {
-        canvas.restoreToCount(depth);
+        surface.dispose();
       }
-      target.flush();
-      return target.makeImageSnapshot(bounds);
+    },
+    toMemory(image) {
+      try {
+        const copy = image.makeNonTextureImage();
+        if (!copy) throw new Error('Skia could not read an image');
+        return copy;
+      } finally {
+        image.dispose();
+      }
     },
   };
 }

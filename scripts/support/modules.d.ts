@@ -5,3 +5,7 @@ declare module '@shopify/react-native-skia/lib/commonjs/skia/web' {
 declare module 'canvaskit-wasm/bin/full/canvaskit' {
   export { default } from 'canvaskit-wasm';
 }
+
+declare module '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface' {
+  export { JsiSkSurface } from '@shopify/react-native-skia/lib/typescript/src/skia/web/JsiSkSurface';
+}

@@ -1,0 +1,5 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { createGraphicsOnWebGl } from './graphicsOnWebGl';
+
+export const graphics = createGraphicsOnWebGl(Skia, CanvasKit);

@@ -1,0 +1,46 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Crop } from './edits';
+import { distance, type Size } from './geometry';
+import type { Graphics } from './graphics';
+import { drawLayer, inStudio, warpedLayer, type Layer, type Studio } from './layer';
+import { pageCorners, photoToPage, trueAspect } from './perspective';
+import { sizeOf } from './pixels';
+
+/** A4 at 300 dpi. */
+export const MAX_PAGE_EDGE = 3508;
+
+/** The longer of the page's two widths in the photo, and the longer of its two heights. */
+function extentInPhoto(photo: Size, crop: Crop): Size {
+  const [a, b, c, d] = pageCorners(photo, crop);
+  return {
+    width: Math.max(distance(a, b), distance(d, c)),
+    height: Math.max(distance(a, d), distance(b, c)),
+  };
+}
+
+/** In true proportions, with a long edge no longer than the page's longest side in the photo. */
+export function flattenedSize(photo: Size, crop: Crop, maxEdge = MAX_PAGE_EDGE): Size {
+  const extent = extentInPhoto(photo, crop);
+  const longEdge = Math.min(maxEdge, Math.max(extent.width, extent.height));
+  const aspect = trueAspect(photo, crop);
+  return {
+    width: Math.max(1, Math.round(longEdge * Math.min(1, aspect))),
+    height: Math.max(1, Math.round(longEdge / Math.max(1, aspect))),
+  };
+}
+
+export function flatLayer(studio: Studio, photo: SkImage, crop: Crop, maxEdge?: number): Layer {
+  const photoSize = sizeOf(photo);
+  const size = flattenedSize(photoSize, crop, maxEdge);
+  const extent = extentInPhoto(photoSize, crop);
+  const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
+  return warpedLayer(studio, photo, size, photoToPage(photoSize, crop, size), shrinking);
+}
+
+/** The page seen straight on, ready for the screen. The caller disposes it. */
+export function flatten(graphics: Graphics, photo: SkImage, crop: Crop, maxEdge?: number): SkImage {
+  return inStudio(graphics, (studio) =>
+    graphics.toMemory(drawLayer(graphics, flatLayer(studio, photo, crop, maxEdge))),
+  );
+}

@@ -1,0 +1,37 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Crop, Look } from './edits';
+import { lookLayer } from './filters/applyLook';
+import { flatLayer } from './flatten';
+import { shrinkToEdge } from './geometry';
+import type { Graphics } from './graphics';
+import { encodeJpeg } from './jpeg';
+import { imageLayer, inStudio, settle, shrunk } from './layer';
+
+const THUMBNAIL_EDGE = 256;
+const THUMBNAIL_QUALITY = 80;
+
+export interface RenderedPage {
+  jpeg: Uint8Array;
+  thumbnail: Uint8Array;
+}
+
+/** The finished page at full size, resampled once from the photo. */
+export function renderPage(
+  graphics: Graphics,
+  photo: SkImage,
+  crop: Crop,
+  look: Look,
+  jpegQuality: number,
+): RenderedPage {
+  return inStudio(graphics, (studio) => {
+    const layer = lookLayer(studio, flatLayer(studio, photo, crop), look);
+    const page = settle(studio, layer);
+    // Sixteen samples to each thumbnail pixel are plenty, and cheaper than mipmaps of the whole page.
+    const sample = settle(studio, imageLayer(studio, page), shrinkToEdge(layer.size, 4 * THUMBNAIL_EDGE));
+    return {
+      jpeg: encodeJpeg(page, jpegQuality),
+      thumbnail: encodeJpeg(shrunk(studio, sample, THUMBNAIL_EDGE), THUMBNAIL_QUALITY),
+    };
+  });
+}

@@ -1,0 +1,87 @@
+import { readFile, stat } from 'node:fs/promises';
+import { parse } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { detectPage } from '@/lib/imaging/detect/detector';
+import { disposing } from '@/lib/imaging/disposal';
+import { FILTERS } from '@/lib/imaging/edits';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { renderPage } from '@/lib/imaging/page';
+import { openPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
+import { JPEG_QUALITY, PAGE_SIZES, QUALITIES } from '@/lib/pdf/options';
+import { headerRule, passwordRule } from '@/lib/pdf/rules';
+import { buildScanPdf } from '@/lib/pdf/scanPdf';
+import { runCommand } from '@/scripts/support/command';
+import { nodeFonts } from '@/scripts/support/nodeFonts';
+import { loadGraphics } from '@/scripts/support/nodeGraphics';
+import { writeOutput } from '@/scripts/support/output';
+
+const USAGE =
+  `Usage: scan PHOTO... --out FILE.pdf [--filter ${FILTERS.join('|')}] [--page-size ${PAGE_SIZES.join('|')}] ` +
+  `[--quality ${QUALITIES.join('|')}] [--header TEXT] [--full-image] [--password TEXT]`;
+
+/** Nothing is stored and no GPU limits the size, so photos of up to 27 MP skip the app's shrinking pass. */
+const MAX_PHOTO_EDGE = 6000;
+
+const choice = <const Name extends string>(flag: string, names: readonly Name[]) =>
+  z.enum(names, `--${flag} must be one of: ${names.join(', ')}`);
+
+const requestRule = z.object({
+  photos: z.array(z.string()).min(1, USAGE),
+  out: z.string(USAGE).min(1, USAGE),
+  filter: choice('filter', FILTERS).default('auto'),
+  'page-size': choice('page-size', PAGE_SIZES).default('A4'),
+  quality: choice('quality', QUALITIES).default('high'),
+  header: headerRule.optional(),
+  'full-image': z.boolean().default(false),
+  password: passwordRule.optional(),
+});
+type Request = z.infer<typeof requestRule>;
+
+function readRequest(): Request {
+  const text = { type: 'string' } as const;
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      out: text,
+      filter: text,
+      'page-size': text,
+      quality: text,
+      header: text,
+      'full-image': { type: 'boolean' },
+      password: text,
+    },
+  });
+  const { data, error } = requestRule.safeParse({ ...values, photos: positionals });
+  if (error) throw new Error(error.issues[0].message);
+  return data;
+}
+
+async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
+  const graphics = await loadGraphics();
+  const look = { filter: request.filter, brightness: 0, contrast: 0 };
+  for (const path of request.photos) {
+    const { image, focalLength } = await openPhoto(graphics, await readFile(path), path, MAX_PHOTO_EDGE);
+    yield disposing((keep) => {
+      keep(image);
+      const found = request['full-image'] ? null : detectPage(graphics, image);
+      const crop = { corners: found?.corners ?? FULL_FRAME, rotation: 0, focalLength } as const;
+      return renderPage(graphics, image, crop, look, JPEG_QUALITY[request.quality]).jpeg;
+    });
+  }
+}
+
+runCommand(async () => {
+  const request = readRequest();
+  for (const path of request.photos) refuseOversizedFile(path, (await stat(path)).size);
+  const options = {
+    title: parse(request.out).name,
+    pageSize: request['page-size'],
+    header: request.header || null,
+  };
+  let pdf = await buildScanPdf(scanPages(request), options, nodeFonts);
+  if (request.password) pdf = await (await import('@/lib/pdf/protect')).protectPdf(pdf, request.password);
+  await writeOutput(request.out, pdf);
+});
