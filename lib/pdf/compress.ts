@@ -46,8 +46,10 @@ function shrink(
   level: Quality,
 ): { jpeg: Uint8Array; size: Size } | null {
   const edge = Math.min(MAX_EDGE, Math.max(1, Math.round(scale * Math.max(jpeg.width, jpeg.height))));
+  const file = extractJpeg(jpeg);
+  if (!file) return null;
   try {
-    const smaller = reencodeJpeg(graphics, extractJpeg(jpeg), edge, JPEG_QUALITY[level]);
+    const smaller = reencodeJpeg(graphics, file, edge, JPEG_QUALITY[level]);
     return smaller.jpeg.length < jpeg.stream.data.length * WORTHWHILE_SHARE ? smaller : null;
   } catch {
     return null;

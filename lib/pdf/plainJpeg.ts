@@ -1,6 +1,7 @@
 import { PdfArray, PdfDict, PdfName, type PDF, type PdfRef, type PdfStream } from '@libpdf/core';
 
 import type { Size } from '@/lib/imaging/geometry';
+import { joinWithoutMetadata, splitJpeg } from '@/lib/imaging/jpegSegments';
 
 /** A JPEG in a PDF whose pixels are its picture, with nothing in its dictionary to reinterpret them. */
 export interface PlainJpeg extends Size {
@@ -38,56 +39,14 @@ export function asPlainJpeg(document: PDF, stream: PdfStream): PlainJpeg | null 
   return { stream, width, height, isGrey: channels === 1 };
 }
 
-const EXIF_SEGMENT = 0xe1;
 const PROFILE_SEGMENT = 0xe2;
-const START_OF_SCAN = 0xda;
 const EXIF_ORIENTATIONS = [1, 6, 3, 8];
 
-function orientationSegment(quarterTurns: number): number[] {
-  const exif = [0x45, 0x78, 0x69, 0x66, 0, 0];
-  const tiffHeader = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
-  const directory = [
-    0,
-    1,
-    0x01,
-    0x12,
-    0,
-    3,
-    0,
-    0,
-    0,
-    1,
-    0,
-    EXIF_ORIENTATIONS[quarterTurns],
-    0,
-    0,
-    0,
-    0,
-    0,
-    0,
-  ];
-  const body = [...exif, ...tiffHeader, ...directory];
-  return [0xff, EXIF_SEGMENT, 0, body.length + 2, ...body];
-}
-
 /**
- * The JPEG as a file of its own. A PDF reader ignores the EXIF and colour profile inside a JPEG and an image
- * decoder obeys them, so they are taken out. `quarterTurns`, clockwise, is written as the new orientation.
+ * The JPEG as a file of its own, or null if it is cut short. A PDF reader ignores the orientation and colour
+ * profile inside a JPEG and an image decoder obeys them, so they are taken out. `quarterTurns` is clockwise.
  */
-export function extractJpeg({ stream: { data } }: PlainJpeg, quarterTurns = 0): Uint8Array {
-  const parts: ArrayLike<number>[] = [
-    data.subarray(0, 2),
-    quarterTurns ? orientationSegment(quarterTurns) : [],
-  ];
-  let start = 2;
-  while (data[start] === 0xff && data[start + 1] !== START_OF_SCAN && data[start + 1] !== 0xff) {
-    const end = start + 2 + (data[start + 2] << 8) + data[start + 3];
-    const marker = data[start + 1];
-    if (marker !== EXIF_SEGMENT && marker !== PROFILE_SEGMENT) parts.push(data.subarray(start, end));
-    start = end;
-  }
-  parts.push(data.subarray(start));
-  const file = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
-  parts.reduce((offset, part) => (file.set(part, offset), offset + part.length), 0);
-  return file;
+export function extractJpeg({ stream }: PlainJpeg, quarterTurns = 0): Uint8Array | null {
+  const segments = splitJpeg(stream.data)?.filter((segment) => segment[1] !== PROFILE_SEGMENT);
+  return segments?.length ? joinWithoutMetadata(segments, EXIF_ORIENTATIONS[quarterTurns]) : null;
 }

@@ -1,5 +1,6 @@
 import type { SkImage, SkParagraph, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
+import { disposing } from '@/lib/imaging/disposal';
 import type { Graphics } from '@/lib/imaging/graphics';
 import { encodeJpeg } from '@/lib/imaging/jpeg';
 
@@ -47,11 +48,7 @@ export function createSystemFonts(graphics: Graphics, provider?: SkTypefaceFontP
       canvas.drawColor(skia.Color('white'));
       paragraph.paint(canvas, -box.x, -box.y);
     });
-    try {
-      return read(image);
-    } finally {
-      image.dispose();
-    }
+    return disposing((keep) => read(keep(image)));
   }
 
   /** Pixels are read only where the width does not already tell the character from a missing one. */

@@ -1,22 +1,28 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
+import { disposing } from '@/lib/imaging/disposal';
 import type { Graphics } from '@/lib/imaging/graphics';
-import { importPhoto } from '@/lib/imaging/photo';
+import { encodeJpeg } from '@/lib/imaging/jpeg';
 import type { Picture } from '@/lib/text/blocks';
 
 import type { Flow } from './flow';
 import { describeJpeg, type Jpeg } from './jpegHeader';
+import { JPEG_QUALITY } from './options';
 import { MARGIN, scaleToFit } from './pageLayout';
 import type { Steps } from './textBlocks';
 import type { Writer } from './writer';
 
 const POINTS_PER_CSS_PIXEL = 0.75;
+/** 200 dpi down a whole page. */
+const MAX_EDGE = 2200;
 
 /** Upright, on white and without metadata, like any photo. Null if it cannot be decoded. */
 export async function decodePicture(graphics: Graphics, { base64, text }: Picture): Promise<Jpeg | null> {
+  const { openPhoto } = await import('@/lib/imaging/photo');
   try {
     const bytes = fromBase64(decodeURIComponent(base64).replace(/\s+/g, ''));
-    return await describeJpeg((await importPhoto(graphics, bytes, text)).jpeg);
+    const { image } = await openPhoto(graphics, bytes, text, MAX_EDGE);
+    return await describeJpeg(disposing((keep) => encodeJpeg(keep(image), JPEG_QUALITY.high)));
   } catch {
     return null;
   }

@@ -44,7 +44,7 @@ export class Writer {
   static async start(title: string): Promise<Writer> {
     const document = await PDFDocument.create({ updateMetadata: false });
     document.setTitle(title);
-    document.setProducer(say('app.name'));
+    document.setProducer(say('pdf.producer'));
     document.setCreationDate(new Date());
     return new Writer(document);
   }

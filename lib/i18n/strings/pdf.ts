@@ -1,4 +1,5 @@
 export const pdf = {
+  'pdf.producer': 'Flatleaf',
   'pdf.passwordLength': 'Use {min} to {max} characters.',
   'pdf.headerTooLong': 'Keep the header to {max} characters.',
   'pdf.wrongPassword':
