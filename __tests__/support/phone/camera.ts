@@ -1,0 +1,54 @@
+import { Component, createElement } from 'react';
+
+import { leaveInCache } from './disk';
+import { decode, ImageRef } from './images';
+import { isIos, nativeError, permission, phone } from './phone';
+
+const never = () => new Promise<never>(() => {});
+const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+
+export const ExpoCamera = {
+  Picture: ImageRef,
+  getCameraPermissionsAsync: async () => permission('camera', { ask: false }),
+  requestCameraPermissionsAsync: async () => permission('camera', { ask: true }),
+};
+
+/** The native view under expo-camera's CameraView. Find it by the test ID `camera`. */
+export class NativeCamera extends Component<{ onCameraReady(): void }> {
+  private ready = false;
+  private capturing = false;
+
+  async componentDidMount() {
+    await nextTurn();
+    this.ready = permission('camera', { ask: false }).granted;
+    if (this.ready) this.props.onCameraReady();
+  }
+
+  componentWillUnmount() {
+    this.ready = false;
+  }
+
+  getAvailablePictureSizes = async () =>
+    isIos ? ['3840x2160', '1920x1080', 'Photo'] : ['4000x3000', '1600x1200'];
+
+  takePictureRef = (options) => this.takePicture(options);
+
+  async takePicture({ pictureRef = false, skipProcessing = false }) {
+    if (isIos && (!this.ready || this.capturing))
+      throw nativeError('ERR_CAMERA_NOT_READY', 'Camera is not ready yet');
+    if (!isIos && (!this.ready || (pictureRef && skipProcessing))) return never();
+    const bytes = phone.scene;
+    this.capturing = true;
+    await nextTurn();
+    this.capturing = false;
+    const picture = new ImageRef(decode(bytes));
+    if (pictureRef) return picture;
+    const { width, height } = picture;
+    picture.release();
+    return { uri: leaveInCache('Camera', '.jpg', bytes), width, height, format: 'jpg' };
+  }
+
+  render() {
+    return createElement('NativeCamera', { testID: 'camera', ...this.props });
+  }
+}

@@ -1,0 +1,127 @@
+import * as fs from 'node:fs';
+import { basename, dirname, join, parse } from 'node:path';
+
+import { FOLDERS, isContentUri, pathOf, readPath, uriOf, writePath } from './disk';
+import { isIos, nativeError, phone } from './phone';
+
+const statOf = (path: string) => fs.statSync(path, { throwIfNoEntry: false });
+
+class Entry {
+  constructor(protected location: string) {}
+
+  protected get path() {
+    return pathOf(this.location);
+  }
+
+  protected prepare({ intermediates = false, overwrite = false }) {
+    if (isContentUri(this.location))
+      throw nativeError('ERR_UNABLE_TO_CREATE', 'create does not work with content:// uris');
+    if (statOf(this.path) && !overwrite) throw nativeError('ERR_UNABLE_TO_CREATE', 'it already exists');
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
+    fs.rmSync(this.path, { recursive: true, force: true });
+  }
+
+  delete() {
+    if (!statOf(this.path)) throw nativeError('ERR_UNABLE_TO_DELETE', 'path does not exist');
+    fs.rmSync(this.path, { recursive: true });
+  }
+
+  private async clearWayTo(destination: Entry, overwrite: boolean) {
+    const into = destination instanceof FileSystemDirectory && statOf(destination.path);
+    const target = into ? join(destination.path, basename(this.path)) : destination.path;
+    if (!statOf(dirname(target))) throw nativeError('ERR_DESTINATION_DOES_NOT_EXIST', 'no such folder');
+    if (statOf(target) && !overwrite)
+      throw nativeError('ERR_DESTINATION_ALREADY_EXISTS', 'it already exists');
+    // Not atomic: the old file is gone before the new one arrives.
+    fs.rmSync(target, { recursive: true, force: true });
+    return target;
+  }
+
+  async copy(destination: Entry, { overwrite = false } = {}) {
+    fs.cpSync(this.path, await this.clearWayTo(destination, overwrite), { recursive: true });
+  }
+
+  async move(destination: Entry, { overwrite = false } = {}) {
+    const target = await this.clearWayTo(destination, overwrite);
+    fs.renameSync(this.path, target);
+    this.location = uriOf(target);
+  }
+}
+
+class FileSystemFile extends Entry {
+  validatePath() {
+    if (isIos && !/^file:.*[^/]$/.test(this.location))
+      throw new Error('tried to create a file with a directory path');
+  }
+  get uri() {
+    return this.location.replace(/\/$/, '');
+  }
+  get exists() {
+    return statOf(this.path)?.isFile() ?? false;
+  }
+  get size() {
+    return statOf(this.path)?.size ?? null;
+  }
+  create(options = {}) {
+    this.prepare(options);
+    fs.writeFileSync(this.path, '');
+  }
+  write(content: string | Uint8Array) {
+    writePath(this.path, typeof content === 'string' ? new TextEncoder().encode(content) : content);
+  }
+  bytesSync() {
+    return readPath(this.path).bytes;
+  }
+  async bytes() {
+    return this.bytesSync();
+  }
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+}
+
+class FileSystemDirectory extends Entry {
+  validatePath() {}
+  get uri() {
+    return this.location.replace(/\/?$/, '/');
+  }
+  get exists() {
+    return statOf(this.path)?.isDirectory() ?? false;
+  }
+  create(options: { idempotent?: boolean; intermediates?: boolean } = {}) {
+    if (options.idempotent && this.exists) return;
+    this.prepare(options);
+    fs.mkdirSync(this.path);
+  }
+  /** As Android's document provider does it: a name that is taken gets a number. */
+  createFile(fileName: string) {
+    if (/[/\\]/.test(fileName))
+      throw nativeError('ERR_UNABLE_TO_CREATE', 'child name must be a single path segment');
+    const { name, ext } = parse(fileName);
+    let path = join(this.path, fileName);
+    for (let number = 1; statOf(path); number++) path = join(this.path, `${name} (${number})${ext}`);
+    fs.writeFileSync(path, '');
+    return { uri: uriOf(path) };
+  }
+  listAsRecords() {
+    return Array.from(fs.readdirSync(this.path, { withFileTypes: true }), (entry) => ({
+      isDirectory: entry.isDirectory(),
+      uri: uriOf(join(this.path, entry.name)) + (entry.isDirectory() ? '/' : ''),
+    }));
+  }
+}
+
+export const FileSystem = {
+  FileSystemFile,
+  FileSystemDirectory,
+  documentDirectory: `${uriOf(FOLDERS.documents)}/`,
+  cacheDirectory: `${uriOf(FOLDERS.cache)}/`,
+  get availableDiskSpace() {
+    return phone.freeBytes;
+  },
+  async pickDirectoryAsync() {
+    if (phone.cancelsSaving)
+      throw nativeError(isIos ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED', 'cancelled');
+    return { uri: uriOf(FOLDERS.saved) };
+  },
+};

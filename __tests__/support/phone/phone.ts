@@ -1,0 +1,52 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { Platform } from 'react-native';
+
+export interface NamedBytes {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export const isIos = Platform.OS === 'ios';
+
+export const samplePhoto = (number: number): NamedBytes => ({
+  name: `page-${number}.jpg`,
+  bytes: new Uint8Array(readFileSync(join(__dirname, `../../../assets/samples/page-${number}.jpg`))),
+});
+
+export const newPhone = () => ({
+  // What the user and the system will do. A test sets these.
+  allows: { camera: true, savingPhotos: true, pickingPhotos: true },
+  /** What the camera sees, until the test changes it. */
+  scene: samplePhoto(1).bytes,
+  /** Empty or null: the user cancels the picker. */
+  photosToPick: [] as NamedBytes[],
+  fileToPick: null as NamedBytes | null,
+  cancelsSaving: false,
+  /** What the recogniser reads in any picture that it can decode. */
+  recognisedLines: [] as string[] | Promise<string[]>,
+  /** A longer write fails half done. */
+  freeBytes: 8e9,
+
+  // What the app has done. A test reads these.
+  asked: new Set<'camera' | 'savingPhotos'>(),
+  shared: [] as { files?: NamedBytes[]; mimeType?: string; text?: string }[],
+  gallery: [] as NamedBytes[],
+  clipboard: '',
+  ticks: 0,
+  settingsOpened: 0,
+});
+
+/** The one phone that all the fakes share. */
+export const phone = newPhone();
+
+export const nativeError = (code: string, message: string) => Object.assign(new Error(message), { code });
+
+export function permission(name: 'camera' | 'savingPhotos', { ask }: { ask: boolean }) {
+  if (ask) phone.asked.add(name);
+  const asked = phone.asked.has(name);
+  const granted = asked && phone.allows[name];
+  const status = asked ? (granted ? 'granted' : 'denied') : 'undetermined';
+  return { status, granted, canAskAgain: status !== 'denied', expires: 'never' };
+}
