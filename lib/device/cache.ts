@@ -22,6 +22,14 @@ export async function copyToCache(file: Omit<OutgoingFile, 'mimeType'>): Promise
   return copy;
 }
 
+/** Android finds no file type in a URI whose name holds an apostrophe or the like, unless it is escaped. */
+export function uriForOthers(copy: File): string {
+  return copy.uri.replace(
+    /[^\w.()%/-](?=[^/]*$)/g,
+    (character) => `%${character.charCodeAt(0).toString(16)}`,
+  );
+}
+
 function deleteIfPresent(folder: Directory): void {
   if (folder.exists) folder.delete();
 }
@@ -37,7 +45,7 @@ export async function withCacheCopy<Result>(
 ): Promise<Result> {
   const copy = await copyToCache(file);
   try {
-    return await work(copy.uri);
+    return await work(uriForOthers(copy));
   } finally {
     deleteCacheCopy(copy);
   }

@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import MultipleShare from 'react-native-share';
 
-import { copyToCache, deleteCacheCopy } from './cache';
+import { copyToCache, deleteCacheCopy, uriForOthers } from './cache';
 import { textFile, type OutgoingFile } from './outgoingFile';
 
 // Android passes text between apps in a 1 MB buffer, at two bytes a character and more than once.
@@ -22,7 +22,7 @@ async function copyAll(files: OutgoingFile[]): Promise<File[]> {
 
 /** The copies stay until `clearCacheCopies`: the receiving app may read them long after the sheet has closed. */
 export async function shareFiles(files: OutgoingFile[], onOpen: () => void): Promise<void> {
-  const urls = (await copyAll(files)).map((copy) => copy.uri);
+  const urls = (await copyAll(files)).map(uriForOthers);
   const [{ mimeType }] = files;
   // Both promises settle only when the sheet closes.
   onOpen();

@@ -90,6 +90,11 @@ describe('saving to the device', () => {
     expect(filesIn('cache')).toEqual([]);
   });
 
+  it('adds an image whose name holds punctuation', async () => {
+    await saveImagesToDevice([outgoing("Mum's ID, front & back!.jpg", 'image/jpeg', 1)]);
+    expect(phone.gallery).toMatchObject([{ name: "Mum's ID, front & back!.jpg" }]);
+  });
+
   it('explains a refused gallery', async () => {
     phone.allows.savingPhotos = false;
     await expect(saveImagesToDevice(pages(1))).rejects.toBeInstanceOf(GalleryDenied);

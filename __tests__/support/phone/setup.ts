@@ -1,6 +1,7 @@
 // Fakes stand in for native code only: each library's own JavaScript runs on top of them.
 import 'react-native-gesture-handler/jestSetup';
 
+import * as assetRegistry from '@react-native/assets-registry/registry';
 import { Linking, NativeModules } from 'react-native';
 
 import { ExpoCamera, NativeCamera } from './camera';
@@ -32,9 +33,8 @@ const EXPO_MODULES = {
 };
 
 /** Keeps these modules as they are now when a test restarts the app with `jest.resetModules`. */
-function keep(...names: string[]) {
-  for (const name of names) {
-    const loaded = require(name);
+function keep(modules: object) {
+  for (const [name, loaded] of Object.entries(modules)) {
     jest.doMock(name, () => loaded);
   }
 }
@@ -47,7 +47,7 @@ Object.assign(core, {
   requireNativeViewManager: (name, ...rest) =>
     name === 'ExpoCamera' ? NativeCamera : requireNativeViewManager(name, ...rest),
 });
-keep('expo-modules-core', '@react-native/assets-registry/registry');
+keep({ 'expo-modules-core': core, '@react-native/assets-registry/registry': assetRegistry });
 
 Object.assign(NativeModules, {
   RNShare,

@@ -56,7 +56,8 @@ export const ExpoMediaLibraryNext = {
       if (!permission('savingPhotos', { ask: false }).granted) {
         throw nativeError('ERR_FAILED_TO_GRANT_PERMISSIONS', 'Unable to grant permissions');
       }
-      if (!/\.(jpe?g|png)$/i.test(uri))
+      // Android's MimeTypeMap gives up on a name with any other character in it.
+      if (!(isIos ? /\.(jpe?g|png)$/ : /\/[\w.()%-]+\.(jpe?g|png)$/).test(uri))
         throw nativeError('ERR_FAILED_TO_CREATE_ASSET', 'Unsupported file type');
       phone.gallery.push(readUri(uri));
     }
