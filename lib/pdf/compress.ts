@@ -15,6 +15,7 @@ import { estimateTotal } from './sampling';
 
 /** Encoding a JPEG again at its own level saves a few bytes and loses detail each time. */
 const WORTHWHILE_SHARE = 0.97;
+const TOLERATED_GROWTH = 64 * 1024;
 const MAX_EDGE = 4096;
 const PAGES_BETWEEN_CHECKPOINTS = 25;
 
@@ -66,6 +67,25 @@ function replace({ stream, isGrey }: PlainJpeg, jpeg: Uint8Array, size: Size): v
   if (isGrey) stream.set('ColorSpace', PdfName.of('DeviceRGB'));
 }
 
+const imageBytes = (targets: Target[]) =>
+  targets.reduce((total, { jpeg }) => total + jpeg.stream.data.length, 0);
+
+/**
+ * libpdf writes every small object out in full. Where the source had many of them packed into compressed
+ * streams, as tagged PDFs do, that can outweigh all that was saved, so pdf-lib packs them again.
+ */
+async function saveCompactly(document: PDF, expectedLength: number): Promise<Uint8Array> {
+  const saved = await savePdf(document);
+  if (document.isEncrypted || saved.length < expectedLength + TOLERATED_GROWTH) return saved;
+  const { PDFDocument } = await import('pdf-lib');
+  const reread = await PDFDocument.load(saved, {
+    updateMetadata: false,
+    parseSpeed: 500,
+    throwOnInvalidObject: true,
+  }).catch(() => null);
+  return reread?.save({ addDefaultPage: false, updateFieldAppearances: false, objectsPerTick: 500 }) ?? saved;
+}
+
 /** Re-encodes the plain JPEGs and keeps everything else. Null if that makes the PDF no smaller. */
 export async function compressPdf(
   graphics: Graphics,
@@ -75,6 +95,7 @@ export async function compressPdf(
 ): Promise<Uint8Array | null> {
   const document = await openPdf(pdf);
   const targets = await findTargets(document, level, job);
+  const otherBytes = pdf.length - imageBytes(targets);
   let isChanged = false;
   for (const [index, target] of targets.entries()) {
     const smaller = shrink(graphics, target, level);
@@ -83,7 +104,7 @@ export async function compressPdf(
     await checkpoint(job, index + 1, targets.length);
   }
   if (!isChanged) return null;
-  const compressed = await savePdf(document);
+  const compressed = await saveCompactly(document, otherBytes + imageBytes(targets));
   return compressed.length < pdf.length ? compressed : null;
 }
 
@@ -97,7 +118,7 @@ export async function estimateCompressedSize(
   const document = await openPdf(pdf);
   const targets = await findTargets(document, level, job);
   let isChanged = false;
-  const imageBytes = await estimateTotal(
+  const estimate = await estimateTotal(
     targets.map((target) => ({
       bytes: target.jpeg.stream.data.length,
       pixels: target.jpeg.width * target.jpeg.height,
@@ -112,6 +133,7 @@ export async function estimateCompressedSize(
   );
   if (!isChanged) return pdf.length;
   // Rewriting changes the size of everything else too, so that part is measured, with the images emptied.
+  const otherBytes = pdf.length - imageBytes(targets);
   for (const { jpeg } of targets) replace(jpeg, new Uint8Array(), jpeg);
-  return Math.min(pdf.length, Math.round(imageBytes) + (await savePdf(document)).length);
+  return Math.min(pdf.length, Math.round(estimate) + (await saveCompactly(document, otherBytes)).length);
 }

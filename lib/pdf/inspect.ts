@@ -3,7 +3,7 @@ import type { PDFPage } from '@libpdf/core';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 
-import { openPdf } from './open';
+import { openPdf, tryPassword } from './open';
 import { createJpegFinder, type PlacedJpeg } from './placedJpegs';
 import { extractJpeg } from './plainJpeg';
 import { refuseOversizedPdf } from './rules';
@@ -14,10 +14,13 @@ export async function inspectPdf(
   name: string,
 ): Promise<{ pageCount: number; isProtected: boolean }> {
   refuseOversizedPdf(name, bytes.length);
-  const document = await openPdf(bytes).catch(() => null);
-  if (document && !document.isAuthenticated) return { pageCount: document.getPageCount(), isProtected: true };
-  if (!document?.getPageCount()) throw new UserError(say('pdf.unreadableFile', { name }));
-  return { pageCount: document.getPageCount(), isProtected: false };
+  const opened = await tryPassword(bytes).catch((cause: unknown) => {
+    throw new UserError(say('pdf.unreadableFile', { name }), { cause });
+  });
+  return {
+    pageCount: opened.isLocked ? opened.pageCount : opened.document.getPageCount(),
+    isProtected: opened.isLocked,
+  };
 }
 
 /** The largest JPEG that reaches at least half way across the page, so never a logo. */

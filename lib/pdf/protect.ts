@@ -1,20 +1,37 @@
+import type { PDF } from '@libpdf/core';
+
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 
-import { openPdf, savePdf } from './open';
+import { openPdf, savePdf, tryPassword } from './open';
 import { WrongPassword } from './rules';
+
+/** The first version whose readers know AES-256. */
+const AES_256_VERSION = '1.7';
+
+function saveUnencrypted(document: PDF): Promise<Uint8Array> {
+  document.removeProtection({ ignorePermissions: true });
+  return savePdf(document);
+}
 
 /** Encrypts with AES-256 (revision 6), and opens the result with the password before returning it. */
 export async function protectPdf(pdf: Uint8Array, password: string): Promise<Uint8Array> {
-  const document = await openPdf(pdf);
+  const source = await openPdf(pdf);
+  const document = source.isEncrypted ? await openPdf(await saveUnencrypted(source)) : source;
+  // The standard has readers normalise what is typed; qpdf and poppler do not. A PDF has two passwords, so
+  // each kind of reader gets its own spelling of a password such as "m²".
   const userPassword = password.normalize('NFKC');
-  document.setProtection({ algorithm: 'AES-256', userPassword, ownerPassword: password });
+  // An author's limits on printing and copying stay, so such a PDF gets a random owner password.
+  const access = source.isEncrypted ? { permissions: source.getPermissions() } : { ownerPassword: password };
+  document.setProtection({ algorithm: 'AES-256', userPassword, ...access });
+  document.upgradeVersion(AES_256_VERSION);
   const encrypted = await savePdf(document);
-  const reopened = await openPdf(encrypted, userPassword);
+
+  const check = await tryPassword(encrypted, userPassword);
   if (
-    !reopened.isEncrypted ||
-    !reopened.isAuthenticated ||
-    reopened.getPageCount() !== document.getPageCount()
+    check.isLocked ||
+    !check.document.isEncrypted ||
+    check.document.getPageCount() !== source.getPageCount()
   ) {
     throw new UserError(say('pdf.protectFailed'));
   }
@@ -24,10 +41,8 @@ export async function protectPdf(pdf: Uint8Array, password: string): Promise<Uin
 /** The PDF without its encryption, for use in memory only. */
 export async function unlockPdf(pdf: Uint8Array, password: string): Promise<Uint8Array> {
   for (const spelling of new Set([password.normalize('NFKC'), password])) {
-    const document = await openPdf(pdf, spelling);
-    if (!document.isAuthenticated) continue;
-    document.removeProtection({ ignorePermissions: true });
-    return savePdf(document);
+    const opened = await tryPassword(pdf, spelling);
+    if (!opened.isLocked) return saveUnencrypted(opened.document);
   }
   throw new WrongPassword();
 }

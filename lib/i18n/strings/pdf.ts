@@ -8,6 +8,7 @@ export const pdf = {
   'pdf.tooLarge': '“{name}” is larger than {limit} MB, the most that can be added.',
   'pdf.unreadableFile': '“{name}” is not a PDF that can be read. It may be damaged or incomplete.',
   'pdf.unreadable': 'This PDF is damaged and cannot be read. Nothing was changed.',
+  'pdf.locked': 'This PDF needs its password first.',
   'pdf.noPages': 'There are no pages to save.',
   'pdf.noText': 'There is no text to make a PDF from.',
   'pdf.missingCharacters': 'No font here can draw {characters}. Remove or replace that and try again.',
