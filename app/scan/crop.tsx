@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { CropScreen } from '@/components/crop/CropScreen';
+import type { Origin } from '@/components/scan/scanFlow';
+
+export default function CropRoute() {
+  const { page, from } = useLocalSearchParams<{ page: string; from?: Origin }>();
+  return <CropScreen pageId={page} from={from} />;
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { abandonNewPage, acceptNewPage, returnTo, type Origin } from '@/components/scan/scanFlow';
+import { ScanFrame } from '@/components/scan/ScanFrame';
+import { AlwaysDark } from '@/components/Themed';
+import { useCropHistory } from '@/hooks/useCropHistory';
+import { useCropPhoto } from '@/hooks/useCropPhoto';
+import { useDraft } from '@/hooks/useDraft';
+import type { Draft, DraftPage } from '@/lib/features/scan/draft';
+import { photoPath } from '@/lib/features/scan/draftFolder';
+import { editCrop } from '@/lib/features/scan/editing';
+import { say } from '@/lib/i18n';
+import { ROTATIONS } from '@/lib/imaging/edits';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+
+import { CropEditor } from './CropEditor';
+
+interface PageCropProps {
+  draft: Draft;
+  page: DraftPage;
+  from?: Origin;
+}
+
+function placeInDraft({ pages }: Draft, page: DraftPage): string | undefined {
+  if (page.side) return say(page.side === 'front' ? 'common.front' : 'common.backSide');
+  if (pages.length > 1) return say('common.pageOf', { number: pages.indexOf(page) + 1, count: pages.length });
+}
+
+function PageCrop({ draft, page, from }: PageCropProps) {
+  const [cropOnArrival] = useState(page.crop);
+  const photo = useCropPhoto(photoPath(draft, page.id));
+  const { edit, undo, canUndo } = useCropHistory(page.id);
+  const nextRotation = ROTATIONS[(page.crop.rotation / 90 + 1) % 4];
+
+  async function back() {
+    if (!from) return abandonNewPage(page.id);
+    await editCrop(page.id, cropOnArrival);
+    returnTo(from, page.id);
+  }
+
+  const footer = (
+    <>
+      <ActionBar
+        actions={[
+          { label: say('crop.undo'), icon: 'undo', onPress: undo, disabled: !canUndo },
+          {
+            label: say('crop.reset'),
+            icon: 'auto-fix',
+            onPress: () => edit({ corners: page.detection?.corners ?? FULL_FRAME }),
+          },
+          { label: say('crop.fullImage'), icon: 'fullscreen', onPress: () => edit({ corners: FULL_FRAME }) },
+          {
+            label: say('crop.rotate'),
+            icon: 'rotate-right',
+            onPress: () => edit({ rotation: nextRotation }),
+          },
+        ]}
+      />
+      <Button
+        label={say('crop.confirm')}
+        icon="check"
+        onPress={() => (from ? returnTo(from, page.id) : acceptNewPage(page.id))}
+      />
+    </>
+  );
+
+  return (
+    <ScanFrame
+      title={say('crop.title')}
+      subtitle={placeInDraft(draft, page)}
+      icon="crop"
+      onBack={back}
+      footer={photo !== null && footer}
+    >
+      <CropEditor page={page} photo={photo} onEdit={edit} />
+    </ScanFrame>
+  );
+}
+
+interface CropScreenProps {
+  pageId: string;
+  /** Absent for a photo that was just taken or picked. */
+  from?: Origin;
+}
+
+export function CropScreen({ pageId, from }: CropScreenProps) {
+  const draft = useDraft();
+  const page = draft?.pages.find(({ id }) => id === pageId);
+  return (
+    <AlwaysDark>
+      {draft && page && <PageCrop key={pageId} draft={draft} page={page} from={from} />}
+    </AlwaysDark>
+  );
+}

@@ -1,0 +1,55 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+
+import { graphics } from '@/lib/device/graphics';
+import { borrowPhoto } from '@/lib/features/scan/photoSlot';
+import { shrinkToEdge } from '@/lib/imaging/geometry';
+import { drawLayer, imageLayer, inStudio } from '@/lib/imaging/layer';
+import { sizeOf } from '@/lib/imaging/pixels';
+
+/** The stage of a large phone, in pixels. */
+const SCREEN_EDGE = 1400;
+const PREVIEW_EDGE = 320;
+
+export interface CropPhoto {
+  full: SkImage;
+  screen: SkImage;
+  small: SkImage;
+}
+
+function smallerCopy(image: SkImage, maxEdge: number): SkImage {
+  const size = shrinkToEdge(sizeOf(image), maxEdge);
+  return inStudio(graphics, (studio) =>
+    graphics.toMemory(drawLayer(graphics, imageLayer(studio, image, size))),
+  );
+}
+
+/** The photo at the sizes that Crop draws: undefined while it loads, and null if it cannot be read. */
+export function useCropPhoto(path: string): CropPhoto | null | undefined {
+  const [photo, setPhoto] = useState<CropPhoto | null>();
+
+  useEffect(() => {
+    let wanted = true;
+    const copies: SkImage[] = [];
+    const loan = borrowPhoto(path);
+    const shown = loan
+      .then(({ image: full }) => {
+        if (!wanted) return;
+        copies.push(smallerCopy(full, SCREEN_EDGE));
+        copies.push(smallerCopy(copies[0], PREVIEW_EDGE));
+        setPhoto({ full, screen: copies[0], small: copies[1] });
+      })
+      .catch(() => setPhoto(null));
+
+    return () => {
+      wanted = false;
+      // By the time this runs the canvases have unmounted too, and a phone's hold their own references.
+      void shown.then(async () => {
+        copies.forEach((copy) => copy.dispose());
+        (await loan.catch(() => null))?.release();
+      });
+    };
+  }, [path]);
+
+  return photo;
+}
