@@ -17,7 +17,7 @@ const ES_PACKAGES = [
   'yocto-queue',
 ].join('|');
 
-const NATIVE_PACKAGES = '@?react-native|@?expo|@gorhom|@shopify|standard-navigation';
+const NATIVE_PACKAGES = '@?react-native|react-freeze|@?expo|@gorhom|@shopify|standard-navigation';
 const PHONE = '<rootDir>/__tests__/support/phone';
 
 function phoneProject(platform) {

@@ -1,7 +1,31 @@
-import { renderRouter } from 'expo-router/testing-library';
+import type * as TestingLibrary from 'expo-router/testing-library';
 
-/** Starts the real app, as index.ts does. It opens whatever this test file has stored on the phone so far. */
-export function launchApp() {
+import { closeDatabases } from './sqlite';
+
+// The library would register its own clean-up hook each time it loads, which Jest forbids inside a test.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+let running: typeof TestingLibrary | undefined;
+
+function killApp(): void {
+  running?.cleanup();
+  running = undefined;
+  jest.clearAllTimers();
+  closeDatabases();
+}
+
+afterEach(killApp);
+
+/**
+ * Starts the real app from cold, killing any that is running. What is on the phone stays.
+ * Every module loads afresh, so take `screen`, `fireEvent` and the rest from the result.
+ */
+export function launchApp(): typeof TestingLibrary {
+  killApp();
+  jest.resetModules();
   jest.requireActual('@/lib/device/polyfills');
-  return renderRouter('./app');
+  running = jest.requireActual('expo-router/testing-library');
+  running.configure({ asyncUtilTimeout: 60_000 });
+  running.renderRouter('./app');
+  return running;
 }

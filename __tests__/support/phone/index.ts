@@ -2,7 +2,7 @@ import { formatDisk } from './disk';
 import { newPhone, phone } from './phone';
 import { closeDatabases } from './sqlite';
 
-export { filesIn, FOLDERS, readFrom } from './disk';
+export { filesIn, FOLDERS, leaveInCache, readFrom } from './disk';
 export { isIos, phone, samplePhoto } from './phone';
 
 /** A phone with nothing stored and nothing granted. Each test file starts with one. */

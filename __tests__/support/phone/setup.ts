@@ -55,6 +55,7 @@ Object.assign(NativeModules, {
   ...(isIos ? { ActionSheetManager } : { ShareModule, TextRecognition }),
 });
 jest.mocked(Linking.openSettings).mockImplementation(async () => void phone.settingsOpened++);
+keep({ 'react-native/Libraries/Linking/Linking': { __esModule: true, default: Linking } });
 
 jest.doMock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () => ({
   __esModule: true,
