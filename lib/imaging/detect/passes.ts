@@ -1,0 +1,34 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Size } from '@/lib/imaging/geometry';
+import { imageLayer, shaderLayer, type Studio } from '@/lib/imaging/layer';
+import { readPixels } from '@/lib/imaging/pixels';
+
+/** A shader over one image, which it knows as `source`, and its uniforms. */
+export interface Panel {
+  shader: string;
+  uniforms: number[];
+}
+
+/** Stacks panels of one size, top to bottom, in one picture: each render and read-back has a fixed cost. */
+export function renderPanels(studio: Studio, source: SkImage, size: Size, panels: Panel[]): SkImage {
+  const { graphics, keep } = studio;
+  const input = imageLayer(studio, source);
+  const paint = keep(graphics.skia.Paint());
+  paint.setAntiAlias(false);
+  const picture = graphics.render({ width: size.width, height: size.height * panels.length }, (canvas) => {
+    for (const { shader, uniforms } of panels) {
+      paint.setShader(shaderLayer(studio, shader, [input], uniforms).shader);
+      canvas.drawRect(graphics.skia.XYWHRect(0, 0, size.width, size.height), paint);
+      canvas.translate(0, size.height);
+    }
+  });
+  return keep(picture);
+}
+
+/** The RGBA bytes of each panel. */
+export function readPanels(studio: Studio, source: SkImage, size: Size, panels: Panel[]): Uint8Array[] {
+  const { rgba } = readPixels(renderPanels(studio, source, size, panels));
+  const length = size.width * size.height * 4;
+  return panels.map((_, index) => rgba.subarray(index * length, (index + 1) * length));
+}

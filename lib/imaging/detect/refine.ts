@@ -1,0 +1,46 @@
+import {
+  distance,
+  intersect,
+  isConvex,
+  mapQuad,
+  toFractions,
+  toPixels,
+  type Point,
+  type Quad,
+  type Size,
+} from '@/lib/imaging/geometry';
+
+import { fitSide, type SideFit } from './sideFit';
+import type { Stretch, Strip } from './strips';
+
+const K = (globalThis as any).K ?? {};
+
+/** The stretch from one corner to the next. `reach` is a fraction of the photo's long edge. */
+export function stretchOf(corners: Quad, side: number, photo: Size, reach: number): Stretch {
+  const inPixels = toPixels(corners, photo);
+  return {
+    from: inPixels[side],
+    to: inPixels[(side + 1) % 4],
+    reach: reach * Math.max(photo.width, photo.height),
+  };
+}
+
+function runsAlongFrame({ from, to, photo }: Strip): boolean {
+  const offCentre = [(from.x + to.x) / photo.width - 1, (from.y + to.y) / photo.height - 1];
+  return Math.max(...offCentre.map(Math.abs)) > 0.999;
+}
+
+/** Fits each side afresh at the photo's own detail, and takes the corners from where the sides meet. */
+export function refineOutline(outline: Quad, photo: Size, read: (stretches: Stretch[]) => Strip[]): Quad {
+  const strips = read(outline.map((_, side) => stretchOf(outline, side, photo, K.reach ?? 0.04)));
+  const sides = strips.map((strip): Omit<SideFit, 'support'> => {
+    const fit = runsAlongFrame(strip) ? null : fitSide(strip, K.doubt ?? 0.2);
+    const guess: [Point, Point] = [strip.from, strip.to];
+    return fit && fit.support > (K.least ?? 0.08) ? fit : { start: guess, end: guess };
+  });
+  const refined = mapQuad(toPixels(outline, photo), (corner, index) => {
+    const meeting = intersect(...sides[(index + 3) % 4].end, ...sides[index].start);
+    return meeting && distance(meeting, corner) < 2 * strips[index].reach ? meeting : corner;
+  });
+  return isConvex(refined) ? toFractions(refined, photo) : outline;
+}

@@ -1,0 +1,31 @@
+import { quadArea, type Quad } from '@/lib/imaging/geometry';
+
+import { findCandidates, type Effort } from './candidates';
+import { choose, type Choice } from './choice';
+import { toCrop } from './framing';
+import type { Maps } from './maps';
+import { scoreCandidates, type Weights } from './scorer';
+import fitted from './weights.json';
+
+export interface Detection {
+  /** Fractions of the photo, inside it, convex, and clockwise from the top left. */
+  corners: Quad;
+  sure: boolean;
+}
+
+export const LIVE_EFFORT: Effort = { lines: 14, quads: 350 };
+export const FULL_EFFORT: Effort = { lines: 28, quads: 1200 };
+
+const SURE = 0.75;
+/** A crop that keeps more of the photo than this is not worth making. */
+const WHOLE = 0.985;
+
+export function searchMaps(maps: Maps, effort: Effort, weights: Weights = fitted): Choice {
+  const candidates = findCandidates(maps, effort);
+  return choose(candidates, scoreCandidates(candidates, weights).scores);
+}
+
+export function conclude({ outline, confidence }: Choice, refine = (rough: Quad) => rough): Detection | null {
+  const corners = outline && toCrop(refine(outline));
+  return corners && quadArea(corners) < WHOLE ? { corners, sure: confidence > SURE } : null;
+}

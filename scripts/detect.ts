@@ -1,0 +1,28 @@
+import { readFile, stat } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+
+import { detectPage } from '@/lib/imaging/detect/detector';
+import { disposing } from '@/lib/imaging/disposal';
+import { openPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
+import { runCommand } from '@/scripts/support/command';
+import { loadGraphics } from '@/scripts/support/nodeGraphics';
+
+const MAX_PHOTO_EDGE = 4096;
+
+runCommand(async () => {
+  const { positionals: files } = parseArgs({ allowPositionals: true });
+  if (files.length === 0) throw new Error('Usage: detect PHOTO...');
+  for (const file of files) refuseOversizedFile(file, (await stat(file)).size);
+  const graphics = await loadGraphics();
+  const lines: string[] = [];
+  for (const file of files) {
+    const { image } = await openPhoto(graphics, await readFile(file), file, MAX_PHOTO_EDGE);
+    const start = performance.now();
+    const found = disposing((keep) => detectPage(graphics, keep(image)));
+    const ms = Number((performance.now() - start).toFixed(1));
+    const corners = found?.corners.map(({ x, y }) => [x, y].map((value) => Number(value.toFixed(5)))) ?? null;
+    lines.push(JSON.stringify({ file, corners, sure: found?.sure ?? false, ms }));
+  }
+  // Nothing is printed until every photo has been read, so that a failure leaves only its one line.
+  console.log(lines.join('\n'));
+});
