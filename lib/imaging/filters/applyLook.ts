@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Filter, Look } from '@/lib/imaging/edits';
+import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten';
 import type { Graphics } from '@/lib/imaging/graphics';
 import { drawLayer, imageLayer, inStudio, type Layer, type Studio } from '@/lib/imaging/layer';
 
@@ -10,7 +11,7 @@ import { denoise } from './denoise';
 import { light } from './light';
 import { toneMatrix } from './tone';
 
-const FILTER_LAYERS: Record<Filter, (studio: Studio, page: Layer) => Layer> = {
+const FILTER_LAYERS: Record<Filter, (studio: Studio, page: Layer, fullEdge: number) => Layer> = {
   original: (_, page) => page,
   auto: autoBoost,
   color,
@@ -18,8 +19,13 @@ const FILTER_LAYERS: Record<Filter, (studio: Studio, page: Layer) => Layer> = {
   denoise,
 };
 
-export function lookLayer(studio: Studio, page: Layer, { filter, brightness, contrast }: Look): Layer {
-  const filtered = FILTER_LAYERS[filter](studio, page);
+export function lookLayer(
+  studio: Studio,
+  page: Layer,
+  { filter, brightness, contrast }: Look,
+  fullEdge = Math.max(page.size.width, page.size.height),
+): Layer {
+  const filtered = FILTER_LAYERS[filter](studio, page, fullEdge);
   if (brightness === 0 && contrast === 0) return filtered;
   return {
     ...filtered,
@@ -27,9 +33,12 @@ export function lookLayer(studio: Studio, page: Layer, { filter, brightness, con
   };
 }
 
-/** A flattened page of any size with its filter and sliders, ready for the screen. The caller disposes it. */
-export function applyLook(graphics: Graphics, flat: SkImage, look: Look): SkImage {
+/**
+ * A flattened page of any size with its filter and sliders, ready for the screen. The caller disposes it.
+ * `fullEdge` is the long edge of the finished page that this one stands for.
+ */
+export function applyLook(graphics: Graphics, flat: SkImage, look: Look, fullEdge = MAX_PAGE_EDGE): SkImage {
   return inStudio(graphics, (studio) =>
-    graphics.toMemory(drawLayer(graphics, lookLayer(studio, imageLayer(studio, flat), look))),
+    graphics.toMemory(drawLayer(graphics, lookLayer(studio, imageLayer(studio, flat), look, fullEdge))),
   );
 }

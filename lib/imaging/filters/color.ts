@@ -2,40 +2,53 @@ import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/
 
 import { findPaper } from './paper';
 
-/** As shares of the paper's colour. Grain, and print showing through from the back, lie above the white point. */
-const BLACK_POINT = 0.14;
-const WHITE_POINT = 0.9;
+/** The black point stays below the ink, or dark blue and dark red would turn black too. */
+const BLACK_SHARE_OF_INK = 0.7;
+const BLACK_IN_PICTURES = 0.08;
 const BOARD_DIMMING = 0.6;
 
-const EVEN_PAPER = `
-uniform shader page;
+// Alpha carries one minus the black point, so that the full-size pass reads a single map.
+const PAPER_AND_BLACK = `
 uniform shader paper;
+uniform shader hidden;
+uniform half black;
 
 half4 main(float2 at) {
-  half3 share = page.eval(at).rgb / (paper.eval(at).rgb + 0.002);
-  half3 level = saturate((share - ${BLACK_POINT}) * ${1 / (WHITE_POINT - BLACK_POINT)});
-  return half4(level * (0.7 + 0.3 * level), 1);
+  return paper.eval(at) * (1 - mix(black, ${BLACK_IN_PICTURES}, hidden.eval(at).a));
 }`;
 
-const EVEN_BOARD = `
+const LEVELS = `
 uniform shader page;
-uniform shader negative;
+uniform shader map;
+uniform half margin;
+
+half3 levelOf(half3 color, half4 paper) {
+  return saturate(((color * paper.a / (paper.rgb + 0.002) - 1) + paper.a) / (paper.a - margin));
+}`;
+
+const EVEN_PAPER = `${LEVELS}
+half4 main(float2 at) {
+  half3 level = levelOf(page.eval(at).rgb, map.eval(at));
+  return half4(level * (0.75 + 0.25 * level), 1);
+}`;
+
+const EVEN_BOARD = `${LEVELS}
 uniform half3 board;
 
 half4 main(float2 at) {
-  half3 share = (1 - page.eval(at).rgb) / (negative.eval(at).rgb + 0.002);
-  return half4(mix(board, half3(1), saturate((0.96 - share) * 2.2)), 1);
+  return half4(mix(half3(1), board, levelOf(1 - page.eval(at).rgb, map.eval(at))), 1);
 }`;
 
 /** Divides by the local paper colour: shadows go, paper turns white and ink keeps its colour. */
 export function color(studio: Studio, page: Layer): Layer {
-  const paper = findPaper(studio, page);
-  const inputs = [page, imageLayer(studio, settle(studio, paper.color), page.size)];
-  if (!paper.board) return shaderLayer(studio, EVEN_PAPER, inputs);
+  const { board, color: paper, hidden, ink, white } = findPaper(studio, page);
+  const black = board ? ink : ink * BLACK_SHARE_OF_INK;
+  const map = settle(studio, shaderLayer(studio, PAPER_AND_BLACK, [paper, hidden], [black]));
+  const uniforms = [1 - white, ...(board ?? []).map((level) => level * BOARD_DIMMING)];
   return shaderLayer(
     studio,
-    EVEN_BOARD,
-    inputs,
-    paper.board.map((level) => level * BOARD_DIMMING),
+    board ? EVEN_BOARD : EVEN_PAPER,
+    [page, imageLayer(studio, map, page.size)],
+    uniforms,
   );
 }

@@ -3,92 +3,93 @@ import {
   scaleToEdge,
   settle,
   shaderLayer,
-  shrunk,
+  warpedLayer,
   type Layer,
   type Studio,
 } from '@/lib/imaging/layer';
 import { imageFromPixels, readPixels } from '@/lib/imaging/pixels';
 
-import { colorBetween, percentile, samplePage, withLuma, type Sample } from './levels';
-import { hiddenPaper } from './paperCells';
-import { levelsMatrix } from './tone';
+import { colorBetween, samplePage, withLuma } from './levels';
+import { hiddenPaper } from './hiddenPaper';
+import { levelsMatrix, SKSL_LUMA } from './tone';
+import { hasLightWriting, measureInk, type InkLevels } from './writing';
 
 /** The maps have one size whatever the page's, so a thumbnail and a full page get the same light. */
 const MAP_EDGE = 448;
 const CELLS_EDGE = 112;
-/** How much a mark must stand out from both its neighbours, in levels, to count as writing. */
-const MARK_CONTRAST = 10;
-const BRIGHTEST_BOARD = 170;
+/** In map pixels: strokes up to 4 mm wide on A4 are ink. Anything wider is a block. */
+const INK_REACH = 3;
+/** Bare paper in the map of shares, which leaves room above it for grain. */
+export const PAPER_SHARE = 0.8;
 
-// The brightest (sign 1) or darkest (sign -1) pixel along a short line.
-const extremeWithin = (reach: number, pick: 'min' | 'max') => `
+const extremeAlongLine = (pick: 'min' | 'max', reach: number) => `
 uniform shader map;
 uniform float2 direction;
 
 half4 main(float2 at) {
-  half4 extreme = map.eval(at - ${reach}.0 * direction);
+  half4 extreme = map.eval(at - ${reach} * direction);
   for (int i = ${1 - reach}; i <= ${reach}; i++) extreme = ${pick}(extreme, map.eval(at + float(i) * direction));
   return extreme;
 }`;
 
+// A closing erases strokes and leaves a shadow's edge where it was. Shadows are then widened by a pixel:
+// paper that is taken for too dark stays white, while the opposite error draws a grey line.
+const CLOSING = [extremeAlongLine('max', INK_REACH), extremeAlongLine('min', INK_REACH + 1)];
+
 const PATCHED = `
 uniform shader map;
-uniform shader patch;
+uniform shader hiddenPaper;
 
 half4 main(float2 at) {
-  half4 hidden = patch.eval(at);
+  half4 hidden = hiddenPaper.eval(at);
   return hidden + map.eval(at) * (1 - hidden.a);
 }`;
 
+const SHARES = `${SKSL_LUMA}
+uniform shader page;
+uniform shader paper;
+uniform shader hidden;
+
+half4 main(float2 at) {
+  half share = mix(luma(page.eval(at)) / (luma(paper.eval(at)) + 0.002), 1, hidden.eval(at).a);
+  return half4(half3(saturate(${PAPER_SHARE} * share)), 1);
+}`;
+
 /** Small maps of a page. Those of a dark board are negatives, so that chalk counts as ink. */
-export interface Paper {
+export interface Paper extends InkLevels {
   /** The colour of a board that is darker than its writing, or null for paper. */
   board: number[] | null;
-  /** The page itself. */
-  overview: Layer;
   /** The colour that bare paper has at each place, shadows included. */
   color: Layer;
+  /** The brightness of the writing as a share of the paper's. */
+  shares: Layer;
   /** Opaque where a picture or a block of colour hides the paper. */
   hidden: Layer;
 }
 
-function hasLightWriting({ luma }: Sample): boolean {
-  let [peaks, pits] = [0, 0];
-  for (let i = 2; i < luma.length - 2; i++) {
-    const fromLeft = luma[i] - luma[i - 2];
-    const fromRight = luma[i] - luma[i + 2];
-    if (fromLeft > MARK_CONTRAST && fromRight > MARK_CONTRAST) peaks++;
-    else if (fromLeft < -MARK_CONTRAST && fromRight < -MARK_CONTRAST) pits++;
-  }
-  return peaks > 1.5 * pits && percentile(luma, 0.5) < BRIGHTEST_BOARD;
+/** Sampled at twice the map's size, which evens out grain and the camera's halos but keeps strokes dark. */
+function overviewOf(studio: Studio, page: Layer): Layer {
+  const size = scaleToEdge(page.size, MAP_EDGE);
+  const doubled = settle(studio, page, { width: 2 * size.width, height: 2 * size.height });
+  return warpedLayer(studio, doubled, size, [0.5, 0, 0, 0, 0.5, 0, 0, 0, 1], 1);
 }
 
-/**
- * A closing, which erases strokes and leaves the edge of a shadow where it was. Shadows are then widened by a
- * pixel: paper that is taken for too dark stays white, while the other error draws a grey line.
- */
 function withoutInk(studio: Studio, overview: Layer): Layer {
-  let map = overview;
-  for (const source of [extremeWithin(3, 'max'), extremeWithin(4, 'min')]) {
-    for (const direction of [
-      [1, 0],
-      [0, 1],
-    ]) {
-      map = imageLayer(studio, settle(studio, shaderLayer(studio, source, [map], direction)));
-    }
-  }
-  return map;
+  const pass = (source: string, map: Layer, direction: number[]) =>
+    imageLayer(studio, settle(studio, shaderLayer(studio, source, [map], direction)));
+  return CLOSING.reduce((map, source) => pass(source, pass(source, map, [1, 0]), [0, 1]), overview);
 }
 
 export function findPaper(studio: Studio, page: Layer): Paper {
   const sample = samplePage(studio, page);
   const board = hasLightWriting(sample) ? colorBetween(sample, 0.25, 0.6) : null;
-  const positive = { ...page, colorMatrices: board ? [levelsMatrix(-1, 1)] : [] };
-  const size = scaleToEdge(page.size, MAP_EDGE);
-  const doubled = settle(studio, positive, { width: 2 * size.width, height: 2 * size.height });
-  const overview = imageLayer(studio, settle(studio, imageLayer(studio, doubled), size));
+  const overview = overviewOf(studio, board ? { ...page, colorMatrices: [levelsMatrix(-1, 1)] } : page);
   const bare = withoutInk(studio, overview);
-  const cells = withLuma(readPixels(shrunk(studio, settle(studio, bare), CELLS_EDGE)));
-  const hidden = imageLayer(studio, studio.keep(imageFromPixels(studio.graphics, hiddenPaper(cells))), size);
-  return { board, overview, hidden, color: shaderLayer(studio, PATCHED, [bare, hidden]) };
+  const cells = withLuma(readPixels(settle(studio, bare, scaleToEdge(page.size, CELLS_EDGE))));
+  const patch = studio.keep(imageFromPixels(studio.graphics, hiddenPaper(cells)));
+  const hidden = imageLayer(studio, patch, overview.size);
+  const color = shaderLayer(studio, PATCHED, [bare, hidden]);
+  const shares = shaderLayer(studio, SHARES, [overview, color, hidden]);
+  const levels = measureInk(samplePage(studio, shares).luma, 255 * PAPER_SHARE, page.size);
+  return { ...levels, board, color, shares, hidden };
 }
