@@ -1,1 +1,36 @@
-export const camera = {} as const;
+export const camera = {
+  'camera.title': 'Camera',
+  'camera.hint.scan': 'Fit the whole page in view',
+  'camera.hint.card': 'Fit the whole card in view',
+  'camera.hint.text': 'Fit all the text in view',
+  'camera.shutter': 'Take photo',
+  'camera.gallery': 'Gallery',
+  'camera.done': 'Done',
+  'camera.skip': 'Skip',
+  'camera.torch': 'Torch',
+  'camera.outline': 'Live outline',
+  'camera.mode': 'Capture mode',
+  'camera.mode.single': 'Single',
+  'camera.mode.batch': 'Batch',
+  'camera.mode.frontBack': 'Front/back',
+  'camera.promptFront': 'Front side first',
+  'camera.promptBack': 'Now the back side',
+  'camera.full': 'A document holds at most {max} pages. Tap Done to finish this one.',
+  'camera.outlineTooSlow':
+    'This device is too slow for the live outline. Edges are still found in the photo.',
+  'camera.photoName': 'Camera photo',
+  'camera.noPhoto': 'The camera did not deliver the photo. Try again.',
+
+  'camera.denied': 'Camera access is off',
+  'camera.deniedLine':
+    'Flatleaf needs the camera to photograph pages, and they stay on this device. Allow it in Settings, or pick photos from the gallery.',
+  'camera.absent': 'No camera found',
+  'camera.absentLine': 'You can still scan photos from the gallery.',
+  'camera.failed': 'The camera could not start',
+  'camera.failedLine': 'Another app may be using it. Try again, or pick photos from the gallery.',
+  'camera.openSettings': 'Open Settings',
+  'camera.allowByHand':
+    'Allow it in the site settings, beside the browser’s address bar, then reload the page.',
+  'camera.samples': 'Try sample photos',
+  'camera.sampleName': 'Sample photo {number}',
+} as const;

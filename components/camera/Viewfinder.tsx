@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CameraFeed, PreviewProps } from '@/lib/device/camera/feed';
+import { chooseOutline, useOutlineOn } from '@/lib/features/camera/liveOutline';
+import { previewBox } from '@/lib/features/camera/overPreview';
+import { chooseTorch, useTorch } from '@/lib/features/camera/torch';
+import { say } from '@/lib/i18n';
+import type { Size } from '@/lib/imaging/geometry';
+
+import { LiveOutline } from './LiveOutline';
+import { Preview } from './Preview';
+import { Toggle } from './Toggle';
+
+/** A phone's whole sensor. iOS crops the photo to any other shape of preview. */
+const SENSOR_SHAPE: Size = { width: 3, height: 4 };
+
+interface ViewfinderProps extends Pick<PreviewProps, 'active' | 'onState'> {
+  draftId: string;
+  feed?: CameraFeed;
+  /** False while no photo is being lined up, which rests the outline. */
+  aiming: boolean;
+  /** A hidden one still notices when the permission changes. */
+  hidden: boolean;
+}
+
+export function Viewfinder({ draftId, feed, aiming, hidden, active, onState }: ViewfinderProps) {
+  const [shape, setShape] = useState(SENSOR_SHAPE);
+  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
+  const torch = useTorch(draftId);
+  const outlineOn = useOutlineOn();
+  const box = previewBox(shape, room);
+
+  return (
+    <View
+      style={[styles.room, hidden && styles.hidden]}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      <View style={box}>
+        <Preview active={active} torch={torch} onState={onState} onShape={setShape} />
+        <LiveOutline feed={outlineOn && aiming ? feed : undefined} box={box} />
+      </View>
+      {feed && (
+        <View style={styles.toggles}>
+          {feed.hasTorch && (
+            <Toggle
+              label={say('camera.torch')}
+              icon={torch ? 'flashlight' : 'flashlight-off'}
+              on={torch}
+              onChange={(on) => chooseTorch(draftId, on)}
+            />
+          )}
+          <Toggle
+            label={say('camera.outline')}
+            icon="vector-square"
+            on={outlineOn}
+            onChange={chooseOutline}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: 'black',
+  },
+  hidden: { display: 'none' },
+  toggles: { position: 'absolute', top: 8, right: 8, gap: 8 },
+});

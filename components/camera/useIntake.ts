@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { takeIn, takeInFromGallery } from '@/components/scan/scanFlow';
+import type { CameraFeed } from '@/lib/device/camera/feed';
+import { GalleryDenied } from '@/lib/device/pickedFile';
+import { reportError } from '@/lib/features/feedback/notices';
+import { nextToCrop } from '@/lib/features/scan/draft';
+import { useDraftStore } from '@/lib/features/scan/draftStore';
+
+function isLeavingForCrop(): boolean {
+  const { draft } = useDraftStore.getState();
+  return Boolean(draft && nextToCrop(draft));
+}
+
+/** The two ways in for a photo, and which of them is under way. */
+export function useIntake(inForeground: boolean) {
+  const [busyWith, setBusyWith] = useState<'shutter' | 'gallery'>();
+  const [galleryDenied, setGalleryDenied] = useState(false);
+  // The user may be on the way to Settings, and only another try can tell.
+  if (galleryDenied && !inForeground) setGalleryDenied(false);
+
+  async function receive(source: typeof busyWith, work: () => Promise<void>): Promise<void> {
+    setBusyWith(source);
+    try {
+      await work();
+      // This screen stays up while Crop fades in, and a tap then must not make a second page.
+      if (isLeavingForCrop()) return;
+    } catch (error) {
+      if (error instanceof GalleryDenied) setGalleryDenied(true);
+      else reportError(error);
+    }
+    setBusyWith(undefined);
+  }
+
+  return {
+    busyWith,
+    galleryDenied,
+    shoot: (feed: CameraFeed) => receive('shutter', async () => takeIn([await feed.takePhoto()])),
+    pick: () => receive('gallery', takeInFromGallery),
+  };
+}

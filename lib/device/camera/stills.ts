@@ -1,0 +1,48 @@
+import type { CameraCapturedPicture, CameraPictureOptions } from 'expo-camera';
+
+import { graphics } from '@/lib/device/graphics';
+import { decodeOnDevice } from '@/lib/device/photoDecoder';
+import { fileAtUri } from '@/lib/device/pickers';
+import { UserError } from '@/lib/errors';
+import { say } from '@/lib/i18n';
+import { decodeImage } from '@/lib/imaging/decode';
+import { sizeOf } from '@/lib/imaging/pixels';
+
+import { createCaptureQueue } from './captureQueue';
+import { FRAME_EDGE, type CameraFeed } from './feed';
+import { turnOfStill, type Grip } from './orientation';
+
+// Android then writes the camera's own JPEG untouched. iOS always encodes again, and keeps the lens only with `exif`.
+const PHOTO: CameraPictureOptions = { quality: 1, exif: true, skipProcessing: true };
+// A probe is full size too: another `pictureSize` would restart the camera before every photo.
+const PROBE: CameraPictureOptions = { ...PHOTO, quality: 0.3, shutterSound: false };
+
+const fileOf = ({ uri }: CameraCapturedPicture) => fileAtUri(uri, say('camera.photoName'));
+
+export function stillsFeed(
+  takePicture: (options: CameraPictureOptions) => Promise<CameraCapturedPicture>,
+  currentGrip: () => Grip,
+): CameraFeed {
+  const queue = createCaptureQueue(async (late: CameraCapturedPicture) => (await fileOf(late)).release());
+  return {
+    // expo-camera cannot tell, and ignores the torch where there is none.
+    hasTorch: true,
+    pace: { restMs: 250, slowMs: 2500 },
+    takePhoto: () =>
+      queue
+        .photo(() => takePicture(PHOTO))
+        .then(fileOf, (cause: unknown) => {
+          throw new UserError(say('camera.noPhoto'), { cause });
+        }),
+    async grabFrame() {
+      const grip = currentGrip();
+      const still = await queue.probe(() => takePicture(PROBE));
+      if (!still) return null;
+      const file = await fileOf(still);
+      const bytes = await file.read().finally(file.release);
+      // The system shrinks it off the JavaScript thread, and the shutter is free meanwhile.
+      const image = decodeImage(graphics, await decodeOnDevice(bytes, FRAME_EDGE));
+      return { image, turn: turnOfStill(sizeOf(image), still.exif?.Orientation, grip) };
+    },
+  };
+}

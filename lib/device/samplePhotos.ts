@@ -1,0 +1,2 @@
+/** Phones have a camera, so their bundles carry no samples. */
+export const SAMPLE_PHOTO_URIS: string[] = [];

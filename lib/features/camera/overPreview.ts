@@ -1,0 +1,18 @@
+import type { Rotation } from '@/lib/imaging/edits';
+import { mapQuad, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
+
+const TURNED: Record<Rotation, (point: Point) => Point> = {
+  0: (point) => point,
+  90: ({ x, y }) => ({ x: 1 - y, y: x }),
+  180: ({ x, y }) => ({ x: 1 - x, y: 1 - y }),
+  270: ({ x, y }) => ({ x: y, y: 1 - x }),
+};
+
+/** From fractions of a frame to fractions of the preview. */
+export const overPreview = (corners: Quad, turn: Rotation): Quad => mapQuad(corners, TURNED[turn]);
+
+/** The largest box of that shape in the room: the preview is never cropped, so it shows just what the photo will. */
+export function previewBox(shape: Size, room: Size): Size {
+  const scale = Math.min(room.width / shape.width, room.height / shape.height);
+  return { width: shape.width * scale, height: shape.height * scale };
+}
