@@ -7,6 +7,8 @@ import { shrinkToEdge } from '@/lib/imaging/geometry';
 import { drawLayer, imageLayer, inStudio } from '@/lib/imaging/layer';
 import { sizeOf } from '@/lib/imaging/pixels';
 
+import { afterUiThread } from './uiThread';
+
 /** The stage of a large phone, in pixels. */
 const SCREEN_EDGE = 1400;
 const PREVIEW_EDGE = 320;
@@ -32,7 +34,7 @@ export function useCropPhoto(path: string): CropPhoto | null | undefined {
     let wanted = true;
     const copies: SkImage[] = [];
     const loan = borrowPhoto(path);
-    const shown = loan
+    loan
       .then(({ image: full }) => {
         if (!wanted) return;
         copies.push(smallerCopy(full, SCREEN_EDGE));
@@ -43,10 +45,9 @@ export function useCropPhoto(path: string): CropPhoto | null | undefined {
 
     return () => {
       wanted = false;
-      // By the time this runs the canvases have unmounted too, and a phone's hold their own references.
-      void shown.then(async () => {
+      afterUiThread(() => {
         copies.forEach((copy) => copy.dispose());
-        (await loan.catch(() => null))?.release();
+        loan.then(({ release }) => release()).catch(() => {});
       });
     };
   }, [path]);

@@ -22,6 +22,11 @@ export interface Drag {
 /** Must put the outcome in the draft before it returns. `dropped` equals `start` after a mere tap. */
 export type Drop = (handle: Handle, start: Quad, dropped: Quad) => void;
 
+function now(): number {
+  'worklet';
+  return Date.now();
+}
+
 /** The gesture that moves the handles. It runs on the UI thread, and React hears only of the drop. */
 export function useHandleDrag(live: LiveCorners, stage: Size, view: PhotoView, onDrop: Drop) {
   const { target, progress, openTouches } = live;
@@ -54,7 +59,7 @@ export function useHandleDrag(live: LiveCorners, stage: Size, view: PhotoView, o
       touchId: id,
       start,
       grip,
-      trail: [{ x, y, ms: Date.now() }],
+      trail: [{ x, y, ms: now() }],
       lens: placeLens(grip, stage, null),
     });
   };
@@ -64,7 +69,7 @@ export function useHandleDrag(live: LiveCorners, stage: Size, view: PhotoView, o
     const held = drag.get();
     const touch = changedTouches.find(({ id }) => id === held?.touchId);
     if (!held || !touch) return;
-    const finger = { x: touch.x, y: touch.y, ms: Date.now() };
+    const finger = { x: touch.x, y: touch.y, ms: now() };
     follow(held, finger);
     drag.set({ ...held, trail: extendTrail(held.trail, finger), lens: placeLens(finger, stage, held.lens) });
   };
@@ -73,7 +78,7 @@ export function useHandleDrag(live: LiveCorners, stage: Size, view: PhotoView, o
     'worklet';
     const held = drag.get();
     if (!held) return;
-    follow(held, restingPoint(held.trail, Date.now()));
+    follow(held, restingPoint(held.trail, now()));
     drag.set(null);
     scheduleOnRN(finishTouch, held.handle, held.start, target.get());
   };

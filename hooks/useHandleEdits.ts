@@ -1,17 +1,55 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { useRef } from 'react';
 
+import { graphics } from '@/lib/device/graphics';
+import { tick } from '@/lib/device/haptics';
 import { attempt } from '@/lib/features/feedback/notices';
 import { draftPage } from '@/lib/features/scan/draftStore';
-import type { Point, Quad } from '@/lib/imaging/geometry';
-import { moveHandle, type Handle } from '@/lib/imaging/handles';
-import { fromView, toView, type PhotoView } from '@/lib/imaging/handlesView';
+import { editCrop } from '@/lib/features/scan/editing';
+import { snapCorner, snapSide } from '@/lib/imaging/detect/snap';
+import { distance, type Point, type Quad } from '@/lib/imaging/geometry';
+import { handlePoint, isAllowed, isCorner, moveHandle, type Handle } from '@/lib/imaging/handles';
+import { SNAP_REACH, welcomesSnap } from '@/lib/imaging/handlesRelease';
+import { fromView, storedHandle, toView, type PhotoView } from '@/lib/imaging/handlesView';
 
 import type { EditCrop } from './useCropHistory';
 
+/** The corners with the handle on a real edge close by, or null. A drop stands even if the search fails. */
+function findEdge(photo: SkImage, view: PhotoView, handle: Handle, corners: Quad): Quad | null {
+  const snap = isCorner(handle) ? snapCorner : snapSide;
+  const reach = SNAP_REACH / Math.max(view.width, view.height);
+  try {
+    const snapped = snap(graphics, photo, corners, storedHandle(handle, view) % 4, reach);
+    return snapped && isAllowed(toView(snapped, view), toView(corners, view), view) ? snapped : null;
+  } catch {
+    return null;
+  }
+}
+
 /** Turns what was done to a handle into an edit of the page. */
 export function useHandleEdits(pageId: string, photo: SkImage, view: PhotoView, edit: EditCrop) {
+  /** The handles that had an edge within reach when they were last dropped. */
+  const offered = useRef(new Set<number>());
+
+  function settle(handle: Handle, start: Quad, dropped: Quad): Quad {
+    const placeIn = (corners: Quad) => handlePoint(toView(corners, view), handle);
+    if (distance(placeIn(start), placeIn(dropped)) < 1e-6) return start;
+    const key = storedHandle(handle, view);
+    const wasOffered = offered.current.delete(key);
+    const snapped = findEdge(photo, view, handle, dropped);
+    if (!snapped) return dropped;
+    offered.current.add(key);
+    if (!welcomesSnap(placeIn(start), placeIn(dropped), placeIn(snapped), wasOffered)) return dropped;
+    tick();
+    return snapped;
+  }
+
   function drop(handle: Handle, start: Quad, dropped: Quad) {
-    void attempt(() => edit({ corners: dropped }));
+    void attempt(() => {
+      const corners = settle(handle, start, dropped);
+      // The detector may have answered during the touch. Undo leads back to what the user saw.
+      return Promise.all([editCrop(pageId, { corners: start }), edit({ corners })]);
+    });
   }
 
   function nudge(handle: Handle, by: Point) {

@@ -8,6 +8,7 @@ import type { Quad } from '@/lib/imaging/geometry';
 import { photoToPage, trueAspect } from '@/lib/imaging/perspective';
 import { sizeOf } from '@/lib/imaging/pixels';
 
+import type { Placement } from './liveDrawing';
 import { LiveImage } from './LiveImage';
 
 export const PREVIEW = { width: 68, height: 68 };
@@ -21,21 +22,20 @@ interface FlatPreviewProps {
 
 export function FlatPreview({ image, corners, crop: { rotation, focalLength } }: FlatPreviewProps) {
   const photo = sizeOf(image);
-  const page = useDerivedValue(() => {
-    const aspect = trueAspect(photo, { corners: corners.get(), rotation, focalLength });
+  const placement = useDerivedValue<Placement>(() => {
+    const crop = { corners: corners.get(), rotation, focalLength };
+    const aspect = trueAspect(photo, crop);
     const [width, height] = [PREVIEW.width * Math.min(1, aspect), PREVIEW.height / Math.max(1, aspect)];
-    return { x: (PREVIEW.width - width) / 2, y: (PREVIEW.height - height) / 2, width, height };
-  });
-  const matrix = useDerivedValue(() => {
-    const area = page.get();
-    const toPage = photoToPage(photo, { corners: corners.get(), rotation, focalLength }, area);
-    const shifts = [area.x, area.y, 0];
-    return toPage.map((value, index) => value + shifts[Math.floor(index / 3)] * toPage[6 + (index % 3)]);
+    const page = { x: (PREVIEW.width - width) / 2, y: (PREVIEW.height - height) / 2, width, height };
+    const toPage = photoToPage(photo, crop, page);
+    const shifts = [page.x, page.y, 0];
+    const matrix = toPage.map((value, at) => value + shifts[Math.floor(at / 3)] * toPage[6 + (at % 3)]);
+    return { matrix, clip: page };
   });
 
   return (
     <View accessible role="img" aria-label={say('crop.preview')} style={PREVIEW}>
-      <LiveImage image={image} size={PREVIEW} matrix={matrix} clip={page} />
+      <LiveImage image={image} size={PREVIEW} placement={placement} />
     </View>
   );
 }

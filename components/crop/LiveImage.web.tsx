@@ -1,44 +1,36 @@
-import type { JsiSkImage } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkImage';
+import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
 import { useLayoutEffect, useRef } from 'react';
 import { startMapper, stopMapper } from 'react-native-reanimated';
 
-import type { LiveImageProps } from './liveImageProps';
+import { afterUiThread } from '@/hooks/uiThread';
+
+import { drawPlaced, type LiveImageProps } from './liveDrawing';
 
 const DENSITY = 2;
 
 /**
- * Draws in software, straight from the image's pixels. Skia's own Canvas would open a WebGL context, upload
- * the whole photo to it, and keep the photo alive in pictures that it never frees.
+ * Draws in software, straight from the image's pixels. Skia's Canvas would open a WebGL context, upload the
+ * whole photo to it, and keep the photo alive in pictures that it never frees.
  */
-export function LiveImage({ image, size: { width, height }, matrix, clip }: LiveImageProps) {
+export function LiveImage({ image, size: { width, height }, placement }: LiveImageProps) {
   const element = useRef<HTMLCanvasElement>(null);
 
   useLayoutEffect(() => {
     const surface = element.current && CanvasKit.MakeSWCanvasSurface(element.current);
     if (!surface) return;
-    const canvas = surface.getCanvas();
-    const draw = () => {
+    const canvas = new JsiSkCanvas(CanvasKit, surface.getCanvas());
+    canvas.scale(DENSITY, DENSITY);
+    const mapper = startMapper(() => {
       canvas.clear(CanvasKit.TRANSPARENT);
-      canvas.save();
-      canvas.scale(DENSITY, DENSITY);
-      const area = clip?.get() ?? { x: 0, y: 0, width, height };
-      canvas.clipRect(
-        CanvasKit.XYWHRect(area.x, area.y, area.width, area.height),
-        CanvasKit.ClipOp.Intersect,
-        true,
-      );
-      canvas.concat(matrix.get());
-      const pixels = (image as JsiSkImage).ref;
-      canvas.drawImageOptions(pixels, 0, 0, CanvasKit.FilterMode.Linear, CanvasKit.MipmapMode.None);
-      canvas.restore();
+      drawPlaced(canvas, image, placement.get());
       surface.flush();
-    };
-    const mapper = startMapper(draw, [matrix, clip]);
+    }, [placement]);
+
     return () => {
       stopMapper(mapper);
-      surface.dispose();
+      afterUiThread(() => surface.dispose());
     };
-  }, [image, width, height, matrix, clip]);
+  }, [image, width, height, placement]);
 
   return <canvas ref={element} width={width * DENSITY} height={height * DENSITY} style={{ width, height }} />;
 }

@@ -7,7 +7,7 @@ import type { Drag } from '@/hooks/useHandleDrag';
 import { useTheme } from '@/hooks/useTheme';
 import { mapQuad, type Quad } from '@/lib/imaging/geometry';
 import { handlePoint } from '@/lib/imaging/handles';
-import { imageToView, LENS_RADIUS, type PhotoView } from '@/lib/imaging/handlesView';
+import { imageToView, LENS_RADIUS, toView, type PhotoView } from '@/lib/imaging/handlesView';
 import { sizeOf } from '@/lib/imaging/pixels';
 
 import { LiveImage } from './LiveImage';
@@ -23,23 +23,24 @@ interface MagnifierProps {
   /** At full size. */
   photo: SkImage;
   view: PhotoView;
-  quad: DerivedValue<Quad>;
+  corners: DerivedValue<Quad>;
   drag: DerivedValue<Drag | null>;
 }
 
 /** Stays mounted while hidden, so that a phone has the photo on its GPU before the first touch. */
-export function Magnifier({ photo, view, quad, drag }: MagnifierProps) {
+export function Magnifier({ photo, view, corners, drag }: MagnifierProps) {
   const { colors } = useTheme();
   const photoSize = sizeOf(photo);
+  const quad = useDerivedValue(() => toView(corners.get(), view));
   const shift = useDerivedValue(() => {
     const { x, y } = handlePoint(quad.get(), drag.get()?.handle ?? 0);
     return { x: LENS_RADIUS - x * ZOOM, y: LENS_RADIUS - y * ZOOM };
   });
-  const matrix = useDerivedValue(() => imageToView(photoSize, view, ZOOM, shift.get()));
+  const placement = useDerivedValue(() => ({ matrix: imageToView(photoSize, view, ZOOM, shift.get()) }));
   const enlarged = useDerivedValue(() =>
     mapQuad(quad.get(), ({ x, y }) => ({ x: x * ZOOM + shift.get().x, y: y * ZOOM + shift.get().y })),
   );
-  const placement = useAnimatedStyle(() => {
+  const pose = useAnimatedStyle(() => {
     const { x, y } = drag.get()?.lens ?? { x: LENS_RADIUS, y: LENS_RADIUS };
     return {
       opacity: drag.get() ? 1 : 0,
@@ -51,9 +52,9 @@ export function Magnifier({ photo, view, quad, drag }: MagnifierProps) {
     <Animated.View
       testID="crop-magnifier"
       aria-hidden
-      style={[styles.lens, { backgroundColor: colors.screen }, placement]}
+      style={[styles.lens, { backgroundColor: colors.screen }, pose]}
     >
-      <LiveImage image={photo} size={LENS} matrix={matrix} />
+      <LiveImage image={photo} size={LENS} placement={placement} />
       <Outline quad={enlarged} size={LENS} dimming={0.2} />
       <Svg {...LENS} style={StyleSheet.absoluteFill}>
         <Path d={CROSSHAIR} stroke={colors.screen} strokeWidth={3.5} strokeLinecap="round" />

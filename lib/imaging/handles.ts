@@ -65,13 +65,13 @@ export function isAllowed(quad: Quad, start: Quad, photo: Size): boolean {
 }
 
 /** As near to the target as the limits allow, so a blocked corner slides along them and does not stick. */
-function moveCorner(start: Quad, corner: Handle, by: Point, photo: Size): Quad {
+function moveCorner(start: Quad, corner: number, by: Point, photo: Size): Quad {
   'worklet';
   const placedAt = (point: Point) => mapQuad(start, (old, index) => (index === corner ? point : old));
   const target = clampTo(photo, { x: start[corner].x + by.x, y: start[corner].y + by.y });
   if (isAllowed(placedAt(target), start, photo)) return placedAt(target);
 
-  let best = start[corner % 4];
+  let best = start[corner];
   let step = distance(best, target) / 2;
   while (step > FINEST_STEP) {
     const { x, y } = best;

@@ -7,6 +7,8 @@ export interface Sample extends Point {
 /** A fingertip rolls a few points in the moment that it leaves the glass. */
 const LIFT_MS = 80;
 const LIFT_SLIP = 6;
+/** In screen points: about how far a hurried finger misses by. */
+export const SNAP_REACH = 14;
 /** A drag this long is a fresh try at an edge, where a shorter one is a correction. */
 const FRESH_TRY = 48;
 

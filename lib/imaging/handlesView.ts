@@ -1,5 +1,6 @@
 import type { Rotation } from './edits';
 import { distance, mapQuad, toFractions, toPixels, type Point, type Quad, type Size } from './geometry';
+import type { Handle } from './handles';
 
 /** The photo as the editor shows it: turned, and fitted into the stage. */
 export interface PhotoView extends Size {
@@ -53,6 +54,11 @@ export function fromView(quad: Quad, view: PhotoView): Quad {
     x: Math.min(Math.max(x, 0), 1),
     y: Math.min(Math.max(y, 0), 1),
   }));
+}
+
+/** The number that a handle on screen has in the stored, unturned photo. */
+export function storedHandle(handle: Handle, view: PhotoView): number {
+  return handle - (handle % 4) + ((handle + 4 - view.rotation / 90) % 4);
 }
 
 /** Row-major 3×3, from an image's pixels to the view, enlarged `zoom` times and then shifted. */
