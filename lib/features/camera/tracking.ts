@@ -53,9 +53,9 @@ export function trackOutline(feed: CameraFeed, { detect, onOutline, onTooSlow }:
     const began = Date.now();
     const workMs = await look().catch(() => null);
     if (stopped) return;
-    if (workMs === null) show(null);
     strikes = workMs === null || Date.now() - began > feed.pace.slowMs ? strikes + 1 : 0;
     if (strikes === STRIKES) return onTooSlow();
+    if (workMs === null) show(null);
     // Capped, so that compiling the shaders does not hold up the second look for long.
     const restMs = Math.min(REST_PER_WORK * (workMs ?? 0), feed.pace.slowMs);
     timer = setTimeout(lookAndRest, Math.max(feed.pace.restMs, restMs));

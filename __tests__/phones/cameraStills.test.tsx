@@ -1,0 +1,49 @@
+import { filesIn, leaveInCache, phone, resetPhone } from '@/__tests__/support/phone';
+import { PROBE_TIMEOUT_MS } from '@/lib/device/camera/captureQueue';
+import { FRAME_EDGE } from '@/lib/device/camera/feed';
+import { USUAL_GRIP } from '@/lib/device/camera/orientation';
+import { stillsFeed } from '@/lib/device/camera/stills';
+
+beforeEach(resetPhone);
+afterEach(() => jest.useRealTimers());
+
+const still = (bytes = phone.scene, exif = {}) => ({ uri: leaveInCache('Camera', '.jpg', bytes), exif });
+const feedOf = (takePicture) => stillsFeed(takePicture, () => USUAL_GRIP);
+
+it('takes a silent probe, shrinks it, reads its turn and leaves no file', async () => {
+  const takePicture = jest.fn(async () => still(phone.scene, { Orientation: 8 }));
+  const { image, turn } = await feedOf(takePicture).grabFrame();
+  expect(takePicture).toHaveBeenCalledWith(expect.objectContaining({ shutterSound: false }));
+  expect([image.width(), image.height(), turn]).toEqual([0.75 * FRAME_EDGE, FRAME_EDGE, 180]);
+  expect(filesIn('cache')).toEqual([]);
+});
+
+it('deletes a probe that cannot be decoded', async () => {
+  await expect(feedOf(async () => still(phone.scene.slice(0, 200))).grabFrame()).rejects.toThrow();
+  expect(filesIn('cache')).toEqual([]);
+});
+
+it('deletes a probe that arrives after it was given up', async () => {
+  jest.useFakeTimers();
+  let deliver;
+  const frame = feedOf(() => new Promise((resolve) => (deliver = resolve))).grabFrame();
+  await Promise.all([expect(frame).rejects.toThrow(), jest.advanceTimersByTimeAsync(PROBE_TIMEOUT_MS)]);
+  deliver(still());
+  expect(filesIn('cache')).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(filesIn('cache')).toEqual([]);
+});
+
+it('hands the photo over as the camera wrote it, with its EXIF', async () => {
+  const takePicture = jest.fn(async () => still());
+  const photo = await feedOf(takePicture).takePhoto();
+  expect(takePicture).toHaveBeenCalledWith({ quality: 1, exif: true, skipProcessing: true });
+  expect((await photo.read()).join()).toBe(phone.scene.join());
+  await photo.release();
+  expect(filesIn('cache')).toEqual([]);
+});
+
+it('says in plain words when the camera fails', async () => {
+  const feed = feedOf(() => Promise.reject(new Error('ERR_IMAGE_CAPTURE_FAILED')));
+  await expect(feed.takePhoto()).rejects.toThrow('The camera did not deliver the photo. Try again.');
+});
