@@ -48,8 +48,8 @@ export function handleAccess(handle: Handle, position: Point, onNudge: (by: Poin
     'aria-valuenow': outwards.x ? across : down,
     'aria-valuetext': say('crop.position', { across, down }),
     accessibilityActions: [
-      { name: 'increment' },
-      { name: 'decrement' },
+      { name: 'increment', label: say('crop.move.outwards') },
+      { name: 'decrement', label: say('crop.move.inwards') },
       ...ways.map((way) => ({ name: way, label: say(`crop.move.${way}`) })),
     ],
     onAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {

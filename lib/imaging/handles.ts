@@ -10,9 +10,9 @@ export const GRAB_REACH = 64;
 export const SHORTEST_SIDE = 28;
 /** Corners stay between 20° and 160°, so the shape never looks like a triangle or a sliver. */
 export const SHARPEST_SINE = Math.sin(Math.PI / 9);
-const FINEST_STEP = 0.05;
-/** Straight at the finger first, then ever more sideways, in radians. */
-const DETOURS = [0, 0.7, -0.7, 1.3, -1.3];
+const HALVINGS = 18;
+const ACROSS = { x: 1, y: 0 };
+const LEGS = [{ x: 1, y: 1 }, ACROSS, { x: 0, y: 1 }, ACROSS];
 
 export function isCorner(handle: Handle): boolean {
   'worklet';
@@ -64,31 +64,32 @@ export function isAllowed(quad: Quad, start: Quad, photo: Size): boolean {
   return isInside && soundness(quad) >= Math.min(1, soundness(start)) - 1e-9;
 }
 
-/** As near to the target as the limits allow, so a blocked corner slides along them and does not stick. */
-function moveCorner(start: Quad, corner: number, by: Point, photo: Size): Quad {
+/** The shape after as much of a move as the limits allow. `after` gives the shape after a part of it. */
+function furthest(after: (part: Point) => Quad, by: Point, start: Quad, photo: Size): Quad {
   'worklet';
-  const placedAt = (point: Point) => mapQuad(start, (old, index) => (index === corner ? point : old));
-  const target = clampTo(photo, { x: start[corner].x + by.x, y: start[corner].y + by.y });
-  if (isAllowed(placedAt(target), start, photo)) return placedAt(target);
-
-  let best = start[corner];
-  let step = distance(best, target) / 2;
-  while (step > FINEST_STEP) {
-    const { x, y } = best;
-    const heading = Math.atan2(target.y - y, target.x - x);
-    // A step must gain a share of its length, which bounds the number of steps.
-    const goal = distance(best, target) - step / 8;
-    const next = DETOURS.map((detour) => ({
-      x: x + step * Math.cos(heading + detour),
-      y: y + step * Math.sin(heading + detour),
-    })).find((point) => distance(point, target) < goal && isAllowed(placedAt(point), start, photo));
-    if (next) best = next;
-    else step /= 2;
+  const whole = after(by);
+  if (isAllowed(whole, start, photo)) return whole;
+  let share = 0;
+  for (let halving = 1; halving <= HALVINGS; halving++) {
+    const tried = share + 0.5 ** halving;
+    if (isAllowed(after({ x: by.x * tried, y: by.y * tried }), start, photo)) share = tried;
   }
-  return placedAt(best);
+  return after({ x: by.x * share, y: by.y * share });
 }
 
-/** The side, moved outwards. Its ends follow the neighbouring sides, or the photo's edge once they reach it. */
+/** Straight towards the finger, then along each axis, so that a blocked corner slides and does not stick. */
+function moveCorner(start: Quad, corner: number, by: Point, photo: Size): Quad {
+  'worklet';
+  const target = clampTo(photo, { x: start[corner].x + by.x, y: start[corner].y + by.y });
+  return LEGS.reduce((quad, leg) => {
+    const { x, y } = quad[corner];
+    const after = (part: Point) =>
+      mapQuad(quad, (old, index) => (index === corner ? { x: x + part.x, y: y + part.y } : old));
+    return furthest(after, { x: (target.x - x) * leg.x, y: (target.y - y) * leg.y }, start, photo);
+  }, start);
+}
+
+/** The side, shifted. Its ends follow the neighbouring sides, or the photo's edge once they reach it. */
 function shiftSide(start: Quad, side: Handle, shift: Point, photo: Size): Quad {
   'worklet';
   const [from, to] = endsOf(start, side).map(({ x, y }) => ({ x: x + shift.x, y: y + shift.y }));
@@ -103,19 +104,9 @@ function shiftSide(start: Quad, side: Handle, shift: Point, photo: Size): Quad {
   });
 }
 
-function moveSide(start: Quad, side: Handle, by: Point, photo: Size): Quad {
-  'worklet';
-  const shifted = (share: number) => shiftSide(start, side, { x: by.x * share, y: by.y * share }, photo);
-  if (isAllowed(shifted(1), start, photo)) return shifted(1);
-  let share = 0;
-  for (let step = 0.5; step > 1e-9; step /= 2) {
-    if (isAllowed(shifted(share + step), start, photo)) share += step;
-  }
-  return shifted(share);
-}
-
 /** The shape after a handle is pulled `by` some way from `start`. A side keeps its direction. */
 export function moveHandle(start: Quad, handle: Handle, by: Point, photo: Size): Quad {
   'worklet';
-  return (isCorner(handle) ? moveCorner : moveSide)(start, handle, by, photo);
+  if (isCorner(handle)) return moveCorner(start, handle, by, photo);
+  return furthest((part) => shiftSide(start, handle, part, photo), by, start, photo);
 }

@@ -22,6 +22,8 @@ export const crop = {
   'crop.bottom': 'Bottom side',
   'crop.left': 'Left side',
   'crop.position': '{across}% across, {down}% down',
+  'crop.move.outwards': 'Move outwards',
+  'crop.move.inwards': 'Move inwards',
   'crop.move.left': 'Move left',
   'crop.move.right': 'Move right',
   'crop.move.up': 'Move up',
