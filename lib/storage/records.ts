@@ -1,0 +1,94 @@
+import type { Crop, Look } from '@/lib/imaging/edits';
+import type { PageSize, Quality } from '@/lib/pdf/options';
+
+// Times are milliseconds since 1970. Paths are relative to the file store's root.
+
+export interface Folder {
+  id: string;
+  name: string;
+  parentId: string | null;
+  createdAt: number;
+}
+
+export interface Category {
+  id: string;
+  name: string;
+  color: string;
+}
+
+export const DOCUMENT_FORMATS = ['pdf', 'images'] as const;
+
+export interface Document {
+  id: string;
+  name: string;
+  /** The name without case or accents, which SQLite cannot work out itself. */
+  searchName: string;
+  kind: 'scan' | 'ocr' | 'note' | 'import' | 'wallet';
+  format: (typeof DOCUMENT_FORMATS)[number];
+  folderId: string | null;
+  categoryId: string | null;
+  /** The PDF, or the first image of an images document. */
+  filePath: string;
+  thumbnailPath: string | null;
+  sizeBytes: number;
+  pageCount: number;
+  pageSize: PageSize;
+  headerText: string | null;
+  isProtected: boolean;
+  quality: Quality;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export const SIDES = ['front', 'back'] as const;
+export type Side = (typeof SIDES)[number];
+
+export interface Page extends Crop, Look {
+  id: string;
+  documentId: string;
+  index: number;
+  originalPath: string;
+  processedPath: string;
+  side: Side | null;
+}
+
+export interface Note {
+  id: string;
+  title: string;
+  body: string;
+  source: 'typed' | 'ocr' | 'import';
+  createdAt: number;
+  updatedAt: number;
+}
+
+export const CARD_TYPES = ['id', 'licence', 'certificate', 'degree', 'other'] as const;
+
+export interface WalletCard {
+  id: string;
+  name: string;
+  type: (typeof CARD_TYPES)[number];
+  frontPath: string;
+  backPath: string | null;
+  createdAt: number;
+}
+
+/** At most one link is set. Deleting what it points at clears the link and keeps the entry. */
+export interface ShareRecord {
+  id: string;
+  documentId: string | null;
+  noteId: string | null;
+  cardId: string | null;
+  /** Text shared straight from OCR, which has no other home. */
+  textPath: string | null;
+  fileName: string;
+  format: 'pdf' | 'txt' | 'images';
+  sharedAt: number;
+}
+
+export interface Settings {
+  defaultPageSize: PageSize;
+  defaultQuality: Quality;
+  autoBoost: boolean;
+  torchDefault: boolean;
+  liveOutline: boolean;
+}
