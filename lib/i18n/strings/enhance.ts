@@ -1,1 +1,17 @@
-export const enhance = {} as const;
+export const enhance = {
+  'enhance.title': 'Enhance',
+  'enhance.preview': 'Preview of the page',
+  'enhance.filter': 'Filter',
+  'enhance.filter.original': 'Original',
+  'enhance.filter.auto': 'Auto boost',
+  'enhance.filter.color': 'Colour',
+  'enhance.filter.light': 'Light/B&W',
+  'enhance.filter.denoise': 'Denoise',
+  'enhance.brightness': 'Brightness',
+  'enhance.contrast': 'Contrast',
+  'enhance.applyToAll': 'Apply to all pages',
+  'enhance.applied': 'Applied to {pages}.',
+  'enhance.previousPage': 'Previous page',
+  'enhance.nextPage': 'Next page',
+  'enhance.next': 'Next',
+} as const;

@@ -1,1 +1,26 @@
-export const notes = {} as const;
+export const notes = {
+  'notes.title': 'Notes',
+  'notes.subtitle': 'Write text, then share it or make a PDF',
+  'notes.empty': 'No notes yet',
+  'notes.emptyLine': 'Write one, or save text from a photo or a file.',
+  'notes.new': 'New note',
+  'notes.editor': 'Note',
+  'notes.savedAsYouType': 'Saved as you type',
+  'notes.untitled': 'Untitled note',
+  'notes.titleField': 'Title',
+  'notes.bodyField': 'Text',
+  'notes.tooLong':
+    'A note holds at most 100,000 characters, so that text was not added. A longer file can still become a PDF.',
+  'notes.shareText': 'Share text',
+  'notes.exportPdf': 'Export PDF',
+  'notes.saveAs': 'Save as note',
+  'notes.savedAs': 'Saved to Notes.',
+  'notes.makePdf': 'Make PDF',
+  'notes.unsavedTitle': 'This note could not be saved',
+  'notes.leaveAnyway': 'Leave without it',
+
+  'reader.subtitle': 'File reader',
+  'reader.opening': 'Opening the file…',
+  'reader.empty': 'This file is empty',
+  'reader.emptyLine': 'There is no text in it to show.',
+} as const;

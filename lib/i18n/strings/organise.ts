@@ -1,1 +1,32 @@
-export const organise = {} as const;
+export const organise = {
+  'organise.title': 'Folders and categories',
+  'organise.subtitle': 'Create, rename and delete them',
+
+  'folder.label': 'Folder',
+  'folder.all': 'Folders',
+  'folder.top': 'All documents',
+  'folder.new': 'New folder',
+  'folder.newInside': 'New subfolder',
+  'folder.moveTo': 'Move to',
+  'folder.moved': 'Moved “{name}”.',
+  'folder.intoItself': 'A folder cannot move into itself.',
+  'folder.deleteMessage':
+    'Everything in it goes too (subfolders: {folders}, documents: {documents}). This cannot be undone.',
+
+  'category.label': 'Category',
+  'category.all': 'Categories',
+  'category.any': 'All',
+  'category.none': 'No category',
+  'category.new': 'New category',
+  'category.edit': 'Edit category',
+  'category.delete': 'Delete {name}',
+  'category.deleteMessage': 'Its documents stay, without a category.',
+  'category.taken': 'There is already a category called “{name}”.',
+  'category.color': 'Colour',
+  'category.color.red': 'Red',
+  'category.color.green': 'Green',
+  'category.color.amber': 'Amber',
+  'category.color.violet': 'Violet',
+  'category.color.indigo': 'Indigo',
+  'category.color.sky': 'Sky',
+} as const;

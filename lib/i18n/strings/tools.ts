@@ -1,1 +1,20 @@
-export const tools = {} as const;
+export const tools = {
+  'tools.images': 'Images to PDF',
+  'tools.imagesDetail': 'Pick photos from the gallery',
+  'tools.ocr': 'Image to text',
+  'tools.ocrDetail': 'Read the words in a photo',
+  'tools.import': 'Import file',
+  'tools.importDetail': 'Open a text or HTML file',
+  'tools.addPdf': 'Add PDF',
+  'tools.addPdfDetail': 'Copy a PDF into your documents',
+  'tools.addingPdf': 'Adding the PDF…',
+  'tools.compress': 'Compress PDF',
+  'tools.compressDetail': 'Make a document smaller',
+  'tools.protect': 'Protect PDF',
+  'tools.protectDetail': 'Lock a document with a password',
+  'tools.create': 'Create',
+  'tools.manage': 'Manage',
+  'tools.pick': 'Choose a document',
+  'tools.noPdfs': 'No PDFs to choose from',
+  'tools.noPdfsLine': 'Scan a page or add a PDF first.',
+} as const;

@@ -1,1 +1,16 @@
-export const wallet = {} as const;
+export const wallet = {
+  'wallet.empty': 'No cards yet',
+  'wallet.emptyLine': 'Keep your ID, licences and certificates here, ready to show or share.',
+  'wallet.add': 'Add card',
+  'wallet.newCard': 'New card',
+  'wallet.newCardSubtitle': 'Name it and choose its type',
+  'wallet.addBack': 'Add the back',
+  'wallet.recrop': 'Recrop: {side}',
+  'wallet.flip': 'Flip',
+  'wallet.type': 'Type',
+  'wallet.type.id': 'ID card',
+  'wallet.type.licence': 'Licence',
+  'wallet.type.certificate': 'Certificate',
+  'wallet.type.degree': 'Degree',
+  'wallet.type.other': 'Other',
+} as const;

@@ -1,0 +1,60 @@
+import { graphics } from '@/lib/device/graphics';
+import { newId } from '@/lib/device/ids';
+import { stopIfCancelled, type Job } from '@/lib/job';
+import type { Quality } from '@/lib/pdf/options';
+import { commit, library } from '@/lib/storage/library';
+import { withNewFiles } from '@/lib/storage/newFiles';
+import type { Document } from '@/lib/storage/records';
+
+import { insertDocument } from './documents';
+import { loadPdfTools } from './loadPdfTools';
+import { storePdf } from './storePdf';
+
+/** A document with its PDF read into memory, decrypted if `password` is set. */
+export interface OpenedPdf {
+  document: Document;
+  pdf: Uint8Array;
+  password?: string;
+}
+
+export const COMPRESS_TARGETS = ['copy', 'replace'] as const;
+export type CompressTarget = (typeof COMPRESS_TARGETS)[number];
+
+export async function estimateSize({ document, pdf }: OpenedPdf, level: Quality, job: Job): Promise<number> {
+  const estimate = await (await loadPdfTools()).estimateCompressedSize(graphics, pdf, level, job);
+  return estimate < pdf.length ? Math.min(estimate, document.sizeBytes) : document.sizeBytes;
+}
+
+/** The smaller document, or null if the PDF is already as small as this level makes it. */
+export async function compressDocument(
+  { document, pdf, password }: OpenedPdf,
+  level: Quality,
+  target: CompressTarget,
+  job: Job,
+): Promise<Document | null> {
+  const smaller = await (await loadPdfTools()).compressPdf(graphics, pdf, level, job);
+  if (!smaller) return null;
+
+  return withNewFiles(async (addFile) => {
+    const changes = {
+      ...(await storePdf(addFile, smaller, password)),
+      quality: level,
+      updatedAt: Date.now(),
+    };
+    stopIfCancelled(job);
+    if (target === 'replace') {
+      await commit(async ({ documents }, releaseFiles) => {
+        await releaseFiles(document.id);
+        await documents.update(document.id, changes);
+      });
+      return { ...document, ...changes };
+    }
+    const { files } = library();
+    const source = document.thumbnailPath;
+    const thumbnailPath =
+      source && (await files.exists(source)) ? await addFile('jpg', await files.read(source)) : null;
+    return commit((repository) =>
+      insertDocument(repository, { ...document, ...changes, thumbnailPath, id: newId() }),
+    );
+  });
+}

@@ -1,0 +1,86 @@
+import { graphics } from '@/lib/device/graphics';
+import { newId } from '@/lib/device/ids';
+import { decodeOnDevice } from '@/lib/device/photoDecoder';
+import type { PickedFile } from '@/lib/device/pickedFile';
+import { Cancelled, describeError, UserError } from '@/lib/errors';
+import { useSettings } from '@/lib/features/settings/settings';
+import { say } from '@/lib/i18n';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { importPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
+import { checkpoint, type Job } from '@/lib/job';
+import { writeIfItFits } from '@/lib/storage/freeSpace';
+import { discardFiles } from '@/lib/storage/library';
+
+import { roomLeft, type CaptureMode, type Draft, type DraftPage } from './draft';
+import { capturePath, photoPath } from './draftFolder';
+import { changeDraft, openDraft } from './draftStore';
+import { forgetPhoto, keepPhoto } from './photoSlot';
+
+export function withNewPage(draft: Draft, id: string, focalLength: number | null): Partial<Draft> {
+  // A card's colours are part of what it proves, so it is left as photographed.
+  const boost = useSettings.getState().autoBoost && draft.purpose !== 'card';
+  const nextSide = draft.awaitsBack ? 'back' : 'front';
+  const page: DraftPage = {
+    id,
+    crop: { corners: FULL_FRAME, rotation: 0, focalLength },
+    look: { filter: boost ? 'auto' : 'original', brightness: 0, contrast: 0 },
+    side: draft.mode === 'frontBack' ? nextSide : null,
+    stage: 'fresh',
+    isNew: true,
+  };
+  return {
+    pages: [...draft.pages, page],
+    captures: Math.max(draft.captures, parseInt(id, 10)),
+    awaitsBack: page.side === 'front',
+  };
+}
+
+/** Turns a capture into the page's original, and returns the lens that its EXIF named. */
+export async function storeOriginal(draft: Draft, pageId: string, bytes: Uint8Array, name: string) {
+  forgetPhoto();
+  const { jpeg, image, focalLength } = await importPhoto(graphics, bytes, name, decodeOnDevice);
+  keepPhoto(photoPath(draft, pageId), image);
+  await writeIfItFits(photoPath(draft, pageId), jpeg);
+  return focalLength;
+}
+
+async function addPhoto(file: PickedFile): Promise<void> {
+  const draft = openDraft();
+  if (roomLeft(draft) <= 0) throw new UserError(say('scan.noRoomFor', { name: file.name }));
+  refuseOversizedFile(file.name, file.size);
+  const bytes = await file.read();
+  const pageId = `${draft.captures + 1}-${newId()}`;
+  let focalLength: number | null;
+  try {
+    await writeIfItFits(capturePath(draft, pageId), bytes);
+    focalLength = await storeOriginal(draft, pageId, bytes, file.name);
+  } catch (error) {
+    await discardFiles([photoPath(draft, pageId), capturePath(draft, pageId)]);
+    throw error;
+  }
+  await changeDraft((current) => withNewPage(current, pageId, focalLength));
+  await discardFiles([capturePath(draft, pageId)]);
+}
+
+/**
+ * Adds the photos to the open draft in order, and returns a message for each one that could not be added.
+ * Cancel keeps those that are already in.
+ */
+export async function addPhotos(files: PickedFile[], job: Job = {}): Promise<string[]> {
+  const problems = new Set<string>();
+  try {
+    for (const [index, file] of files.entries()) {
+      if (files.length > 1) await checkpoint(job, index, files.length);
+      await addPhoto(file).catch((error: unknown) => problems.add(describeError(error)));
+    }
+  } catch (error) {
+    if (!(error instanceof Cancelled)) throw error;
+  } finally {
+    await Promise.allSettled(files.map((file) => file.release()));
+  }
+  return [...problems];
+}
+
+export const setCaptureMode = (mode: CaptureMode) => changeDraft(() => ({ mode, awaitsBack: false }));
+
+export const skipBack = () => changeDraft(() => ({ awaitsBack: false }));

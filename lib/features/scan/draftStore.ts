@@ -1,0 +1,82 @@
+import pLimit from 'p-limit';
+import { create } from 'zustand';
+
+import { newId } from '@/lib/device/ids';
+import { Cancelled } from '@/lib/errors';
+import { writeIfItFits } from '@/lib/storage/freeSpace';
+import { announceChange } from '@/lib/storage/library';
+
+import { emptyDraft, type Draft, type DraftPage, type Purpose } from './draft';
+import { removeDraftFolder, writeManifest, type DraftName } from './draftFolder';
+import { forgetPhoto } from './photoSlot';
+
+/** The draft that the scan screens are working on. Others wait on disk. */
+export const useDraftStore = create<{ draft: Draft | null }>(() => ({ draft: null }));
+
+/** Every write to a draft's folder takes its turn here, so that none lands after the folder is removed. */
+const inTurn = pLimit(1);
+let lastWritten: Draft | null = null;
+
+export function openDraft(): Draft {
+  const { draft } = useDraftStore.getState();
+  // Work that outlives its scan has nothing left to do.
+  if (!draft) throw new Cancelled();
+  return draft;
+}
+
+export function draftPage(pageId: string): DraftPage {
+  const page = openDraft().pages.find(({ id }) => id === pageId);
+  if (!page) throw new Cancelled();
+  return page;
+}
+
+/** Nothing reaches the disk until the first photo. */
+export function startDraft(purpose: Purpose, folderId: string | null = null): void {
+  useDraftStore.setState({ draft: { ...emptyDraft(newId(), purpose), folderId } });
+}
+
+/** Changes the draft at once, and resolves when the change is on disk. Quick changes share one write. */
+export function changeDraft(change: (draft: Draft) => Partial<Draft>): Promise<void> {
+  const draft = { ...openDraft(), ...change(openDraft()) };
+  useDraftStore.setState({ draft });
+  return inTurn(async () => {
+    const current = useDraftStore.getState().draft;
+    const newest = current?.id === draft.id ? current : draft;
+    if (newest === lastWritten || newest.captures === 0) return;
+    await writeManifest(newest);
+    lastWritten = newest;
+  });
+}
+
+export function changePage(pageId: string, change: (page: DraftPage) => Partial<DraftPage>): Promise<void> {
+  return changeDraft(({ pages }) => ({
+    pages: pages.map((page) => (page.id === pageId ? { ...page, ...change(page) } : page)),
+  }));
+}
+
+/** Adds a file to a draft's folder, unless the draft has closed by its turn. */
+export function writeIntoDraft(draft: DraftName, path: string, bytes: Uint8Array): Promise<void> {
+  return inTurn(async () => {
+    if (openDraft().id === draft.id) await writeIfItFits(path, bytes);
+  });
+}
+
+/** Leaves the draft on disk for later. */
+export async function closeDraft(): Promise<void> {
+  useDraftStore.setState({ draft: null });
+  forgetPhoto();
+  await inTurn(announceChange);
+}
+
+export async function discardDraft(draft: DraftName): Promise<void> {
+  // The folder goes first, or Documents would list it as unsaved for a moment.
+  try {
+    await inTurn(() => removeDraftFolder(draft));
+  } finally {
+    if (useDraftStore.getState().draft?.id === draft.id) await closeDraft();
+    else announceChange();
+  }
+}
+
+/** After a save. A folder that will not go is removed at the next launch, so the save still stands. */
+export const retireDraft = (draft: DraftName) => discardDraft(draft).catch(() => {});

@@ -1,0 +1,62 @@
+import { graphics } from '@/lib/device/graphics';
+import { detectPage } from '@/lib/imaging/detect/detector';
+import type { Crop, Look } from '@/lib/imaging/edits';
+import { discardFiles } from '@/lib/storage/library';
+
+import { photoPath } from './draftFolder';
+import { changeDraft, changePage, draftPage, openDraft } from './draftStore';
+import { withPhoto } from './photoSlot';
+import { flatPreview } from './previews';
+
+/** Runs the detector once for a page. Its corners become the crop only if the user has not touched it. */
+export async function detectCorners(pageId: string): Promise<void> {
+  if (draftPage(pageId).detection !== undefined) return;
+  const detection = await withPhoto(photoPath(openDraft(), pageId), (photo) => detectPage(graphics, photo));
+  await changePage(pageId, ({ crop, stage }) => ({
+    detection,
+    crop: detection && stage === 'fresh' ? { ...crop, corners: detection.corners } : crop,
+  }));
+}
+
+export const editCrop = (pageId: string, changes: Partial<Crop>) =>
+  changePage(pageId, ({ crop, stage }) => ({
+    crop: { ...crop, ...changes },
+    stage: stage === 'fresh' ? 'edited' : stage,
+  }));
+
+export async function confirmCrop(pageId: string): Promise<void> {
+  await changePage(pageId, () => ({ stage: 'confirmed' }));
+  // Flattening now, while the photo is in memory, saves decoding it again for Enhance and Pages.
+  (await flatPreview(pageId)).dispose();
+}
+
+export const markEnhanced = () =>
+  changeDraft(({ pages }) => ({ pages: pages.map((page) => ({ ...page, isNew: false })) }));
+
+export const editLook = (pageId: string, changes: Partial<Look>) =>
+  changePage(pageId, ({ look }) => ({ look: { ...look, ...changes } }));
+
+export const applyLookToAll = (look: Look) =>
+  changeDraft(({ pages }) => ({ pages: pages.map((page) => ({ ...page, look })) }));
+
+export function movePage(pageId: string, toIndex: number): Promise<void> {
+  return changeDraft(({ pages }) => {
+    const reordered = pages.filter(({ id }) => id !== pageId);
+    reordered.splice(toIndex, 0, draftPage(pageId));
+    return { pages: reordered };
+  });
+}
+
+export async function removePage(pageId: string): Promise<void> {
+  const draft = openDraft();
+  const { side } = draftPage(pageId);
+  const pages = draft.pages.filter(({ id }) => id !== pageId);
+  const wasLast = draft.pages[pages.length].id === pageId;
+  await changeDraft(() => ({
+    pages,
+    removedIds: [...draft.removedIds, pageId],
+    // Retaking either side of a pair asks for that same side again.
+    awaitsBack: wasLast ? draft.mode === 'frontBack' && side === 'back' : draft.awaitsBack,
+  }));
+  await discardFiles([photoPath(draft, pageId)]);
+}

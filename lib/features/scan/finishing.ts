@@ -1,0 +1,27 @@
+import { graphics } from '@/lib/device/graphics';
+import { UserError } from '@/lib/errors';
+import { say } from '@/lib/i18n';
+import { renderPage } from '@/lib/imaging/page';
+import { checkpoint, type Job } from '@/lib/job';
+import { JPEG_QUALITY, type Quality } from '@/lib/pdf/options';
+
+import type { Draft } from './draft';
+import { photoPath } from './draftFolder';
+import { borrowPhoto } from './photoSlot';
+
+/** Renders a draft's pages at full size, one at a time. */
+export async function* finishPages(draft: Draft, quality: Quality, job: Job) {
+  for (const [index, page] of draft.pages.entries()) {
+    await checkpoint(job, index, draft.pages.length);
+    const photo = await borrowPhoto(photoPath(draft, page.id)).catch(() => {
+      throw new UserError(say('pages.unreadable', { number: index + 1 }));
+    });
+    let rendered;
+    try {
+      rendered = renderPage(graphics, photo.image, page.crop, page.look, JPEG_QUALITY[quality]);
+    } finally {
+      photo.release();
+    }
+    yield { page, index, ...rendered };
+  }
+}

@@ -1,0 +1,55 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { graphics } from '@/lib/device/graphics';
+import { decodeImage } from '@/lib/imaging/photo';
+import { readFile } from '@/lib/storage/library';
+
+// A decoded 12 MP photo is 48 MB, so only one is kept. Import, Crop and the previews share its one decode.
+
+interface Slot {
+  path: string;
+  image: Promise<SkImage>;
+  /** The slot itself counts as one while it is the current one. */
+  holders: number;
+}
+
+let current: Slot | null = null;
+
+function letGo(slot: Slot): void {
+  if (--slot.holders > 0) return;
+  slot.image.then((image) => image.dispose()).catch(() => {});
+}
+
+export function forgetPhoto(): void {
+  if (current) letGo(current);
+  current = null;
+}
+
+/** Takes over a photo that is already decoded. */
+export function keepPhoto(path: string, image: SkImage | Promise<SkImage>): Slot {
+  forgetPhoto();
+  current = { path, image: Promise.resolve(image), holders: 1 };
+  return current;
+}
+
+/** The photo stays valid until `release`, even if another takes the slot meanwhile. */
+export async function borrowPhoto(path: string): Promise<{ image: SkImage; release(): void }> {
+  const decode = async () => decodeImage(graphics, await readFile(path));
+  const slot = current?.path === path ? current : keepPhoto(path, decode());
+  slot.holders++;
+  try {
+    return { image: await slot.image, release: () => letGo(slot) };
+  } catch (error) {
+    if (current === slot) current = null;
+    throw error;
+  }
+}
+
+export async function withPhoto<T>(path: string, work: (photo: SkImage) => T): Promise<T> {
+  const { image, release } = await borrowPhoto(path);
+  try {
+    return work(image);
+  } finally {
+    release();
+  }
+}

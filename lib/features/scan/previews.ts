@@ -1,0 +1,82 @@
+import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
+import pLimit from 'p-limit';
+
+import { graphics } from '@/lib/device/graphics';
+import { newId } from '@/lib/device/ids';
+import type { Crop, Look } from '@/lib/imaging/edits';
+import { applyLook } from '@/lib/imaging/filters/applyLook';
+import { flatten } from '@/lib/imaging/flatten';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { decodeImage } from '@/lib/imaging/photo';
+import { checkpoint } from '@/lib/job';
+import { readFile } from '@/lib/storage/library';
+
+import type { DraftPage } from './draft';
+import { photoPath, previewPath } from './draftFolder';
+import { changePage, draftPage, openDraft, writeIntoDraft } from './draftStore';
+import { withPhoto } from './photoSlot';
+
+const PREVIEW_EDGE = 1280;
+const PREVIEW_QUALITY = 90;
+const WHOLE: Crop = { corners: FULL_FRAME, rotation: 0, focalLength: null };
+
+async function keptPreview({ preview, crop }: DraftPage): Promise<SkImage | null> {
+  return preview?.crop === JSON.stringify(crop) ? decodeImage(graphics, await readFile(preview.path)) : null;
+}
+
+async function keepPreview({ id, crop }: DraftPage, flat: SkImage): Promise<void> {
+  const draft = openDraft();
+  const path = previewPath(draft, newId());
+  await writeIntoDraft(draft, path, encodeJpeg(flat, PREVIEW_QUALITY));
+  await changePage(id, () => ({ preview: { path, crop: JSON.stringify(crop) } }));
+}
+
+/** The page flattened at screen size with no filter, which the caller disposes. */
+export async function flatPreview(pageId: string): Promise<SkImage> {
+  const page = draftPage(pageId);
+  // The copy on disk only saves time, so failing to read or write it costs nothing else.
+  const kept = await keptPreview(page).catch(() => null);
+  if (kept) return kept;
+  const flat = await withPhoto(photoPath(openDraft(), pageId), (photo) =>
+    flatten(graphics, photo, page.crop, PREVIEW_EDGE),
+  );
+  await keepPreview(page, flat).catch(() => {});
+  return flat;
+}
+
+/** A small picture of a flattened page in each look, as data URIs. */
+export function thumbnailsOf(flat: SkImage, edge: number, looks: Look[]): string[] {
+  const small = flatten(graphics, flat, WHOLE, edge);
+  const uris = looks.map((look) => {
+    const image = applyLook(graphics, small, look);
+    const uri = `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY)}`;
+    image.dispose();
+    return uri;
+  });
+  small.dispose();
+  return uris;
+}
+
+const GRID_EDGE = 420;
+const oneByOne = pLimit(1);
+/** Keyed by the crop object, so that an entry goes when its page does. */
+const gridThumbnails = new WeakMap<Crop, { look: Look; uri: string }>();
+
+export function knownThumbnail({ crop, look }: Pick<DraftPage, 'crop' | 'look'>): string | undefined {
+  const known = gridThumbnails.get(crop);
+  return known?.look === look ? known.uri : undefined;
+}
+
+/** Draws a page for the Pages grid, one page at a time with a pause between, so that the grid keeps scrolling. */
+export function drawThumbnail(pageId: string, signal: AbortSignal): Promise<string> {
+  return oneByOne(async () => {
+    await checkpoint({ signal }, 0, 1);
+    const { crop, look } = draftPage(pageId);
+    const flat = await flatPreview(pageId);
+    const [uri] = thumbnailsOf(flat, GRID_EDGE, [look]);
+    flat.dispose();
+    gridThumbnails.set(crop, { look, uri });
+    return uri;
+  });
+}

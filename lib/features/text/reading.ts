@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+
+import type { PickedFile } from '@/lib/device/pickedFile';
+import { loadPdfTools } from '@/lib/features/documents/loadPdfTools';
+import { addNote } from '@/lib/features/notes/notes';
+import type { Job } from '@/lib/job';
+import { readFile } from '@/lib/storage/library';
+import type { ImportedFile } from '@/lib/text/importFile';
+import { refuseUnsupportedText } from '@/lib/text/importRules';
+
+/** The file in the File reader. `html` is its sanitised form, if it is a web page. */
+export const useReading = create<{ file: ImportedFile | null; html: string | null }>(() => ({
+  file: null,
+  html: null,
+}));
+
+export async function openForReading(
+  { name, size, read }: Omit<PickedFile, 'release'>,
+  job: Job,
+): Promise<void> {
+  refuseUnsupportedText(name, size);
+  const { readImportedFile, safeHtml } = await loadPdfTools();
+  const file = readImportedFile(name, await read());
+  useReading.setState({ file, html: file.kind === 'html' ? await safeHtml(file.source, job) : null });
+}
+
+export const openStoredText = (name: string, path: string, job: Job) =>
+  openForReading({ name, size: 0, read: () => readFile(path) }, job);
+
+export async function saveFileAsNote(file: ImportedFile, job: Job): Promise<string> {
+  const { contentOf, plainTextOf } = await loadPdfTools();
+  const body =
+    file.kind === 'html' ? plainTextOf(await contentOf(file, job)) : file.source.replace(/\r\n?/g, '\n');
+  return addNote(file.title, body, 'import');
+}
