@@ -21,7 +21,7 @@ const restrict = (files, patterns, paths = []) => ({
 });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'public/vendor', 'android', 'ios', 'test-results', '.expo', 'expo-env.d.ts']),
+  globalIgnores(['dist', 'android', 'ios', 'test-results', '.expo', 'expo-env.d.ts']),
   expo,
   {
     files: ['{app,components,hooks,lib,plugins,scripts}/**/*.{ts,tsx}'],
@@ -30,8 +30,11 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  // Playwright learns what a fixture needs from its first parameter, even when that is nothing.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrict(['components/**/*.{ts,tsx}'], [layersAbove('components')], [rawText]),
+  restrict(['components/Label.tsx'], [layersAbove('components')]),
   restrict(['hooks/**/*.ts'], [layersAbove('hooks')]),
   restrict(['lib/**/*.ts'], [layersAbove()]),
   restrict(['lib/features/**/*.ts'], [layersAbove('lib/features')]),

@@ -1,0 +1,18 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { RADIUS } from '@/lib/theme/metrics';
+
+export function Card({ style, ...rest }: ViewProps) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.hairline }, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  line: string;
+  /** Buttons for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, line, children }: EmptyStateProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.frame}>
+      <Icon name={icon} size={64} color={colors.outline} />
+      <Label role="heading" preset="title" style={styles.text}>
+        {title}
+      </Label>
+      <Label color="secondaryText" style={styles.text}>
+        {line}
+      </Label>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  text: { textAlign: 'center' },
+  actions: { alignSelf: 'stretch', gap: 8, marginTop: 16 },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { say } from '@/lib/i18n';
+
+import { Card } from './Card';
+import { IconButton } from './IconButton';
+import { Label } from './Label';
+import { Tag, type TagProps } from './Tag';
+import { Tappable, type Action } from './Tappable';
+
+interface RowProps {
+  /** An icon tile or a thumbnail. */
+  leading: ReactNode;
+  title: string;
+  detail?: string;
+  tag?: TagProps;
+  disabled?: boolean;
+  onPress: Action;
+  /** Opens the row's menu, on a long press and from a button for those who cannot hold. */
+  onMenu?: Action;
+  trailing?: ReactNode;
+}
+
+export function Row({ leading, title, detail, tag, disabled, onPress, onMenu, trailing }: RowProps) {
+  return (
+    <Card style={styles.card}>
+      <Tappable
+        label={[title, detail, tag?.text].filter(Boolean).join(', ')}
+        disabled={disabled}
+        onPress={onPress}
+        onLongPress={onMenu}
+        style={styles.body}
+      >
+        {leading}
+        <View style={styles.texts}>
+          <Label preset="strong" numberOfLines={2}>
+            {title}
+          </Label>
+          {detail ? (
+            <Label preset="caption" color="secondaryText" numberOfLines={3}>
+              {detail}
+            </Label>
+          ) : null}
+          {tag && <Tag {...tag} />}
+        </View>
+      </Tappable>
+      {trailing}
+      {onMenu && (
+        <IconButton icon="dots-vertical" label={say('common.menuFor', { name: title })} onPress={onMenu} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,37 @@
+import { Button, type ButtonProps } from '@/components/Button';
+import { say } from '@/lib/i18n';
+
+import { Dialog } from './Dialog';
+import { present } from './present';
+
+interface Question<Value> {
+  title: string;
+  message: string;
+  answers: { value: Value; label: string; kind?: ButtonProps['kind'] }[];
+  cancelLabel?: string;
+}
+
+export function ask<const Value>({ title, message, answers, cancelLabel }: Question<Value>) {
+  return present<Value>((close) => (
+    <Dialog
+      title={title}
+      message={message}
+      buttons={
+        <>
+          {answers.map(({ value, label, kind }) => (
+            <Button key={label} label={label} kind={kind} onPress={() => close(value)} />
+          ))}
+          <Button label={cancelLabel ?? say('common.cancel')} kind="plain" onPress={() => close()} />
+        </>
+      }
+    />
+  ));
+}
+
+export async function confirmDelete(
+  title: string,
+  message: string,
+  label = say('common.delete'),
+): Promise<boolean> {
+  return (await ask({ title, message, answers: [{ value: true, label, kind: 'danger' }] })) ?? false;
+}
