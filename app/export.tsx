@@ -1,0 +1,1 @@
+export { TextExportScreen as default } from '@/components/export/TextExportScreen';

@@ -1,0 +1,1 @@
+export { OrganiseScreen as default } from '@/components/organise/OrganiseScreen';

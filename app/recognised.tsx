@@ -1,0 +1,1 @@
+export { RecognisedScreen as default } from '@/components/ocr/RecognisedScreen';

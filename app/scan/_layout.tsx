@@ -1,0 +1,1 @@
+export { ScanStack as default } from '@/components/scan/ScanStack';

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { EnhanceScreen } from '@/components/enhance/EnhanceScreen';
+import type { Origin } from '@/components/scan/scanFlow';
+
+export default function EnhanceRoute() {
+  const { page, from } = useLocalSearchParams<{ page: string; from?: Origin }>();
+  return <EnhanceScreen pageId={page} from={from} />;
+}

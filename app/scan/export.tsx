@@ -1,0 +1,1 @@
+export { ScanExportScreen as default } from '@/components/export/ScanExportScreen';

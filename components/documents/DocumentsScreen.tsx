@@ -1,0 +1,102 @@
+import { router, useIsFocused } from 'expo-router';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chips } from '@/components/Chips';
+import { EmptyState } from '@/components/EmptyState';
+import { ItemList } from '@/components/ItemList';
+import { FolderRow } from '@/components/organise/FolderRow';
+import { TabFrame } from '@/components/TabFrame';
+import { TextField } from '@/components/TextField';
+import { useLibraryData } from '@/hooks/useLibraryData';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useSystemBack } from '@/hooks/useSystemBack';
+import { browseDocuments, browseFolder, isFiltering, useBrowsing } from '@/lib/features/documents/browsing';
+import { listCategories } from '@/lib/features/organise/categories';
+import { listFolders } from '@/lib/features/organise/folders';
+import { folderPath } from '@/lib/features/organise/folderTree';
+import { say } from '@/lib/i18n';
+
+import { showDocumentMenu } from './documentActions';
+import { DocumentRow } from './DocumentRow';
+import { FolderPath } from './FolderPath';
+import { NoDocuments } from './NoDocuments';
+import { ScanButton } from './ScanButton';
+import { UnsavedScans } from './UnsavedScans';
+
+export function DocumentsScreen() {
+  const browsing = useBrowsing();
+  const folders = useLibraryData(listFolders) ?? [];
+  const categories = useLibraryData(listCategories) ?? [];
+  const list = usePagedList(useCallback((limit) => browseDocuments(browsing, limit), [browsing]));
+
+  const filtering = isFiltering(browsing);
+  const path = filtering ? [] : folderPath(folders, browsing.folderId);
+  const subfolders = filtering ? [] : folders.filter(({ parentId }) => parentId === browsing.folderId);
+  const isEmpty = list.data?.length === 0 && subfolders.length === 0;
+  useSystemBack(() => browseFolder(path[path.length - 1].parentId), useIsFocused() && path.length > 0);
+
+  const categoryChoices = [
+    { value: null, label: say('category.any') },
+    ...categories.map(({ id, name, color }) => ({
+      value: id,
+      label: name,
+      icon: 'tag' as const,
+      accent: color,
+    })),
+  ];
+  const header = (
+    <View style={styles.header}>
+      <TextField
+        hideLabel
+        label={say('documents.search')}
+        placeholder={say('documents.search')}
+        inputMode="search"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        value={browsing.search}
+        onChangeText={(search) => useBrowsing.setState({ search })}
+      />
+      {categories.length > 0 && (
+        <Chips
+          label={say('category.label')}
+          choices={categoryChoices}
+          value={browsing.categoryId}
+          onChange={(categoryId) => useBrowsing.setState({ categoryId })}
+        />
+      )}
+      <FolderPath path={path} />
+      <UnsavedScans />
+      {subfolders.map((folder) => (
+        <FolderRow key={folder.id} folder={folder} onPress={() => browseFolder(folder.id)} />
+      ))}
+    </View>
+  );
+  const emptyState = filtering ? (
+    <EmptyState icon="magnify" title={say('documents.noMatch')} line={say('documents.noMatchLine')} />
+  ) : (
+    <NoDocuments />
+  );
+
+  return (
+    <TabFrame title={say('tab.documents')} footer={list.data && (filtering || !isEmpty) && <ScanButton />}>
+      <ItemList
+        {...list}
+        ListHeaderComponent={header}
+        ListEmptyComponent={isEmpty ? emptyState : null}
+        renderItem={({ item }) => (
+          <DocumentRow
+            document={item}
+            category={categories.find(({ id }) => id === item.categoryId)}
+            onPress={() => router.navigate(`/document/${item.id}`)}
+            onMenu={() => showDocumentMenu(item)}
+          />
+        )}
+      />
+    </TabFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8 },
+});

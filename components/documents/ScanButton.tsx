@@ -1,0 +1,7 @@
+import { Button } from '@/components/Button';
+import { beginCapture } from '@/components/scan/scanFlow';
+import { say } from '@/lib/i18n';
+
+export function ScanButton() {
+  return <Button icon="camera-outline" label={say('scan.action')} onPress={() => beginCapture('scan')} />;
+}

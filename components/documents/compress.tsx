@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ChipsField } from '@/components/Chips';
+import { Label } from '@/components/Label';
+import { present } from '@/components/overlays/present';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useSizeEstimate } from '@/hooks/useSizeEstimate';
+import { Cancelled, describeError } from '@/lib/errors';
+import {
+  COMPRESS_TARGETS,
+  compressDocument,
+  type CompressTarget,
+  type OpenedPdf,
+} from '@/lib/features/documents/compression';
+import { readPdf } from '@/lib/features/documents/protection';
+import type { Tone } from '@/lib/features/feedback/notices';
+import { runTask } from '@/lib/features/feedback/tasks';
+import { say } from '@/lib/i18n';
+import { formatSize } from '@/lib/i18n/format';
+import { JPEG_QUALITY, QUALITIES, type Quality } from '@/lib/pdf/options';
+import { COMPRESSION_DPI } from '@/lib/pdf/rules';
+import type { Document } from '@/lib/storage/records';
+
+import { askPassword } from './askPassword';
+
+const LEVEL_CHOICES = QUALITIES.map((value) => ({ value, label: say(`compress.level.${value}`) }));
+const TARGET_CHOICES = COMPRESS_TARGETS.map((value) => ({ value, label: say(`compress.target.${value}`) }));
+
+interface FigureProps {
+  name: string;
+  value: string;
+}
+
+function Figure({ name, value }: FigureProps) {
+  return (
+    <View accessible style={styles.figure}>
+      <Label color="secondaryText">{name}</Label>
+      <Label preset="strong">{value}</Label>
+    </View>
+  );
+}
+
+interface CompressSheetProps {
+  opened: OpenedPdf;
+  close(): void;
+}
+
+function CompressSheet({ opened, close }: CompressSheetProps) {
+  const [level, setLevel] = useState<Quality>('medium');
+  const [target, setTarget] = useState<CompressTarget>('copy');
+  const [outcome, setOutcome] = useState<{ tone: Tone; text: string; newSize?: number }>();
+  const estimate = useSizeEstimate(opened, level);
+
+  async function run() {
+    try {
+      const result = await runTask(say('compress.working'), (job) =>
+        compressDocument(opened, level, target, job),
+      );
+      if (!result) setOutcome({ tone: 'info', text: say('compress.minimum') });
+      else
+        setOutcome({
+          tone: 'success',
+          text: say('common.saved', { name: result.name }),
+          newSize: result.sizeBytes,
+        });
+    } catch (error) {
+      if (!(error instanceof Cancelled)) setOutcome({ tone: 'error', text: describeError(error) });
+    }
+  }
+
+  const newSize = outcome?.newSize;
+  return (
+    <Sheet title={say('tools.compress')} onClose={close}>
+      {!newSize && (
+        <>
+          <ChipsField
+            label={say('compress.level')}
+            choices={LEVEL_CHOICES}
+            value={level}
+            onChange={setLevel}
+          />
+          <Label preset="caption" color="secondaryText">
+            {say('compress.levelDetail', { quality: JPEG_QUALITY[level], dpi: COMPRESSION_DPI[level] })}
+          </Label>
+          <ChipsField
+            label={say('compress.target')}
+            choices={TARGET_CHOICES}
+            value={target}
+            onChange={setTarget}
+          />
+        </>
+      )}
+      <Card style={styles.figures}>
+        <Figure
+          name={say(newSize ? 'compress.before' : 'compress.current')}
+          value={formatSize(opened.document.sizeBytes)}
+        />
+        {newSize && <Figure name={say('compress.newSize')} value={formatSize(newSize)} />}
+        {!newSize && estimate !== null && (
+          <Figure
+            name={say('compress.estimate')}
+            value={estimate ? formatSize(estimate) : say('compress.estimating')}
+          />
+        )}
+      </Card>
+      {outcome && <Banner tone={outcome.tone} text={outcome.text} />}
+      {newSize ? (
+        <Button label={say('compress.done')} onPress={close} />
+      ) : (
+        <Button icon="zip-box-outline" label={say('compress.action')} onPress={run} />
+      )}
+    </Sheet>
+  );
+}
+
+export async function compress(document: Document, knownPassword?: string): Promise<void> {
+  const password = document.isProtected ? (knownPassword ?? (await askPassword(document))) : undefined;
+  const pdf = await runTask(say('viewer.opening'), () => readPdf(document, password));
+  await present((close) => <CompressSheet opened={{ document, pdf, password }} close={close} />);
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: 8, padding: 12 },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+});

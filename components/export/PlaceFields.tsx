@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { chooseCategory, chooseFolder } from '@/components/organise/choosers';
+import { Tappable, type Action } from '@/components/Tappable';
+import { useLibraryData } from '@/hooks/useLibraryData';
+import { listCategories } from '@/lib/features/organise/categories';
+import { listFolders } from '@/lib/features/organise/folders';
+import { say } from '@/lib/i18n';
+
+interface PickerFieldProps {
+  label: string;
+  value: string;
+  onPress: Action;
+}
+
+function PickerField({ label, value, onPress }: PickerFieldProps) {
+  return (
+    <View style={styles.field}>
+      <Label preset="control">{label}</Label>
+      <Card>
+        <Tappable label={`${label}, ${value}`} onPress={onPress} style={styles.picker}>
+          <Label numberOfLines={1} style={styles.value}>
+            {value}
+          </Label>
+          <Icon name="chevron-down" size={18} />
+        </Tappable>
+      </Card>
+    </View>
+  );
+}
+
+interface PlaceFieldsProps {
+  folderId: string | null;
+  categoryId: string | null;
+  onChange(field: 'folderId' | 'categoryId', id: string | null): void;
+}
+
+export function PlaceFields({ folderId, categoryId, onChange }: PlaceFieldsProps) {
+  const folder = useLibraryData(listFolders)?.find(({ id }) => id === folderId);
+  const category = useLibraryData(listCategories)?.find(({ id }) => id === categoryId);
+
+  async function change(field: 'folderId' | 'categoryId', choice: Promise<string | null | undefined>) {
+    const id = await choice;
+    if (id !== undefined) onChange(field, id);
+  }
+
+  return (
+    <View style={styles.row}>
+      <PickerField
+        label={say('folder.label')}
+        value={folder?.name ?? say('folder.top')}
+        onPress={() => change('folderId', chooseFolder(say('folder.label'), folderId))}
+      />
+      <PickerField
+        label={say('category.label')}
+        value={category?.name ?? say('category.none')}
+        onPress={() => change('categoryId', chooseCategory(categoryId))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  field: { flexGrow: 1, maxWidth: '100%', gap: 6 },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

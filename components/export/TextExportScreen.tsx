@@ -1,0 +1,29 @@
+import { Redirect, router } from 'expo-router';
+
+import { useBrowsing } from '@/lib/features/documents/browsing';
+import { defaultChoices } from '@/lib/features/documents/exportChoices';
+import { saveTextPdf, useTextExport, type TextExport } from '@/lib/features/text/textExport';
+import { say } from '@/lib/i18n';
+
+import { ExportForm } from './ExportForm';
+
+export function exportText(pending: TextExport): void {
+  useTextExport.setState({ pending });
+  router.navigate('/export');
+}
+
+export function TextExportScreen() {
+  const pending = useTextExport((state) => state.pending);
+  const folderId = useBrowsing((state) => state.folderId);
+  if (!pending) return <Redirect href="/" />;
+  const defaults = defaultChoices(folderId, pending.title);
+  return (
+    <ExportForm
+      subtitle={pending.title}
+      initial={{ ...defaults, pageSize: defaults.pageSize === 'Fit' ? 'A4' : defaults.pageSize }}
+      hasImages={false}
+      passwordCaveat={pending.origin === 'note' ? say('export.noteStays') : undefined}
+      save={(choices, job) => saveTextPdf(pending, choices, job)}
+    />
+  );
+}

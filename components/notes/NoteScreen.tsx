@@ -1,0 +1,110 @@
+import { useCallback } from 'react';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { EditorBody } from '@/components/EditorBody';
+import { exportText } from '@/components/export/TextExportScreen';
+import { confirmDelete } from '@/components/overlays/ask';
+import { goBack, ScreenFrame } from '@/components/ScreenFrame';
+import { TextField } from '@/components/TextField';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLibraryData } from '@/hooks/useLibraryData';
+import { useNoteText } from '@/hooks/useNoteText';
+import { describeError } from '@/lib/errors';
+import { notify } from '@/lib/features/feedback/notices';
+import { deleteNote, getNote, noteTitle, type NoteText } from '@/lib/features/notes/notes';
+import { shareNote } from '@/lib/features/sharing/sharing';
+import { say } from '@/lib/i18n';
+import { ACCENTS } from '@/lib/theme/colors';
+
+const BLANK: NoteText = { title: '', body: '' };
+
+interface NoteEditorProps {
+  id: string;
+  stored: NoteText;
+}
+
+function NoteEditor({ id, stored }: NoteEditorProps) {
+  const { text, refusal, hasFailed, change, flush } = useNoteText(id, stored);
+  const name = noteTitle(text);
+  const isEmpty = text.body.trim() === '';
+  const isUnwritten = text === BLANK;
+
+  useLeaveGuard(hasFailed, () =>
+    flush().then(
+      () => true,
+      (error: unknown) =>
+        confirmDelete(say('notes.unsavedTitle'), describeError(error), say('notes.leaveAnyway')),
+    ),
+  );
+
+  async function save() {
+    await flush();
+    notify('success', say('common.saved', { name }));
+    goBack();
+  }
+
+  async function share() {
+    await flush();
+    await shareNote(id, text);
+  }
+
+  async function remove() {
+    if (!(await confirmDelete(say('common.deleteNamed', { name }), say('common.cannotUndo')))) return;
+    await deleteNote(id);
+    goBack();
+  }
+
+  const toPdf = () => exportText({ origin: 'note', title: name, text: { kind: 'text', source: text.body } });
+  return (
+    <ScreenFrame
+      title={say('notes.editor')}
+      subtitle={say('notes.savedAsYouType')}
+      icon="note-edit-outline"
+      accent={ACCENTS.amber}
+      footer={
+        <>
+          <ActionBar
+            actions={[
+              {
+                label: say('notes.shareText'),
+                icon: 'share-variant-outline',
+                disabled: isEmpty,
+                onPress: share,
+              },
+              { label: say('notes.exportPdf'), icon: 'file-pdf-box', disabled: isEmpty, onPress: toPdf },
+              { label: say('common.delete'), icon: 'delete-outline', disabled: isUnwritten, onPress: remove },
+            ]}
+          />
+          <Button icon="check" label={say('common.save')} disabled={isUnwritten} onPress={save} />
+        </>
+      }
+    >
+      <EditorBody>
+        <TextField
+          label={say('notes.titleField')}
+          value={text.title}
+          error={refusal.title}
+          onChangeText={(value) => change('title', value)}
+        />
+        <TextField
+          multiline
+          label={say('notes.bodyField')}
+          value={text.body}
+          error={refusal.body}
+          onChangeText={(value) => change('body', value)}
+        />
+      </EditorBody>
+    </ScreenFrame>
+  );
+}
+
+interface NoteScreenProps {
+  /** A note that does not exist yet is made by the first thing typed. */
+  id: string;
+}
+
+export function NoteScreen({ id }: NoteScreenProps) {
+  const note = useLibraryData(useCallback(() => getNote(id), [id]));
+  return note !== undefined && <NoteEditor key={id} id={id} stored={note ?? BLANK} />;
+}

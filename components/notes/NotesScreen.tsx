@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconTile } from '@/components/IconTile';
+import { ItemList } from '@/components/ItemList';
+import { Row } from '@/components/Row';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { TOOLS } from '@/components/tools/tools';
+import { usePagedList } from '@/hooks/usePagedList';
+import { newId } from '@/lib/device/ids';
+import { clipName } from '@/lib/features/names';
+import { listNotes, noteTitle } from '@/lib/features/notes/notes';
+import { say } from '@/lib/i18n';
+import { formatDate, formatDetails } from '@/lib/i18n/format';
+
+const EXCERPT_LENGTH = 80;
+
+const excerpt = (body: string) => clipName(body.trimStart(), EXCERPT_LENGTH).replace(/\s+/g, ' ');
+
+const openNote = (id: string) => router.navigate(`/note/${id}`);
+
+export function NotesScreen() {
+  const list = usePagedList(listNotes);
+  const { label, detail, icon, accent } = TOOLS.notes;
+  return (
+    <ScreenFrame
+      title={label}
+      subtitle={detail}
+      icon={icon}
+      accent={accent}
+      footer={<Button icon="plus" label={say('notes.new')} onPress={() => openNote(newId())} />}
+    >
+      <ItemList
+        {...list}
+        ListEmptyComponent={
+          list.data && <EmptyState icon={icon} title={say('notes.empty')} line={say('notes.emptyLine')} />
+        }
+        renderItem={({ item }) => (
+          <Row
+            leading={<IconTile icon="note-text-outline" accent={accent} />}
+            title={noteTitle(item)}
+            detail={formatDetails(formatDate(item.updatedAt), excerpt(item.body))}
+            onPress={() => openNote(item.id)}
+          />
+        )}
+      />
+    </ScreenFrame>
+  );
+}

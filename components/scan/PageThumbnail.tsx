@@ -1,0 +1,41 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { usePageThumbnail } from '@/hooks/usePageThumbnail';
+import { useTheme } from '@/hooks/useTheme';
+import type { DraftPage } from '@/lib/features/scan/draft';
+
+interface PageThumbnailProps {
+  page: DraftPage;
+  aspectRatio: number;
+}
+
+export function PageThumbnail({ page, aspectRatio }: PageThumbnailProps) {
+  const { colors } = useTheme();
+  const uri = usePageThumbnail(page);
+  return (
+    <View style={[styles.frame, { aspectRatio, backgroundColor: colors.hairline }]}>
+      {uri ? (
+        <Image
+          source={uri}
+          cachePolicy="none"
+          accessibilityLabel=""
+          contentFit="contain"
+          style={styles.picture}
+        />
+      ) : (
+        <Icon
+          name={uri === null ? 'image-off-outline' : 'image-outline'}
+          size={32}
+          color={colors.secondaryText}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  picture: { position: 'absolute', inset: 8 },
+});

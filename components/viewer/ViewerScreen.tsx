@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { ActionBar } from '@/components/ActionBar';
+import { Button } from '@/components/Button';
+import { askPassword } from '@/components/documents/askPassword';
+import { compress } from '@/components/documents/compress';
+import { documentActions, share } from '@/components/documents/documentActions';
+import { protect } from '@/components/documents/protect';
+import { Gone } from '@/components/Gone';
+import { IconButton } from '@/components/IconButton';
+import { showMenu } from '@/components/overlays/choose';
+import { goBack, ScreenFrame } from '@/components/ScreenFrame';
+import { useLibraryData } from '@/hooks/useLibraryData';
+import { getDocument } from '@/lib/features/documents/documents';
+import { runTask } from '@/lib/features/feedback/tasks';
+import { readablePages, readPageText } from '@/lib/features/ocr/recognition';
+import { say } from '@/lib/i18n';
+import { formatDetails, formatSize } from '@/lib/i18n/format';
+import type { Document } from '@/lib/storage/records';
+import { ACCENTS } from '@/lib/theme/colors';
+
+import { ImagePages } from './ImagePages';
+import { PdfPages } from './PdfPages';
+
+interface ViewerProps {
+  document: Document;
+}
+
+function Viewer({ document }: ViewerProps) {
+  const { id, name, kind, filePath, pageCount, isProtected } = document;
+  const isPdf = document.format === 'pdf';
+  const [password, setPassword] = useState<string>();
+  const [shownIndex, setShownIndex] = useState(0);
+  const index = Math.min(shownIndex, Math.max(0, pageCount - 1));
+  const readable = useLibraryData(
+    useCallback(
+      () => readablePages({ kind, filePath, pageCount, isProtected }),
+      [kind, filePath, pageCount, isProtected],
+    ),
+  );
+
+  async function unlock() {
+    const known = isProtected ? (password ?? (await askPassword(document))) : undefined;
+    setPassword(known);
+    return known;
+  }
+
+  async function readText() {
+    const known = await unlock();
+    await runTask(say('ocr.reading'), (job) => readPageText(document, index, known, job));
+    router.navigate('/recognised');
+  }
+
+  return (
+    <ScreenFrame
+      title={name}
+      subtitle={formatDetails(
+        pageCount > 0 && say('common.pageOf', { number: index + 1, count: pageCount }),
+        formatSize(document.sizeBytes),
+      )}
+      icon={isPdf ? (isProtected ? 'lock' : 'file-pdf-box') : 'image-multiple-outline'}
+      accent={isProtected ? ACCENTS.green : ACCENTS.red}
+      action={
+        <IconButton
+          icon="dots-vertical"
+          label={say('common.menuFor', { name })}
+          onPress={() => showMenu(name, documentActions(document, goBack))}
+        />
+      }
+      footer={
+        <>
+          <ActionBar
+            actions={[
+              isPdf && {
+                label: say('compress.action'),
+                icon: 'zip-box-outline',
+                onPress: async () => compress(document, await unlock()),
+              },
+              isPdf &&
+                !isProtected && {
+                  label: say('protect.action'),
+                  icon: 'lock-outline',
+                  onPress: () => protect(document),
+                },
+              readable?.[index] === true && {
+                label: say('ocr.action'),
+                icon: 'text-recognition',
+                onPress: readText,
+              },
+            ]}
+          />
+          <Button icon="share-variant-outline" label={say('share.action')} onPress={() => share(document)} />
+        </>
+      }
+    >
+      {isPdf ? (
+        <PdfPages document={document} password={password} unlock={unlock} onPageChange={setShownIndex} />
+      ) : (
+        <ImagePages documentId={id} onPageChange={setShownIndex} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+interface ViewerScreenProps {
+  id: string;
+}
+
+export function ViewerScreen({ id }: ViewerScreenProps) {
+  const document = useLibraryData(useCallback(() => getDocument(id), [id]));
+  if (document === undefined) return null;
+  return document ? <Viewer key={id} document={document} /> : <Gone />;
+}

@@ -1,0 +1,84 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ChipsField } from '@/components/Chips';
+import { FormText } from '@/components/FormText';
+import { Icon } from '@/components/Icon';
+import { Label } from '@/components/Label';
+import { PageThumbnail } from '@/components/scan/PageThumbnail';
+import { leaveScan, showCamera, showCrop } from '@/components/scan/scanFlow';
+import { ScanFrame } from '@/components/scan/ScanFrame';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Tappable } from '@/components/Tappable';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useDraft } from '@/hooks/useDraft';
+import { notify } from '@/lib/features/feedback/notices';
+import { runTask } from '@/lib/features/feedback/tasks';
+import { cardRule, saveCard, type CardChoices } from '@/lib/features/wallet/cards';
+import { say } from '@/lib/i18n';
+import { CARD_TYPES, SIDES } from '@/lib/storage/records';
+import { ACCENTS } from '@/lib/theme/colors';
+
+import { BANK_CARD_RATIO, describeCardType } from './cardTypes';
+
+const TYPE_CHOICES = CARD_TYPES.map((value) => ({ value, ...describeCardType(value) }));
+
+async function save(choices: CardChoices) {
+  await runTask(say('common.saving'), (job) => saveCard(choices, job));
+  notify('success', say('common.saved', { name: choices.name }));
+}
+
+export function NewCardScreen() {
+  const pages = useDraft()?.pages;
+  const { control, handleSubmit, setValue } = useDraftForm<CardChoices>(cardRule, { name: '', type: 'id' });
+  const type = useWatch({ control, name: 'type' });
+  if (!pages) return null;
+
+  return (
+    <ScanFrame
+      title={say('wallet.newCard')}
+      subtitle={say('wallet.newCardSubtitle')}
+      icon="card-plus-outline"
+      accent={ACCENTS.indigo}
+      onBack={leaveScan}
+      footer={<Button icon="content-save-outline" label={say('common.save')} onPress={handleSubmit(save)} />}
+    >
+      <ScrollBody>
+        <View style={styles.sides}>
+          {pages.map((page, index) => {
+            const side = say(`common.side.${SIDES[index]}`);
+            return (
+              <Card key={page.id} style={styles.side}>
+                <Tappable label={say('wallet.recrop', { side })} onPress={() => showCrop(page.id, 'review')}>
+                  <PageThumbnail page={page} aspectRatio={BANK_CARD_RATIO} />
+                  <View style={styles.caption}>
+                    <Label preset="control">{side}</Label>
+                    <Icon name="crop" size={18} />
+                  </View>
+                </Tappable>
+              </Card>
+            );
+          })}
+          {pages.length === 1 && (
+            <Button kind="add" label={say('wallet.addBack')} onPress={showCamera} style={styles.side} />
+          )}
+        </View>
+        <FormText control={control} name="name" label={say('common.name')} />
+        <ChipsField
+          label={say('wallet.type')}
+          choices={TYPE_CHOICES}
+          value={type}
+          onChange={(value) => setValue('type', value)}
+        />
+      </ScrollBody>
+    </ScanFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { flexDirection: 'row', justifyContent: 'space-between' },
+  side: { width: '48%' },
+  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: 10 },
+});

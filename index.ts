@@ -1,0 +1,2 @@
+import '@/lib/device/polyfills';
+import 'expo-router/entry';

@@ -1,0 +1,5 @@
+import { runCommand } from '@/scripts/support/command';
+
+import { exportWeb } from './exportWeb';
+
+runCommand(async () => exportWeb());
