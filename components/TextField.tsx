@@ -29,6 +29,7 @@ export function TextField({ label, hideLabel, hint, error, multiline, ...input }
   const { colors } = useTheme();
   const look = {
     color: colors.text,
+    outlineColor: colors.brand,
     backgroundColor: colors.surface,
     borderColor: error ? colors.dangerText : colors.outline,
   };

@@ -9,6 +9,8 @@ import { TYPE } from '@/lib/theme/type';
 
 const LIMIT = 100;
 const STEP = 5;
+/** The library takes a value of 0 for none at all, so its scale is moved clear of 0. */
+const SHIFT = 2 * LIMIT;
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -STEP,
   ArrowDown: -STEP,
@@ -65,16 +67,16 @@ export function ToneSlider({ label, initial, onSlide, onSettle }: ToneSliderProp
       </Label>
       <View aria-hidden style={styles.track}>
         <Slider
-          value={settled}
-          minimumValue={-LIMIT}
-          maximumValue={LIMIT}
+          value={settled + SHIFT}
+          minimumValue={SHIFT - LIMIT}
+          maximumValue={SHIFT + LIMIT}
           step={STEP}
           tapToSeek
           minimumTrackTintColor={colors.brand}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.brand}
-          onValueChange={slide}
-          onSlidingComplete={settle}
+          onValueChange={(position) => slide(position - SHIFT)}
+          onSlidingComplete={(position) => settle(position - SHIFT)}
           style={styles.slider}
         />
       </View>

@@ -1,4 +1,5 @@
-import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import type { SkImage } from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
 
 import { graphics } from '@/lib/device/graphics';
@@ -50,7 +51,7 @@ export function thumbnailsOf(flat: SkImage, edge: number, looks: Look[]): string
   const small = flatten(graphics, flat, WHOLE, edge);
   const uris = looks.map((look) => {
     const image = applyLook(graphics, small, look);
-    const uri = `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY)}`;
+    const uri = `data:image/jpeg;base64,${toBase64(encodeJpeg(image, PREVIEW_QUALITY))}`;
     image.dispose();
     return uri;
   });
