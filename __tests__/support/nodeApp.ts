@@ -1,0 +1,57 @@
+// The app's features in Node, on a memory device. Import this before any of them.
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import '@/__tests__/support/nodeDevice';
+
+import { graphics } from '@/lib/device/graphics';
+import { defaultChoices } from '@/lib/features/documents/exportChoices';
+import { launch } from '@/lib/features/launch';
+import { addPhotos } from '@/lib/features/scan/capture';
+import { closeDraft, openDraft, startDraft } from '@/lib/features/scan/draftStore';
+import { confirmCrop } from '@/lib/features/scan/editing';
+import { saveScan } from '@/lib/features/scan/saveScan';
+import { reencodeJpeg } from '@/lib/imaging/jpeg';
+import { loadGraphics } from '@/scripts/support/nodeGraphics';
+
+const photos = [];
+
+beforeAll(async () => {
+  Object.assign(graphics, await loadGraphics());
+  for (const number of [1, 2, 3]) {
+    const sample = readFileSync(join(__dirname, `../../assets/samples/page-${number}.jpg`));
+    photos.push(reencodeJpeg(graphics, sample, 600, 95).jpeg);
+  }
+});
+
+export const pickedFile = (name, bytes) => ({
+  name,
+  size: bytes.length,
+  read: async () => bytes,
+  release: async () => {},
+});
+
+export const photo = (index = 0) => pickedFile(`photo ${index}.jpg`, photos[index % photos.length]);
+
+export const choices = (changes = {}) => ({ ...defaultChoices(null, 'Lease'), ...changes });
+
+/** Starts the app afresh, and waits for the tidying that follows a launch. */
+export async function restart(device) {
+  await closeDraft();
+  await launch(device.start());
+  await new Promise((resolve) => setTimeout(resolve));
+  device.writes = [];
+  return device;
+}
+
+export async function draftOf(pageCount, purpose = 'scan') {
+  startDraft(purpose);
+  expect(await addPhotos(Array.from({ length: pageCount }, (_, index) => photo(index)))).toEqual([]);
+  for (const { id } of openDraft().pages) await confirmCrop(id);
+  return openDraft();
+}
+
+export async function scanOf(pageCount, changes = {}) {
+  await draftOf(pageCount);
+  return saveScan(choices(changes), {});
+}

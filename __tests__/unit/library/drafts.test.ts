@@ -1,0 +1,110 @@
+import { memoryDevice } from '@/__tests__/support/memoryDevice';
+import { choices, draftOf, photo, pickedFile, restart } from '@/__tests__/support/nodeApp';
+import { graphics } from '@/lib/device/graphics';
+import { addPhotos, setCaptureMode, skipBack } from '@/lib/features/scan/capture';
+import { MAX_PAGES } from '@/lib/features/scan/draft';
+import { photoPath } from '@/lib/features/scan/draftFolder';
+import { draftPage, openDraft, startDraft } from '@/lib/features/scan/draftStore';
+import { detectCorners, editCrop, removePage } from '@/lib/features/scan/editing';
+import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
+import { saveScan } from '@/lib/features/scan/saveScan';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { reencodeJpeg } from '@/lib/imaging/jpeg';
+
+let device;
+beforeEach(async () => (device = await restart(memoryDevice())));
+
+const pageIds = (draft = openDraft()) => draft.pages.map(({ id }) => id);
+
+async function resumeAfterRestart() {
+  await restart(device);
+  return resumeDraft((await findUnsavedDrafts())[0]);
+}
+
+test('a capture is the first thing written, and its raw bytes do not stay', async () => {
+  startDraft('scan');
+  await addPhotos([photo()]);
+  expect(device.writes[0]).toMatch(/\.capture$/);
+  expect([...device.files.keys()].filter((path) => path.endsWith('.capture'))).toEqual([]);
+});
+
+test('a scan takes 100 pages and names the photo that would be one too many', async () => {
+  const tiny = reencodeJpeg(graphics, await photo().read(), 16, 50).jpeg;
+  startDraft('scan');
+  const problems = await addPhotos(
+    Array.from({ length: MAX_PAGES + 1 }, (_, index) => pickedFile(`${index + 1}.jpg`, tiny)),
+  );
+  expect(openDraft().pages).toHaveLength(100);
+  expect(problems).toEqual([expect.stringContaining('101.jpg')]);
+});
+
+test('front/back pairs the captures, and a skipped or retaken side keeps the pairing', async () => {
+  startDraft('scan');
+  await setCaptureMode('frontBack');
+  await addPhotos([photo(), photo(), photo()]);
+  await skipBack();
+  await addPhotos([photo(), photo()]);
+  await removePage(pageIds()[4]);
+  await addPhotos([photo()]);
+  expect(openDraft().pages.map(({ side }) => side)).toEqual(['front', 'back', 'front', 'front', 'back']);
+});
+
+test('the detector sets the corners of an untouched page, and never those of an edited one', async () => {
+  startDraft('scan');
+  await addPhotos([photo(), photo()]);
+  const [untouched, edited] = pageIds();
+  await detectCorners(untouched);
+  await Promise.all([detectCorners(edited), editCrop(edited, { corners: FULL_FRAME })]);
+  expect(draftPage(untouched).crop.corners).toEqual(draftPage(edited).detection.corners);
+  expect(draftPage(edited).crop.corners).toEqual(FULL_FRAME);
+});
+
+test('a draft with a damaged manifest is rebuilt from its photos, in order', async () => {
+  const ids = pageIds(await draftOf(11));
+  for (const path of device.files.keys())
+    if (path.endsWith('.json')) device.files.set(path, Buffer.from('{"version":1'));
+  expect(await resumeAfterRestart()).toEqual([expect.stringContaining('Every photo is here')]);
+  expect(pageIds()).toEqual(ids);
+});
+
+test('a missing photo costs only its page, with a message', async () => {
+  const draft = await draftOf(3);
+  const [first, lost, last] = pageIds();
+  device.files.delete(photoPath(draft, lost));
+  expect(await resumeAfterRestart()).toEqual([expect.stringContaining('damaged or missing: 1')]);
+  expect(pageIds()).toEqual([first, last]);
+});
+
+test('a damaged photo is named by its page, and the rest saves once that page is deleted', async () => {
+  const draft = await draftOf(3);
+  device.files.set(photoPath(draft, pageIds()[1]), new Uint8Array(9));
+  await expect(saveScan(choices(), {})).rejects.toThrow('page 2 cannot be read');
+  await removePage(pageIds()[1]);
+  expect((await saveScan(choices(), {})).pageCount).toBe(2);
+});
+
+test('under 50 MB free, saving is refused and the draft stays in memory and on disk', async () => {
+  const ids = pageIds(await draftOf(2));
+  device.freeBytes = 50 * 2 ** 20 - 1;
+  await expect(saveScan(choices(), {})).rejects.toThrow('Not enough storage');
+  expect(pageIds()).toEqual(ids);
+  await resumeAfterRestart();
+  device.freeBytes++;
+  expect((await saveScan(choices(), {})).pageCount).toBe(2);
+});
+
+test('saving holds one decoded photo at a time', async () => {
+  await draftOf(5);
+  const { toMemory } = graphics;
+  const alive = new Set();
+  let most = 0;
+  const watch = jest.spyOn(graphics, 'toMemory').mockImplementation((source) => {
+    const image = toMemory(source);
+    const dispose = image.dispose.bind(image);
+    most = Math.max(most, alive.add(image).size);
+    return Object.assign(image, { dispose: () => alive.delete(image) && dispose() });
+  });
+  await saveScan(choices(), {});
+  watch.mockRestore();
+  expect([most, alive.size]).toEqual([1, 0]);
+});

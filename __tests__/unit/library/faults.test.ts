@@ -1,0 +1,109 @@
+import { memoryDevice } from '@/__tests__/support/memoryDevice';
+import { choices, draftOf, photo, restart, scanOf } from '@/__tests__/support/nodeApp';
+import { compressDocument } from '@/lib/features/documents/compression';
+import { deleteDocument, moveDocument } from '@/lib/features/documents/documents';
+import { protectDocument, readPdf } from '@/lib/features/documents/protection';
+import { createFolder, deleteFolder } from '@/lib/features/organise/folders';
+import { addPhotos } from '@/lib/features/scan/capture';
+import { photoPath } from '@/lib/features/scan/draftFolder';
+import { openDraft } from '@/lib/features/scan/draftStore';
+import { editLook, movePage, removePage } from '@/lib/features/scan/editing';
+import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
+import { saveScan } from '@/lib/features/scan/saveScan';
+import { saveCard } from '@/lib/features/wallet/cards';
+
+const endOf = (bytes) => Buffer.from(bytes.subarray(-8)).toString('latin1');
+
+function expectWhole(device, path) {
+  expect(device.files.has(path)).toBe(true);
+  expect(endOf(device.files.get(path))).toMatch(path.endsWith('.pdf') ? /%%EOF/ : /\xff\xd9$/);
+}
+
+async function resumeAny() {
+  const [unsaved, ...others] = await findUnsavedDrafts();
+  expect(others).toEqual([]);
+  if (unsaved) await resumeDraft(unsaved);
+  return unsaved ? openDraft() : null;
+}
+
+/** Restarts, checks that rows and files agree, and describes what the user then has. */
+async function stateAfterRestart(device) {
+  await restart(device);
+  const draft = await resumeAny();
+  const owned = device.query('SELECT DISTINCT path FROM ownedFile').map(({ path }) => path);
+  const drafted = draft?.pages.map(({ id }) => photoPath(draft, id)) ?? [];
+  for (const path of [...owned, ...drafted]) expectWhole(device, path);
+  const stored = [...device.files.keys()].filter((path) => !draft || !path.includes(draft.id));
+  expect(stored.sort()).toEqual(owned.sort());
+  for (const { filePath, sizeBytes } of device.query('SELECT * FROM document')) {
+    expect(device.files.get(filePath)).toHaveLength(sizeBytes);
+  }
+  return {
+    documents: device.query('SELECT name, folderId, pageCount, isProtected, quality FROM document'),
+    rows: ['page', 'folder', 'walletCard'].map((table) => device.query(`SELECT id FROM ${table}`).length),
+    draft: draft?.pages.map(({ id, look }) => `${parseInt(id, 10)} ${look.filter}`),
+  };
+}
+
+async function filedScan() {
+  const outer = await createFolder('A', null);
+  const inner = await createFolder('B', outer.id);
+  return { outer, document: await scanOf(1, { folderId: inner.id }) };
+}
+
+const OPERATIONS = {
+  capture: [() => draftOf(1), () => addPhotos([photo(1)])],
+  'edit a page': [() => draftOf(2), ({ pages }) => editLook(pages[0].id, { filter: 'light' })],
+  'reorder pages': [() => draftOf(2), ({ pages }) => movePage(pages[1].id, 0)],
+  'delete a page': [() => draftOf(2), ({ pages }) => removePage(pages[0].id)],
+  save: [() => draftOf(2), () => saveScan(choices(), {})],
+  'save with a password': [() => draftOf(1), () => saveScan(choices({ password: 'abcd' }), {})],
+  'save a card': [() => draftOf(2, 'card'), () => saveCard({ name: 'ID', type: 'id' }, {})],
+  'compress and replace': [
+    filedScan,
+    async ({ document }) =>
+      compressDocument({ document, pdf: await readPdf(document) }, 'low', 'replace', {}),
+  ],
+  protect: [filedScan, ({ document }) => protectDocument(document, 'abcd', {})],
+  move: [filedScan, ({ document, outer }) => moveDocument(document, outer.id)],
+  delete: [filedScan, ({ document }) => deleteDocument(document.id)],
+  'delete a folder': [filedScan, ({ outer }) => deleteFolder(outer)],
+};
+
+test.each(Object.keys(OPERATIONS))(
+  '%s: a failure or a kill at any write leaves the old state or the new',
+  async (name) => {
+    const [prepare, operate] = OPERATIONS[name];
+    const start = await restart(memoryDevice());
+    const subject = await prepare();
+
+    async function run(fault) {
+      const device = await restart(start.copy());
+      await resumeAny();
+      Object.assign(device, { writes: [], fault });
+      const hasThrown = await operate(subject).then(
+        () => false,
+        () => true,
+      );
+      return { hasThrown, writes: device.writes, state: await stateAfterRestart(device) };
+    }
+
+    const before = await stateAfterRestart(start.copy());
+    const { writes, state: after } = await run(null);
+    expect(after).not.toEqual(before);
+
+    for (const at of writes.keys()) {
+      for (const kind of ['failure', 'kill']) {
+        const { hasThrown, state } = await run({ kind, at });
+        // What the user was told must be true. Capture reports through its list of problems instead.
+        const allowed =
+          kind === 'failure' && name !== 'capture' ? [hasThrown ? before : after] : [before, after];
+        expect(allowed.map((each) => ({ kind, write: writes[at], ...each }))).toContainEqual({
+          kind,
+          write: writes[at],
+          ...state,
+        });
+      }
+    }
+  },
+);
