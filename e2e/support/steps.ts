@@ -40,8 +40,7 @@ export async function confirmCrop(page) {
 
 /** From Documents to Pages, through Images to PDF. */
 export async function importPages(page, files) {
-  await openTab(page, 'Tools');
-  await pickFiles(page, row(page, 'Images to PDF'), files);
+  await openTool(page, 'Images to PDF', files);
   for (let left = files.length; left > 0; left--) await confirmCrop(page);
   await tap(page, 'Next');
   await expect(heading(page, 'Pages')).toBeVisible();
@@ -91,4 +90,28 @@ export function storedFiles(page) {
     await walk(await navigator.storage.getDirectory(), '');
     return paths.sort();
   });
+}
+
+export const typedFile = (name, content) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
+
+export async function openTool(page, name, files?) {
+  await openTab(page, 'Tools');
+  await (files ? pickFiles(page, row(page, name), files) : row(page, name).click());
+}
+
+/** Answers a dialog that asks for one name. */
+export async function enterName(page, name) {
+  await field(page, 'Name').fill(name);
+  await tap(page, 'Save');
+}
+
+/** The quickest way to a document: a text file made into a PDF. */
+export async function textDocument(page, name, options?) {
+  await openTool(page, 'Import file', typedFile('words.txt', 'Some words to keep.'));
+  await tap(page, 'Make PDF');
+  await exportAs(page, name, options);
 }
