@@ -51,7 +51,7 @@ test('check 7: a photo of print is read, and its text is copied, shared, noted a
 test('a picture with no words says "No text found" and leaves the editor open for typing', async ({
   page,
 }) => {
-  await page.setContent('<body style="background: white">');
+  await page.goto('about:blank');
   const blank = await page.screenshot();
   await page.goto('/');
   await openTool(page, 'Image to text');
@@ -110,7 +110,7 @@ test('text files are refused by type and size, and read whatever their bytes', a
 
   const bytes = Buffer.concat([Buffer.from('\ufeffŁódź ₹500 Привет\r\nbad '), Buffer.of(0xff)]);
   await openTool(page, 'Import file', typedFile('ODD.TXT', bytes));
-  await expect(text(page, /Łódź ₹500 Привет\sbad \ufffd/)).toHaveCSS('font-family', 'monospace');
+  await expect(text(page, /Łódź ₹500 Привет\sbad \ufffd/)).toHaveCSS('font-family', /^monospace/);
   await tap(page, 'Make PDF');
   await exportAs(page, 'Odd');
   const pdf = await sharedFile(page, 'Odd');

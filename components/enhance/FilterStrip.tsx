@@ -60,7 +60,7 @@ export function FilterStrip({ thumbnails, value, onChange }: FilterStripProps) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: 6, paddingHorizontal: 12, paddingTop: 4 },
-  option: { alignItems: 'center', gap: 4 },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: 4, paddingHorizontal: 10, paddingTop: 4 },
+  option: { alignItems: 'center', gap: 4, paddingHorizontal: 2 },
   thumbnail: { width: 58, height: 64, borderWidth: 2, borderRadius: RADIUS.chip },
 });

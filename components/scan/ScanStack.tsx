@@ -1,21 +1,17 @@
-import { router, Stack, useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { Redirect, Stack } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { closeDraft, useDraftStore } from '@/lib/features/scan/draftStore';
 
-export function ScanStack() {
-  const navigation = useNavigation();
-  const isOpen = useDraftStore((state) => state.draft !== null);
-  const [draftId] = useState(() => useDraftStore.getState().draft?.id);
+const STEP_OPTIONS = {
+  headerShown: false,
+  gestureEnabled: false,
+  animation: 'fade',
+  animationDuration: 150,
+} as const;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isOpen) return;
-      // After a reload there is no screen behind, and Documents offers to resume.
-      if (navigation.canGoBack()) navigation.goBack();
-      else router.replace('/');
-    }, [isOpen, navigation]),
-  );
+export function ScanStack() {
+  const [draftId] = useState(() => useDraftStore.getState().draft?.id);
 
   // The browser's Back button leaves without asking, so the scan is kept for later.
   useEffect(
@@ -25,9 +21,6 @@ export function ScanStack() {
     [draftId],
   );
 
-  return (
-    <Stack
-      screenOptions={{ headerShown: false, gestureEnabled: false, animation: 'fade', animationDuration: 150 }}
-    />
-  );
+  // After a reload no draft is open, and Documents offers to resume it.
+  return draftId ? <Stack screenOptions={STEP_OPTIONS} /> : <Redirect href="/" />;
 }

@@ -15,7 +15,7 @@ import { pickFromGallery } from '@/lib/features/scan/gallery';
 import { resumeDraft } from '@/lib/features/scan/recovery';
 import { say } from '@/lib/i18n';
 
-// Each step replaces the last, so no hidden screen holds the camera or a photo. Closing the draft leaves the flow.
+// Each step replaces the last, so no hidden screen holds the camera or a photo.
 
 /** The step that reopened a page, and that gets it back. */
 export type Origin = 'enhance' | 'review';
@@ -95,6 +95,18 @@ export async function acceptNewPage(pageId: string): Promise<void> {
   else await finishCapture();
 }
 
+const HOME_TABS = { scan: '/', card: '/wallet', text: '/tools' } as const;
+
+async function keepForLater(): Promise<void> {
+  router.dismissTo('/');
+  await closeDraft();
+}
+
+async function discard(draft: DraftName): Promise<void> {
+  router.dismissTo(HOME_TABS[draft.purpose]);
+  await discardDraft(draft);
+}
+
 const KEEP = { value: 'keep', label: say('scan.keep'), kind: 'plain' } as const;
 
 /** Back on a photo that was just taken or picked. */
@@ -104,7 +116,7 @@ export async function abandonNewPage(pageId: string): Promise<void> {
     message: say('scan.dropPhotoMessage'),
     answers: [{ value: 'discard', label: say('scan.dropPhoto'), kind: 'danger' }, KEEP],
   });
-  if (answer === 'keep') return closeDraft();
+  if (answer === 'keep') return keepForLater();
   if (answer !== 'discard') return;
   await removePage(pageId);
   const next = nextToCrop(openDraft());
@@ -114,14 +126,14 @@ export async function abandonNewPage(pageId: string): Promise<void> {
 
 export async function leaveScan(): Promise<void> {
   const draft = openDraft();
-  if (draft.pages.length === 0) return discardDraft(draft);
+  if (draft.pages.length === 0) return discard(draft);
   const answer = await ask({
     title: say('scan.leaveTitle'),
     message: say('scan.leaveMessage'),
     answers: [KEEP, { value: 'discard', label: say('common.discard'), kind: 'danger' }],
   });
-  if (answer === 'keep') await closeDraft();
-  if (answer === 'discard') await discardDraft(draft);
+  if (answer === 'keep') await keepForLater();
+  if (answer === 'discard') await discard(draft);
 }
 
 export const leaveCamera = () => (openDraft().pages.length > 0 ? showReview() : leaveScan());

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,6 +29,7 @@ const TYPE_CHOICES = CARD_TYPES.map((value) => ({ value, ...describeCardType(val
 async function save(choices: CardChoices) {
   await runTask(say('common.saving'), (job) => saveCard(choices, job));
   notify('success', say('common.saved', { name: choices.name }));
+  router.dismissTo('/wallet');
 }
 
 export function NewCardScreen() {

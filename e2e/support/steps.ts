@@ -57,7 +57,7 @@ export async function exportAs(page, name, { chips = [], header, password, folde
     await field(page, 'Confirm password').fill(password);
   }
   await tap(page, 'Save');
-  await expect(heading(page, 'Documents')).toBeVisible({ timeout: 180_000 });
+  await expect(heading(page, 'Documents')).toBeVisible();
 }
 
 export async function scanDocument(page, name, files, options) {

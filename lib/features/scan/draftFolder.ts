@@ -54,8 +54,8 @@ export async function writeManifest(draft: Draft): Promise<void> {
 /** The newest manifest that is whole, or null. */
 export async function readManifest(name: DraftName): Promise<Draft | null> {
   for (const generation of await generationsNewestFirst(name)) {
-    const text = new TextDecoder().decode(await library().files.read(manifestPath(name, generation)));
     try {
+      const text = new TextDecoder().decode(await library().files.read(manifestPath(name, generation)));
       return { ...draftSchema.parse(JSON.parse(text)), id: name.id, purpose: name.purpose };
     } catch {
       continue;

@@ -61,21 +61,20 @@ export function writeIntoDraft(draft: DraftName, path: string, bytes: Uint8Array
   });
 }
 
-/** Leaves the draft on disk for later. */
-export async function closeDraft(): Promise<void> {
+function forgetDraft(): void {
   useDraftStore.setState({ draft: null });
   forgetPhoto();
+}
+
+/** Leaves the draft on disk for later. */
+export async function closeDraft(): Promise<void> {
+  forgetDraft();
   await inTurn(announceChange);
 }
 
 export async function discardDraft(draft: DraftName): Promise<void> {
-  // The folder goes first, or Documents would list it as unsaved for a moment.
-  try {
-    await inTurn(() => removeDraftFolder(draft));
-  } finally {
-    if (useDraftStore.getState().draft?.id === draft.id) await closeDraft();
-    else announceChange();
-  }
+  if (useDraftStore.getState().draft?.id === draft.id) forgetDraft();
+  await inTurn(() => removeDraftFolder(draft)).finally(announceChange);
 }
 
 /** After a save. A folder that will not go is removed at the next launch, so the save still stands. */

@@ -12,9 +12,10 @@ import {
   listPhotoIds,
   photoPath,
   readManifest,
+  removeDraftFolder,
   type DraftName,
 } from './draftFolder';
-import { changeDraft, retireDraft, useDraftStore } from './draftStore';
+import { changeDraft, useDraftStore } from './draftStore';
 
 export interface UnsavedDraft extends DraftName {
   pageCount: number;
@@ -36,7 +37,7 @@ export async function findUnsavedDrafts(): Promise<UnsavedDraft[]> {
     const { photoIds } = await survey(name);
     const saved = await wasSaved(name);
     if (useDraftStore.getState().draft?.id === name.id) continue;
-    if (saved || photoIds.length === 0) await retireDraft(name);
+    if (saved || photoIds.length === 0) await removeDraftFolder(name).catch(() => {});
     else unsaved.push({ ...name, pageCount: photoIds.length });
   }
   return unsaved;
