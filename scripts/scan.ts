@@ -59,6 +59,12 @@ function readRequest(): Request {
   return data;
 }
 
+async function checkFile(path: string): Promise<void> {
+  const file = await stat(path).catch(() => null);
+  if (!file?.isFile()) throw new Error(`There is no file at ${path}`);
+  refuseOversizedFile(path, file.size);
+}
+
 async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
   const graphics = await loadGraphics();
   const look = { filter: request.filter, brightness: 0, contrast: 0 };
@@ -75,7 +81,7 @@ async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
 
 runCommand(async () => {
   const request = readRequest();
-  for (const path of request.photos) refuseOversizedFile(path, (await stat(path)).size);
+  for (const path of request.photos) await checkFile(path);
   const options = {
     title: parse(request.out).name,
     pageSize: request['page-size'],

@@ -24,7 +24,7 @@ interface PageCropProps {
 }
 
 function placeInDraft({ pages }: Draft, page: DraftPage): string | undefined {
-  if (page.side) return say(page.side === 'front' ? 'common.front' : 'common.backSide');
+  if (page.side) return say(`common.side.${page.side}`);
   if (pages.length > 1) return say('common.pageOf', { number: pages.indexOf(page) + 1, count: pages.length });
 }
 

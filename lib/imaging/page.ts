@@ -27,8 +27,8 @@ export function renderPage(
   return inStudio(graphics, (studio) => {
     const layer = lookLayer(studio, flatLayer(studio, photo, crop), look);
     const page = settle(studio, layer);
-    // Sixteen samples to each thumbnail pixel are plenty, and cheaper than mipmaps of the whole page.
-    const sample = settle(studio, imageLayer(studio, page), shrinkToEdge(layer.size, 4 * THUMBNAIL_EDGE));
+    // Nine samples to each thumbnail pixel are plenty, and cheaper than mipmaps of the whole page.
+    const sample = settle(studio, imageLayer(studio, page), shrinkToEdge(layer.size, 3 * THUMBNAIL_EDGE));
     return {
       jpeg: encodeJpeg(page, jpegQuality),
       thumbnail: encodeJpeg(shrunk(studio, sample, THUMBNAIL_EDGE), THUMBNAIL_QUALITY),

@@ -1,4 +1,4 @@
-import type { Size } from '@/lib/imaging/geometry';
+import type { Point, Size } from '@/lib/imaging/geometry';
 
 import type { Pen } from './pen';
 
@@ -14,6 +14,12 @@ export interface Paper {
   /** Millimetres. */
   size: Size;
   color: string;
+  /** Of the corners, in millimetres. */
+  radius?: number;
+  /** How far the middle of each side bows outwards, in millimetres, clockwise from the top. */
+  curl?: number[];
+  /** How dark a shadow the paper's edge casts, from 0 to 1. */
+  lift?: number;
   heading?: string;
   /** Set from the top down, one to a line. A line that starts with `# ` is bold. */
   lines?: string[];
@@ -41,8 +47,7 @@ function sign(pen: Pen, color: string, left: number, baseline: number, width: nu
   pen.stroke(color, width / 80, points);
 }
 
-/** Prints on the paper, in millimetres from its top left. */
-export function printPaper(pen: Pen, paper: Paper): void {
+function print(pen: Pen, paper: Paper): void {
   const { size, heading, lines = [], textSize = 11, logo, signature } = paper;
   const margin = size.width * 0.105;
   if (logo) pen.box(logo, margin, margin, margin * 1.2, margin * 1.2, margin * 0.12);
@@ -55,4 +60,36 @@ export function printPaper(pen: Pen, paper: Paper): void {
   });
   if (signature) sign(pen, signature, margin * 1.1, size.height - margin * 1.5, size.width * 0.28);
   paper.decorate?.(pen);
+}
+
+function outlineOf({ size: { width, height }, radius = 0, curl = [0, 0, 0, 0] }: Paper): Point[] {
+  return curl.flatMap((bow, side) => {
+    const [length, breadth] = side % 2 ? [height, width] : [width, height];
+    const [cos, sin] = [Math.cos((side * Math.PI) / 2), Math.sin((side * Math.PI) / 2)];
+    const straight = Array.from({ length: 16 }, (_, step) => [
+      (length - 2 * radius) * (step / 16 - 0.5),
+      -breadth / 2 - bow * Math.sin((step * Math.PI) / 16),
+    ]);
+    const corner = Array.from({ length: 6 }, (_, step) => [
+      length / 2 - radius * (1 - Math.sin((step * Math.PI) / 12)),
+      -breadth / 2 + radius * (1 - Math.cos((step * Math.PI) / 12)),
+    ]);
+    return [...straight, ...corner].map(([x, y]) => ({
+      x: width / 2 + x * cos - y * sin,
+      y: height / 2 + x * sin + y * cos,
+    }));
+  });
+}
+
+/** Draws the paper, its shadow and its print, in millimetres from its top left. */
+export function layPaper(pen: Pen, paper: Paper): void {
+  const { width, height } = paper.size;
+  const outline = outlineOf(paper);
+  for (let ring = 1; ring <= 6; ring++) {
+    const spread = (ring * width) / 700;
+    const shadow = outline.map(({ x, y }) => ({ x: x + spread * ((1.2 * x) / width - 1 / 3), y: y + (spread * y) / height }));
+    pen.shape(`rgba(0,0,0,${((paper.lift ?? 0.2) / 6).toFixed(3)})`, shadow);
+  }
+  pen.shape(paper.color, outline);
+  pen.within(outline, () => print(pen, paper));
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import type { SkCanvas, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint, SkPath, SkTypeface } from '@shopify/react-native-skia';
 
 import type { Point } from '@/lib/imaging/geometry';
 import type { SkiaApi } from '@/lib/imaging/graphics';
@@ -12,6 +12,7 @@ const FONT_FILES = {
 export type Weight = keyof typeof FONT_FILES;
 const STROKE_STYLE = 1;
 const ROUND_CAP = 1;
+const INTERSECT = 1;
 /** Glyphs are shaped at this size and scaled, because Skia rounds the advances of tiny text. */
 const SHAPING_SIZE = 100;
 
@@ -35,11 +36,9 @@ export function createPen(skia: SkiaApi, canvas: SkCanvas) {
     draw(paint);
     paint.dispose();
   }
-  function trace(points: readonly Point[], closed: boolean, paint: SkPaint): void {
-    const path = skia.Path.MakeFromSVGString(
-      `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}${closed ? 'Z' : ''}`,
-    );
-    if (path) canvas.drawPath(path, paint);
+  function withPath(points: readonly Point[], use: (path: SkPath) => void): void {
+    const path = skia.Path.MakeFromSVGString(`M${points.map(({ x, y }) => `${x.toFixed(4)} ${y.toFixed(4)}`).join('L')}`);
+    if (path) use(path);
     path?.dispose();
   }
   return {
@@ -51,14 +50,20 @@ export function createPen(skia: SkiaApi, canvas: SkCanvas) {
       withPaint(color, (paint) => canvas.drawRRect(shape, paint));
     },
     shape(color: string, points: readonly Point[]) {
-      withPaint(color, (paint) => trace(points, true, paint));
+      withPaint(color, (paint) => withPath(points, (path) => canvas.drawPath(path, paint)));
+    },
+    within(outline: readonly Point[], draw: () => void) {
+      canvas.save();
+      withPath(outline, (path) => canvas.clipPath(path, INTERSECT, true));
+      draw();
+      canvas.restore();
     },
     stroke(color: string, width: number, points: readonly Point[]) {
       withPaint(color, (paint) => {
         paint.setStyle(STROKE_STYLE);
         paint.setStrokeCap(ROUND_CAP);
         paint.setStrokeWidth(width);
-        trace(points, false, paint);
+        withPath(points, (path) => canvas.drawPath(path, paint));
       });
     },
     text(color: string, text: string, x: number, baseline: number, size: number, weight: Weight = 'regular') {

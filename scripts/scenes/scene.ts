@@ -6,8 +6,8 @@ import type { Graphics } from '@/lib/imaging/graphics';
 import { aimCamera, type Camera } from './camera';
 import { drawDesk, type Desk } from './desk';
 import { addNoise, castShadow, type Shadow } from './light';
-import { PAPER_SIZES, printPaper, type Paper } from './paper';
-import { createPen } from './pen';
+import { PAPER_SIZES, layPaper, type Paper } from './paper';
+import { createPen, type Pen } from './pen';
 import { seededRandom } from './random';
 
 export interface SceneOptions {
@@ -17,6 +17,11 @@ export interface SceneOptions {
   paper?: Partial<Paper>;
   camera?: Partial<Camera>;
   desk?: Desk;
+  /** Drawn over the desk, in the photo's pixels. */
+  backdrop?: (pen: Pen) => void;
+  /** What lies under the paper and over it, drawn in millimetres from its top left. */
+  under?: (pen: Pen) => void;
+  over?: (pen: Pen) => void;
   shadows?: Shadow[];
   /** Sensor grain, in grey levels. */
   noise?: number;
@@ -37,19 +42,18 @@ export function drawScene(graphics: Graphics, options: SceneOptions = {}): Scene
   const paper: Paper = { size: PAPER_SIZES.a4, color: '#F4F2EC', ...options.paper };
   const random = seededRandom(options.seed ?? 1);
   const view = aimCamera({ ...LEVEL_CAMERA, ...options.camera }, paper.size, size);
-  const { width, height } = paper.size;
   const image = graphics.render(size, (canvas) => {
     const pen = createPen(graphics.skia, canvas);
     canvas.save();
     canvas.concat(view.matrix);
     drawDesk(pen, desk, paper.size, random);
-    for (let ring = 1; ring <= 6; ring++) {
-      const spread = (ring * width) / 700;
-      pen.box('rgba(0,0,0,0.035)', -spread / 3, 0, width + spread * 1.2, height + spread, spread);
-    }
-    pen.box(paper.color, 0, 0, width, height);
-    canvas.clipRect(graphics.skia.XYWHRect(0, 0, width, height), 1, true);
-    printPaper(pen, paper);
+    canvas.restore();
+    options.backdrop?.(pen);
+    canvas.save();
+    canvas.concat(view.matrix);
+    options.under?.(pen);
+    layPaper(pen, paper);
+    options.over?.(pen);
     canvas.restore();
     for (const shadow of options.shadows ?? []) castShadow(pen, size, shadow);
     if (options.noise) addNoise(pen, options.noise, random);

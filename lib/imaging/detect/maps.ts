@@ -25,29 +25,27 @@ const PHOTO = `
 uniform shader source;
 uniform float2 scale;
 const float3 LUMA = float3(0.299, 0.587, 0.114);
-float3 photo(float2 at) { return source.eval(at * scale).rgb; }`;
+float3 photo(float2 at, float x, float y) { return source.eval((at + float2(x, y)) * scale).rgb; }`;
 
 // The brightest, darkest and mean brightness nearby. The brightest is the paper between the letters.
 const RANGE = `${PHOTO}
+float3 row(float2 at, float y) {
+  return LUMA * float3x3(photo(at, -0.7, y - 0.15), photo(at, 0.0, y), photo(at, 0.7, y + 0.15));
+}
 half4 main(float2 at) {
-  float high = 0.0;
-  float low = 1.0;
-  float sum = 0.0;
-  for (float y = -0.75; y < 1.0; y += 0.5) {
-    for (float x = -0.75; x < 1.0; x += 0.5) {
-      float luma = dot(photo(at + float2(x, y)), LUMA);
-      high = max(high, luma);
-      low = min(low, luma);
-      sum += luma;
-    }
-  }
-  return half4(high, low, sum / 16.0, 1.0);
+  float3 a = row(at, -0.6);
+  float3 b = row(at, 0.0);
+  float3 c = row(at, 0.6);
+  float3 high = max(max(a, b), c);
+  float3 low = min(min(a, b), c);
+  float mean = dot(a + 2.0 * b + c, float3(1.0, 2.0, 1.0)) / 16.0;
+  return half4(max(max(high.x, high.y), high.z), min(min(low.x, low.y), low.z), mean, 1.0);
 }`;
 
+// A turned grid, so that four samples cover four rows and four columns.
 const COLOR = `${PHOTO}
 half4 main(float2 at) {
-  float3 rgb = (photo(at + float2(-0.25, -0.25)) + photo(at + float2(0.25, -0.25))
-    + photo(at + float2(-0.25, 0.25)) + photo(at + float2(0.25, 0.25))) / 4.0;
+  float3 rgb = (photo(at, -0.45, -0.15) + photo(at, 0.15, -0.45) + photo(at, 0.45, 0.15) + photo(at, -0.15, 0.45)) / 4.0;
   float luma = dot(rgb, LUMA);
   return half4(luma, saturate(rgb.br - luma + 0.5), 1.0);
 }`;
@@ -55,21 +53,18 @@ half4 main(float2 at) {
 const FIRST_PASS = `
 uniform shader source;
 uniform float2 size;
-float2 inside(float2 at) { return clamp(at, float2(0.5), size - 0.5); }
-float3 range(float2 at) { return source.eval(inside(at)).rgb; }
-float3 color(float2 at) { return source.eval(inside(at) + float2(0.0, size.y)).rgb; }`;
+float3 range(float2 at) { return source.eval(min(at, size - 0.5)).rgb; }
+float3 color(float2 at) { return source.eval(float2(at.x, max(at.y, 0.5) + size.y)).rgb; }`;
 
-// Four samples between pixels make a Sobel filter. The three channels share one direction.
+// Four samples between pixels make a Sobel filter. Tint counts double: paper on a pale desk may differ in nothing else.
 const GRADIENT = `${FIRST_PASS}
-float3 surface(float2 at) { return float3(range(at).z, 2.0 * color(at).gb); }
 half4 main(float2 at) {
-  float3 falling = surface(at + 0.5) - surface(at - 0.5);
-  float3 rising = surface(at + float2(0.5, -0.5)) - surface(at - float2(0.5, -0.5));
-  float3 dx = (falling + rising) / 2.0;
-  float3 dy = (falling - rising) / 2.0;
-  float2 doubled = float2(dot(dx, dx) - dot(dy, dy), 2.0 * dot(dx, dy));
-  float angle = atan(doubled.y, doubled.x + 1e-9) / 6.2831853;
-  return half4(pow(length(doubled) + 1e-12, 0.25), fract(angle), 0.0, 1.0);
+  float3 falling = color(at + 0.5) - color(at - 0.5);
+  float3 rising = color(at + float2(0.5, -0.5)) - color(at - float2(0.5, -0.5));
+  float3 dx = (falling + rising) * float3(0.5, 1.0, 1.0);
+  float3 dy = (falling - rising) * float3(0.5, 1.0, 1.0);
+  float2 doubled = float2(dot(dx, dx) - dot(dy, dy) + 1e-9, 2.0 * dot(dx, dy));
+  return half4(sqrt(sqrt(length(doubled))), fract(atan(doubled.y, doubled.x) / 6.2831853), 0.0, 1.0);
 }`;
 
 // Shrinking the range again is a closing and an opening: what they remove is writing, never a step.
@@ -82,9 +77,8 @@ half4 main(float2 at) {
   float3 here = range(at);
   float closed = min(min(min(a, b), min(c, d)), here).x;
   float opened = max(max(max(a, b), max(c, d)), here).y;
-  float luma = color(at).r;
-  float2 marks = max(float2(closed - luma, luma - opened), 0.0) / (0.15 + closed);
-  return half4(marks / (marks + 0.1), max(closed, luma), 1.0);
+  float2 marks = max(float2(closed - here.z, here.z - opened), 0.0) / (0.15 + closed);
+  return half4(marks / (marks + 0.08), max(closed, here.z), 1.0);
 }`;
 
 const COPY_COLOR = `${FIRST_PASS}

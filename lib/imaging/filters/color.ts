@@ -3,52 +3,52 @@ import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/
 import { findPaper } from './paper';
 
 /** The black point stays below the ink, or dark blue and dark red would turn black too. */
-const BLACK_SHARE_OF_INK = 0.7;
-const BLACK_IN_PICTURES = 0.08;
+const BLACK_SHARE_OF_INK = 0.85;
+const BLACK_IN_PICTURES = 0.12;
 const BOARD_DIMMING = 0.6;
+const LARGEST_OFFSET = 4;
 
-// Alpha carries one minus the black point, so that the full-size pass reads a single map.
-const PAPER_AND_BLACK = `
+// The full-size pass reads one map and does one division: colour holds the divisor and alpha the offset.
+// The divisor is rounded down, so that what eight bits lose turns paper whiter and never grey.
+const DIVISOR_AND_OFFSET = `
 uniform shader paper;
 uniform shader hidden;
-uniform half black;
+uniform half inkBlack;
+uniform half white;
 
 half4 main(float2 at) {
-  return paper.eval(at) * (1 - mix(black, ${BLACK_IN_PICTURES}, hidden.eval(at).a));
+  half black = mix(inkBlack, ${BLACK_IN_PICTURES}, hidden.eval(at).a);
+  half3 divisor = max(paper.eval(at).rgb * (white - black) - 0.002, 0.004);
+  return half4(divisor, 1 - black / (white - black) / ${LARGEST_OFFSET});
 }`;
 
-const LEVELS = `
+const levelOf = (color: string) => `saturate(${color} / paper.rgb + (paper.a - 1) * ${LARGEST_OFFSET})`;
+
+const EVEN_PAPER = `
 uniform shader page;
 uniform shader map;
-uniform half margin;
 
-half3 levelOf(half3 color, half4 paper) {
-  return saturate(((color * paper.a / (paper.rgb + 0.002) - 1) + paper.a) / (paper.a - margin));
-}`;
-
-const EVEN_PAPER = `${LEVELS}
 half4 main(float2 at) {
-  half3 level = levelOf(page.eval(at).rgb, map.eval(at));
-  return half4(level * (0.75 + 0.25 * level), 1);
+  half4 paper = map.eval(at);
+  return half4(${levelOf('page.eval(at).rgb')}, 1);
 }`;
 
-const EVEN_BOARD = `${LEVELS}
+const EVEN_BOARD = `
+uniform shader page;
+uniform shader map;
 uniform half3 board;
 
 half4 main(float2 at) {
-  return half4(mix(half3(1), board, levelOf(1 - page.eval(at).rgb, map.eval(at))), 1);
+  half4 paper = map.eval(at);
+  return half4(mix(half3(1), board, ${levelOf('(1 - page.eval(at).rgb)')}), 1);
 }`;
 
 /** Divides by the local paper colour: shadows go, paper turns white and ink keeps its colour. */
 export function color(studio: Studio, page: Layer): Layer {
   const { board, color: paper, hidden, ink, white } = findPaper(studio, page);
-  const black = board ? ink : ink * BLACK_SHARE_OF_INK;
-  const map = settle(studio, shaderLayer(studio, PAPER_AND_BLACK, [paper, hidden], [black]));
-  const uniforms = [1 - white, ...(board ?? []).map((level) => level * BOARD_DIMMING)];
-  return shaderLayer(
-    studio,
-    board ? EVEN_BOARD : EVEN_PAPER,
-    [page, imageLayer(studio, map, page.size)],
-    uniforms,
-  );
+  const map = shaderLayer(studio, DIVISOR_AND_OFFSET, [paper, hidden], [ink * BLACK_SHARE_OF_INK, white]);
+  const inputs = [page, imageLayer(studio, settle(studio, map), page.size)];
+  if (!board) return shaderLayer(studio, EVEN_PAPER, inputs);
+  const ground = board.map((level) => level * BOARD_DIMMING);
+  return shaderLayer(studio, EVEN_BOARD, inputs, ground);
 }

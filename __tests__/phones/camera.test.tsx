@@ -1,0 +1,126 @@
+import { filesIn, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
+import { launchApp } from '@/__tests__/support/phone/app';
+import { ExpoCamera, NativeCamera } from '@/__tests__/support/phone/camera';
+
+const takePicture = jest.spyOn(NativeCamera.prototype, 'takePicture');
+const askPermission = jest.spyOn(ExpoCamera, 'requestCameraPermissionsAsync');
+
+beforeEach(() => {
+  resetPhone();
+  takePicture.mockClear();
+  askPermission.mockClear();
+});
+
+const probes = () => takePicture.mock.calls.filter(([options]) => options.shutterSound === false).length;
+const photos = () => takePicture.mock.calls.length - probes();
+
+async function openCamera() {
+  const { screen, fireEvent, waitFor, act } = launchApp();
+  const button = (name) => screen.getByRole('button', { name });
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Scan' }))[0]);
+  await screen.findByRole('heading', { name: 'Camera' });
+
+  const { AppState } = jest.requireActual('react-native');
+  const moveApp = (state) =>
+    act(async () => {
+      AppState.currentState = state;
+      AppState.addEventListener.mock.calls.forEach(([event, listen]) => event === 'change' && listen(state));
+    });
+
+  return {
+    screen,
+    fireEvent,
+    waitFor,
+    button,
+    moveApp,
+    ready: () => waitFor(() => expect(button('Take photo')).toBeEnabled()),
+    async expectNoMoreProbes() {
+      const before = probes();
+      await act(() => jest.advanceTimersByTimeAsync(10_000));
+      expect(probes()).toBe(before);
+      expect(filesIn('cache').filter((path) => path.endsWith('.jpg'))).toEqual([]);
+    },
+  };
+}
+
+it('probes silently, takes one photo for a double tap, and stops probing on Crop', async () => {
+  const { screen, fireEvent, waitFor, button, ready, expectNoMoreProbes } = await openCamera();
+  await ready();
+  expect(screen.getByTestId('camera').props).toMatchObject({
+    animateShutter: false,
+    flashMode: 'off',
+    ratio: '4:3',
+  });
+  await waitFor(() =>
+    expect(screen.getByTestId('live-outline', { hidden: true })).toHaveAnimatedStyle({ opacity: 1 }),
+  );
+
+  const shutter = button('Take photo');
+  fireEvent.press(shutter);
+  fireEvent.press(shutter);
+  await screen.findByRole('heading', { name: 'Crop' });
+  expect(photos()).toBe(1);
+  expect(filesIn('documents').filter((path) => /\/\d+-[^/]+\.jpg$/.test(path))).toHaveLength(1);
+  await expectNoMoreProbes();
+});
+
+it('lets go of the camera in the background, and lights the torch again on return', async () => {
+  const { screen, fireEvent, moveApp, ready, expectNoMoreProbes } = await openCamera();
+  fireEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
+  await moveApp('background');
+  expect(screen.queryByTestId('camera')).toBeNull();
+  await expectNoMoreProbes();
+
+  await moveApp('active');
+  await ready();
+  expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
+});
+
+it('takes no probes once the outline is off', async () => {
+  const { screen, fireEvent, expectNoMoreProbes } = await openCamera();
+  fireEvent.press(await screen.findByRole('switch', { name: 'Live outline' }));
+  await screen.findByRole('switch', { name: 'Live outline', checked: false });
+  await expectNoMoreProbes();
+});
+
+it('gives the outline up on a phone whose stills do not come, and still takes the photo', async () => {
+  for (let probe = 0; probe < 3; probe++) takePicture.mockImplementationOnce(() => new Promise(() => {}));
+  const { screen, fireEvent, button, expectNoMoreProbes } = await openCamera();
+  await screen.findByText(/too slow for the live outline/);
+  expect(screen.getByRole('switch', { name: 'Live outline' })).not.toBeChecked();
+  await expectNoMoreProbes();
+
+  fireEvent.press(button('Take photo'));
+  expect(await screen.findByRole('heading', { name: 'Crop' })).toBeOnTheScreen();
+});
+
+it('explains a denied camera, asks only once, and starts when Settings has allowed it', async () => {
+  phone.allows.camera = false;
+  const { screen, fireEvent, waitFor, button, moveApp, ready } = await openCamera();
+  await screen.findByText('Camera access is off');
+  expect(button('Gallery')).toBeEnabled();
+  expect(screen.queryByText('Try sample photos')).toBeNull();
+  fireEvent.press(button('Open Settings'));
+  await waitFor(() => expect(phone.settingsOpened).toBe(1));
+
+  await moveApp('background');
+  phone.allows.camera = true;
+  await moveApp('active');
+  await ready();
+  expect(screen.queryByText('Camera access is off')).toBeNull();
+  expect(askPermission).toHaveBeenCalledTimes(1);
+});
+
+it('disables Gallery and says why when the system refuses, until the user has been away', async () => {
+  Object.assign(phone, { photosToPick: [samplePhoto(2)] }).allows.pickingPhotos = false;
+  const { screen, fireEvent, button, moveApp } = await openCamera();
+  fireEvent.press(button('Gallery'));
+  await screen.findByText(/not allowed to use your photos/);
+  expect(button('Gallery')).toBeDisabled();
+
+  await moveApp('background');
+  phone.allows.pickingPhotos = true;
+  await moveApp('active');
+  fireEvent.press(button('Gallery'));
+  expect(await screen.findByRole('heading', { name: 'Crop' })).toBeOnTheScreen();
+});

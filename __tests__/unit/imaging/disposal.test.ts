@@ -1,0 +1,48 @@
+import { paintPicture } from '@/__tests__/support/pictures';
+import { FILTERS } from '@/lib/imaging/edits';
+import { applyLook } from '@/lib/imaging/filters/applyLook';
+import { flatten } from '@/lib/imaging/flatten';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { reencodeJpeg } from '@/lib/imaging/jpeg';
+import { renderPage } from '@/lib/imaging/page';
+import { importPhoto } from '@/lib/imaging/photo';
+import { loadGraphics } from '@/scripts/support/nodeGraphics';
+
+/** Collects every Skia object that is handed out from now on. */
+function watchObjects() {
+  const { Image, Surface, Shader, ColorFilter, RuntimeEffect } = CanvasKit as any;
+  const kinds = [Image, Surface, Shader, ColorFilter];
+  const made: { isDeleted(): boolean }[] = [];
+  for (const owner of [CanvasKit, ColorFilter, Image.prototype, Surface.prototype, RuntimeEffect.prototype]) {
+    for (const name of Object.keys(owner).filter((key) => /^make/i.test(key))) {
+      const make = owner[name];
+      owner[name] = function (...args: unknown[]) {
+        const object = make.apply(this, args);
+        if (kinds.some((kind) => object instanceof kind)) made.push(object);
+        return object;
+      };
+    }
+  }
+  return made;
+}
+
+test('importing, previewing and finishing a page leave no Skia object behind', async () => {
+  const graphics = await loadGraphics();
+  const png = paintPicture(graphics, { width: 200, height: 40 }, (x) => (x % 9 ? 220 : 30)).encodeToBytes();
+  const crop = { corners: FULL_FRAME, rotation: 0, focalLength: null } as const;
+  const made = watchObjects();
+
+  const { image, jpeg } = await importPhoto(graphics, png, 'page.png');
+  const flat = flatten(graphics, image, crop, 100);
+  for (const filter of FILTERS) {
+    const look = { filter, brightness: 10, contrast: 10 };
+    applyLook(graphics, flat, look).dispose();
+    renderPage(graphics, image, crop, look, 85);
+  }
+  reencodeJpeg(graphics, jpeg, 50, 60);
+  flat.dispose();
+  image.dispose();
+
+  expect(made.length).toBeGreaterThan(100);
+  expect(made.filter((object) => !object.isDeleted())).toHaveLength(0);
+});
