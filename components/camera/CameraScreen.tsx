@@ -13,6 +13,7 @@ import { useInForeground } from '@/hooks/useInForeground';
 import type { CameraState } from '@/lib/device/camera/feed';
 import { setCaptureMode } from '@/lib/features/scan/capture';
 import { CAPTURE_MODES, MAX_PAGES, roomLeft, type Draft } from '@/lib/features/scan/draft';
+import { useGallery } from '@/lib/features/scan/gallery';
 import { say } from '@/lib/i18n';
 import { GUTTER } from '@/lib/theme/metrics';
 
@@ -27,7 +28,10 @@ const MODES = CAPTURE_MODES.map((value) => ({ value, label: say(`camera.mode.${v
 
 export function CameraScreen() {
   const draft = useDraft();
-  return <AlwaysDark>{draft && <Camera draft={draft} />}</AlwaysDark>;
+  // The screen keeps its last look while it slides away from a closed draft.
+  const [shown, setShown] = useState(draft);
+  if (draft && draft !== shown) setShown(draft);
+  return <AlwaysDark>{shown && <Camera draft={shown} />}</AlwaysDark>;
 }
 
 function finishFor(draft: Draft, busy: boolean) {
@@ -43,7 +47,8 @@ function Camera({ draft }: { draft: Draft }) {
   const inForeground = useInForeground();
   const [{ feed, problem }, setCamera] = useState<CameraState>({});
   const [tries, setTries] = useState(0);
-  const { busyWith, galleryDenied, shoot, pick } = useIntake(inForeground);
+  const { busyWith, shoot, pick } = useIntake();
+  const galleryDenied = useGallery((state) => state.isDenied);
   const hasRoom = roomLeft(draft) > 0;
   const busy = busyWith !== undefined;
   const canAdd = hasRoom && !busy;
@@ -57,7 +62,7 @@ function Camera({ draft }: { draft: Draft }) {
   return (
     <ScanFrame
       title={say('camera.title')}
-      subtitle={say(`camera.hint.${draft.purpose}`)}
+      subtitle={problem ? undefined : say(`camera.hint.${draft.purpose}`)}
       icon="camera-outline"
       // Leaving would stop the camera before it has delivered the photo.
       onBack={() => busyWith !== 'shutter' && leaveCamera()}
@@ -98,7 +103,8 @@ function Camera({ draft }: { draft: Draft }) {
       <Viewfinder
         key={tries}
         draftId={draft.id}
-        active={isFocused && inForeground}
+        // A photo that is on its way is still delivered in the background.
+        active={isFocused && (inForeground || busyWith === 'shutter')}
         feed={feed}
         aiming={canAdd}
         hidden={problem !== undefined}

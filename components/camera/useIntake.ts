@@ -13,11 +13,8 @@ function isLeavingForCrop(): boolean {
 }
 
 /** The two ways in for a photo, and which of them is under way. */
-export function useIntake(inForeground: boolean) {
+export function useIntake() {
   const [busyWith, setBusyWith] = useState<'shutter' | 'gallery'>();
-  const [galleryDenied, setGalleryDenied] = useState(false);
-  // The user may be on the way to Settings, and only another try can tell.
-  if (galleryDenied && !inForeground) setGalleryDenied(false);
 
   async function receive(source: typeof busyWith, work: () => Promise<void>): Promise<void> {
     setBusyWith(source);
@@ -26,15 +23,14 @@ export function useIntake(inForeground: boolean) {
       // This screen stays up while Crop fades in, and a tap then must not make a second page.
       if (isLeavingForCrop()) return;
     } catch (error) {
-      if (error instanceof GalleryDenied) setGalleryDenied(true);
-      else reportError(error);
+      // The screen has its own banner for that.
+      if (!(error instanceof GalleryDenied)) reportError(error);
     }
     setBusyWith(undefined);
   }
 
   return {
     busyWith,
-    galleryDenied,
     shoot: (feed: CameraFeed) => receive('shutter', async () => takeIn([await feed.takePhoto()])),
     pick: () => receive('gallery', takeInFromGallery),
   };
