@@ -23,7 +23,8 @@ export class Sheet {
 
   /** `glyphs` are the operators from `Face.show`. */
   drawText(glyphs: string, size: number, x: number, baseline: number): void {
-    const scale = round(size);
+    // Rounded down, or a line shrunk to fit would cross the margin.
+    const scale = Math.floor(size * 100) / 100;
     this.operators.push(
       `BT ${scale} 0 0 ${scale} ${round(x)} ${round(this.size.height - baseline)} Tm${glyphs} ET`,
     );
