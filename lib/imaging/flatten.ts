@@ -3,12 +3,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Crop } from './edits';
 import { distance, type Size } from './geometry';
 import type { Graphics } from './graphics';
-import { drawLayer, inStudio, warpedLayer, type Layer, type Studio } from './layer';
+import { drawLayer, inStudio, shrunk, warpedLayer, type Layer, type Studio } from './layer';
 import { pageCorners, photoToPage, trueAspect } from './perspective';
 import { sizeOf } from './pixels';
 
 /** A4 at 300 dpi. */
 export const MAX_PAGE_EDGE = 3508;
+/** Previews shrink further, and are averaged down first: on the CPU, Skia uses no mipmaps under perspective. */
+const MOST_SHRINKING_IN_ONE_STEP = 2.5;
 
 /** The longer of the page's two widths in the photo, and the longer of its two heights. */
 function extentInPhoto(photo: Size, crop: Crop): Size {
@@ -35,7 +37,14 @@ export function flatLayer(studio: Studio, photo: SkImage, crop: Crop, maxEdge?: 
   const size = flattenedSize(photoSize, crop, maxEdge);
   const extent = extentInPhoto(photoSize, crop);
   const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
-  return warpedLayer(studio, photo, size, photoToPage(photoSize, crop, size), shrinking);
+  if (shrinking < MOST_SHRINKING_IN_ONE_STEP)
+    return warpedLayer(studio, photo, size, photoToPage(photoSize, crop, size), shrinking);
+  const smaller = shrunk(
+    studio,
+    photo,
+    (Math.max(photoSize.width, photoSize.height) * Math.SQRT2) / shrinking,
+  );
+  return warpedLayer(studio, smaller, size, photoToPage(sizeOf(smaller), crop, size), 1);
 }
 
 /** The page seen straight on, ready for the screen. The caller disposes it. */

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 
 import { graphics } from '@/lib/device/graphics';
 import { newId } from '@/lib/device/ids';
+import { disposing } from '@/lib/imaging/disposal';
 import type { Crop, Look } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
 import { flatten } from '@/lib/imaging/flatten';
@@ -20,6 +21,8 @@ import { withPhoto } from './photoSlot';
 
 const PREVIEW_EDGE = 1280;
 const PREVIEW_QUALITY = 90;
+/** Any smaller and print blurs to grey, which the filters would then treat unlike the finished page. */
+const FILTERING_EDGE = 640;
 const WHOLE: Crop = { corners: FULL_FRAME, rotation: 0, focalLength: null };
 
 async function keptPreview({ preview, crop }: DraftPage): Promise<SkImage | null> {
@@ -48,15 +51,13 @@ export async function flatPreview(pageId: string): Promise<SkImage> {
 
 /** A small picture of a flattened page in each look, as data URIs. */
 export function thumbnailsOf(flat: SkImage, edge: number, looks: Look[]): string[] {
-  const small = flatten(graphics, flat, WHOLE, edge);
-  const uris = looks.map((look) => {
-    const image = applyLook(graphics, small, look);
-    const uri = `data:image/jpeg;base64,${toBase64(encodeJpeg(image, PREVIEW_QUALITY))}`;
-    image.dispose();
-    return uri;
+  return disposing((keep) => {
+    const small = keep(flatten(graphics, flat, WHOLE, FILTERING_EDGE));
+    return looks.map((look) => {
+      const thumbnail = keep(flatten(graphics, keep(applyLook(graphics, small, look)), WHOLE, edge));
+      return `data:image/jpeg;base64,${toBase64(encodeJpeg(thumbnail, PREVIEW_QUALITY))}`;
+    });
   });
-  small.dispose();
-  return uris;
 }
 
 const GRID_EDGE = 420;

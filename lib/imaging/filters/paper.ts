@@ -32,9 +32,9 @@ half4 main(float2 at) {
   return extreme;
 }`;
 
-// A closing erases strokes and leaves a shadow's edge where it was. Shadows are then widened by a pixel:
+// A closing erases strokes and leaves a shadow's edge where it was. Shadows are then widened by two pixels:
 // paper that is taken for too dark stays white, while the opposite error draws a grey line.
-const CLOSING = [extremeAlongLine('max', INK_REACH), extremeAlongLine('min', INK_REACH + 1)];
+const CLOSING = [extremeAlongLine('max', INK_REACH), extremeAlongLine('min', INK_REACH + 2)];
 
 const PATCHED = `
 uniform shader map;

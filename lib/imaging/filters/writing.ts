@@ -49,8 +49,8 @@ export interface InkLevels {
 /** From a sample of the page divided by its paper, in which `paperLevel` stands for 1. */
 export function measureInk(shares: Uint8Array, paperLevel: number, page: Size): InkLevels {
   // Grain is measured on its bright side, where there is no ink to mistake for it.
-  const grain = percentile(shares, 0.9) / paperLevel - 1;
-  const floor = 1 - Math.min(MOST_GRAIN, Math.max(LEAST_MARK, 4 * grain));
+  const [typical, bright] = [0.65, 0.95].map((share) => percentile(shares, share) / paperLevel);
+  const floor = 1 - Math.min(MOST_GRAIN, Math.max(LEAST_MARK, 1 - typical + 4 * (bright - typical)));
   const marks = shares.filter((share) => share < floor * paperLevel);
   const ink = Math.min(FAINTEST_INK, marks.length ? percentile(marks, 0.15) / paperLevel : 1);
   const white = Math.min(floor, 1 - GHOST_SHARE * (1 - ink));
