@@ -15,7 +15,9 @@ export interface Example extends Described {
 export function makeExample(maps: Maps, truth: Quad | null): Example {
   const candidates = findCandidates(maps, FULL_EFFORT);
   const { count, sideIndex, sideFeatures, quadFeatures } = candidates;
-  const overlaps = new Float32Array(count).map((_, at) => overlap(truth ?? FULL_FRAME, outlineOf(candidates, at)));
+  const overlaps = new Float32Array(count).map((_, at) =>
+    overlap(truth ?? FULL_FRAME, outlineOf(candidates, at)),
+  );
   return { count, sideIndex, sideFeatures, quadFeatures, overlaps, hasDocument: truth !== null };
 }
 
@@ -26,12 +28,15 @@ function pickRows(table: Float32Array, width: number, rows: number[]): Float32Ar
 }
 
 export function keepOnly(example: Example, candidates: number[]): Example {
-  const used = candidates.flatMap((candidate) => [...example.sideIndex.subarray(4 * candidate, 4 * candidate + 4)]);
+  const used = candidates.flatMap((candidate) => [
+    ...example.sideIndex.subarray(4 * candidate, 4 * candidate + 4),
+  ]);
   const sides = [...new Set(used)];
+  const places = new Map(sides.map((side, place) => [side, place]));
   return {
     ...example,
     count: candidates.length,
-    sideIndex: Int32Array.from(used, (side) => sides.indexOf(side)),
+    sideIndex: Int32Array.from(used, (side) => places.get(side)!),
     sideFeatures: pickRows(example.sideFeatures, SIDE_FEATURES, sides),
     quadFeatures: pickRows(example.quadFeatures, QUAD_FEATURES, candidates),
     overlaps: pickRows(example.overlaps, 1, candidates),

@@ -24,7 +24,10 @@ const labelsRule = z.array(
     source: z.string(),
     group: z.string(),
     kind: z.string(),
-    corners: z.array(z.tuple([z.number(), z.number()])).length(4).nullable(),
+    corners: z
+      .array(z.tuple([z.number(), z.number()]))
+      .length(4)
+      .nullable(),
   }),
 );
 
@@ -33,7 +36,10 @@ export function readLabels(path: string): Label[] {
   return labelsRule.parse(JSON.parse(readFileSync(path, 'utf8'))).map(({ file, corners, ...label }) => ({
     ...label,
     path: join(dirname(path), file),
-    truth: corners && label.kind !== 'flat' ? mapQuad(FULL_FRAME, (_, at) => ({ x: corners[at][0], y: corners[at][1] })) : null,
+    truth:
+      corners && label.kind !== 'flat'
+        ? mapQuad(FULL_FRAME, (_, at) => ({ x: corners[at][0], y: corners[at][1] }))
+        : null,
   }));
 }
 

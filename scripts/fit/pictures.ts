@@ -29,14 +29,20 @@ function remembered(folder: string | undefined, name: string, make: () => Seen):
 
 export function seeLabelled(graphics: Graphics, label: Label, cache?: string): Seen {
   return remembered(cache, basename(label.path), () =>
-    disposing((keep) => ({ maps: readMaps(graphics, keep(openLabelled(graphics, label))), truth: label.truth, used: [label] })),
+    disposing((keep) => ({
+      maps: readMaps(graphics, keep(openLabelled(graphics, label))),
+      truth: label.truth,
+      used: [label],
+    })),
   );
 }
 
 export function seeMadeUp(graphics: Graphics, index: number, labels: Label[], cache?: string): Seen {
   return remembered(cache, String(index), () =>
     disposing((keep) => {
-      const { image, truth, used } = cook(graphics, index, labels, (label) => keep(openLabelled(graphics, label)));
+      const { image, truth, used } = cook(graphics, index, labels, (label) =>
+        keep(openLabelled(graphics, label)),
+      );
       return { maps: readMaps(graphics, keep(image)), truth, used };
     }),
   );

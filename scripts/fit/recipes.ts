@@ -31,7 +31,10 @@ interface Kitchen {
 
 function reframed({ graphics, random, longEdge }: Kitchen, photo: Picture): Picture {
   const size = sizeOf(photo.image);
-  const narrowed = { width: size.width * random.between(0.85, 1), height: size.height * random.between(0.85, 1) };
+  const narrowed = {
+    width: size.width * random.between(0.85, 1),
+    height: size.height * random.between(0.85, 1),
+  };
   const frame = shrinkToEdge(random.chance(0.5) ? narrowed : size, longEdge);
   const { placement, truth } = photo.truth
     ? placementKeeping(random, photo.truth, size, frame)
@@ -47,7 +50,9 @@ function reframed({ graphics, random, longEdge }: Kitchen, photo: Picture): Pict
 /** A real page, cut out of its photo and flattened. */
 function realPaper({ random, borrow }: Kitchen): Paper {
   const isWhole = (quad: Quad) => quad.every(({ x, y }) => Math.min(x, y) >= 0 && Math.max(x, y) <= 1);
-  const { image, truth } = borrow((label) => label.kind === 'flat' || (label.kind !== 'board' && !!label.truth && isWhole(label.truth)));
+  const { image, truth } = borrow(
+    (label) => label.kind === 'flat' || (label.kind !== 'board' && !!label.truth && isWhole(label.truth)),
+  );
   const crop = { corners: truth ?? FULL_FRAME, rotation: 0, focalLength: null } as const;
   const size = { width: 250 * trueAspect(sizeOf(image), crop), height: 250 };
   return {
@@ -64,19 +69,29 @@ function realPaper({ random, borrow }: Kitchen): Paper {
 
 function realBackdrop({ random, borrow }: Kitchen, scene: SceneOptions): SceneOptions {
   const { image } = borrow(({ kind }) => kind === 'none');
-  const backdrop = (pen: Pen) => drawGraded(pen, random, image, randomPlacement(random, sizeOf(image), scene.size as Size, 1));
+  const backdrop = (pen: Pen) =>
+    drawGraded(pen, random, image, randomPlacement(random, sizeOf(image), scene.size as Size, 1));
   return { ...scene, desk: { pattern: 'plain', color: 'black' }, backdrop, under: undefined };
 }
 
-const anyPaper = (kitchen: Kitchen) => (kitchen.random.chance(0.5) ? realPaper(kitchen) : SUBJECTS.page(kitchen.random));
+const anyPaper = (kitchen: Kitchen) =>
+  kitchen.random.chance(0.5) ? realPaper(kitchen) : SUBJECTS.page(kitchen.random);
 
 function photographed({ graphics }: Kitchen, scene: SceneOptions): Picture {
   const { image, corners } = drawScene(graphics, scene);
   return { image, truth: corners };
 }
 
-const varied = (kitchen: Kitchen) => reframed(kitchen, kitchen.borrow(({ truth }) => truth !== null));
-const variedNothing = (kitchen: Kitchen) => reframed(kitchen, kitchen.borrow(({ kind }) => kind === 'none'));
+const varied = (kitchen: Kitchen) =>
+  reframed(
+    kitchen,
+    kitchen.borrow(({ truth }) => truth !== null),
+  );
+const variedNothing = (kitchen: Kitchen) =>
+  reframed(
+    kitchen,
+    kitchen.borrow(({ kind }) => kind === 'none'),
+  );
 const drawn = (kitchen: Kitchen) => photographed(kitchen, randomScene(kitchen.random, kitchen.longEdge));
 
 function composite(kitchen: Kitchen): Picture {
@@ -102,7 +117,10 @@ function flatScan(kitchen: Kitchen): Picture {
   const size = shrinkToEdge({ width: paper.size.width * 100, height: paper.size.height * 100 }, longEdge);
   const camera = { fill: random.between(1.01, 1.1), spin: random.between(-0.5, 0.5) };
   const shadows = random.chance(0.3) ? randomShadows(random) : [];
-  return { ...photographed(kitchen, { size, paper, camera, shadows, desk: { pattern: 'plain', color: 'white' } }), truth: null };
+  return {
+    ...photographed(kitchen, { size, paper, camera, shadows, desk: { pattern: 'plain', color: 'white' } }),
+    truth: null,
+  };
 }
 
 /** Pictures take their recipes from this list in turn. */
@@ -118,7 +136,8 @@ export function cook(graphics: Graphics, index: number, labels: Label[], open: (
   function borrow(test: (label: Label) => boolean): Picture {
     const label = random.pick(labels.filter(test));
     // A scene with many photos would otherwise drown out those with one.
-    if (!random.chance(labels.filter(({ group }) => group === label.group).length ** -0.4)) return borrow(test);
+    if (!random.chance(labels.filter(({ group }) => group === label.group).length ** -0.4))
+      return borrow(test);
     used.push(label);
     return { image: open(label), truth: label.truth };
   }

@@ -1,7 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { clipTo, polygonArea } from '@/lib/imaging/detect/overlap';
-import { FULL_FRAME, mapQuad, quadArea, toFractions, toPixels, type Quad, type Size } from '@/lib/imaging/geometry';
+import {
+  FULL_FRAME,
+  mapQuad,
+  quadArea,
+  toFractions,
+  toPixels,
+  type Quad,
+  type Size,
+} from '@/lib/imaging/geometry';
 import { sizeOf } from '@/lib/imaging/pixels';
 import type { Pen } from '@/scripts/scenes/pen';
 import type { Random } from '@/scripts/scenes/random';
@@ -18,7 +26,8 @@ export function randomPlacement(random: Random, photo: Size, frame: Size, daring
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const spanX = frame.width * cos + frame.height * Math.abs(sin);
   const spanY = frame.height * cos + frame.width * Math.abs(sin);
-  const zoom = Math.max(spanX / photo.width, spanY / photo.height) * (1 + random.between(0, 1) ** 2 * 1.5 * daring);
+  const zoom =
+    Math.max(spanX / photo.width, spanY / photo.height) * (1 + random.between(0, 1) ** 2 * 1.5 * daring);
   const [zoomX, zoomY] = [zoom * random.between(1, 1.1), zoom * random.between(1, 1.1)];
   const left = spanX / 2 + random.between(0, zoomX * photo.width - spanX);
   const top = spanY / 2 + random.between(0, zoomY * photo.height - spanY);
@@ -44,10 +53,20 @@ export function placementKeeping(random: Random, truth: Quad, photo: Size, frame
 function randomGrade(random: Random): number[] {
   const [contrast, saturation] = [random.between(0.6, 1.3), random.between(0.4, 1.4)];
   const haze = random.between(-0.05, Math.max(0, 1 - contrast) * 0.8);
-  const order = random.chance(0.25) ? random.pick([[2, 1, 0], [1, 0, 2], [0, 2, 1]]) : [0, 1, 2];
+  const order = random.chance(0.25)
+    ? random.pick([
+        [2, 1, 0],
+        [1, 0, 2],
+        [0, 2, 1],
+      ])
+    : [0, 1, 2];
   const rows = order.flatMap((kept) => {
     const gain = contrast * random.between(0.94, 1.06);
-    return [...[0, 1, 2].map((from) => gain * ((1 - saturation) / 3 + (from === kept ? saturation : 0))), 0, haze];
+    return [
+      ...[0, 1, 2].map((from) => gain * ((1 - saturation) / 3 + (from === kept ? saturation : 0))),
+      0,
+      haze,
+    ];
   });
   return [...rows, 0, 0, 0, 1, 0];
 }

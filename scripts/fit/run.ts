@@ -24,7 +24,9 @@ const FOLDS = { group: 5, source: Infinity };
 const SEED = 1;
 
 async function writeWeights(weights: Weights): Promise<void> {
-  const json = JSON.stringify(weights, (_, value) => (typeof value === 'number' ? Number(value.toPrecision(4)) : value));
+  const json = JSON.stringify(weights, (_, value) =>
+    typeof value === 'number' ? Number(value.toPrecision(4)) : value,
+  );
   writeFileSync(WEIGHTS, await format(json, { ...(await resolveConfig(WEIGHTS)), parser: 'json' }));
 }
 
@@ -39,13 +41,18 @@ runCommand(async () => {
   const digest = ({ maps, truth, used }: Seen) => ({ example: makeExample(maps, truth), used });
   const pictures = [
     ...labels.map((label) => digest(seeLabelled(graphics, label, values.cache))),
-    ...Array.from({ length: MADE_UP_PICTURES }, (_, index) => digest(seeMadeUp(graphics, index, labels, values.cache))),
+    ...Array.from({ length: MADE_UP_PICTURES }, (_, index) =>
+      digest(seeMadeUp(graphics, index, labels, values.cache)),
+    ),
   ];
   function fitWithout(heldOut: Label[]): Weights {
     // A scene can span sources: the photos with no document share desks with the receipts.
     const groups = new Set(heldOut.map(({ group }) => group));
     const allowed = pictures.filter(({ used }) => !used.some(({ group }) => groups.has(group)));
-    return train(allowed.map(({ example }) => example), SEED);
+    return train(
+      allowed.map(({ example }) => example),
+      SEED,
+    );
   }
   if (!by) return writeWeights(fitWithout([]));
 
@@ -56,5 +63,6 @@ runCommand(async () => {
       found: disposing((keep) => detectPage(graphics, keep(openLabelled(graphics, label)), weights)),
     }));
   });
-  for (const [name, share] of Object.entries(accuracyOf(outcomes))) console.log(`${name}: ${(100 * share).toFixed(1)}%`);
+  for (const [name, share] of Object.entries(accuracyOf(outcomes)))
+    console.log(`${name}: ${(100 * share).toFixed(1)}%`);
 });

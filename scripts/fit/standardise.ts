@@ -17,7 +17,8 @@ function scalerOf(tables: Float32Array[], width: number) {
   const means = sums.map((sum) => sum / rows);
   const spreads = squares.map((sum, at) => Math.sqrt(Math.max(0, sum / rows - means[at] ** 2)) + 0.02);
   return {
-    scale: (table: Float32Array) => table.map((value, at) => (value - means[at % width]) / spreads[at % width]),
+    scale: (table: Float32Array) =>
+      table.map((value, at) => (value - means[at % width]) / spreads[at % width]),
     absorb: (layer: Layer) =>
       layer.map((unit) => {
         const row = unit.slice(0, width).map((weight, at) => weight / spreads[at]);
@@ -28,8 +29,14 @@ function scalerOf(tables: Float32Array[], width: number) {
 
 /** Training sees features of equal spread. The app does not pay for that: it is folded into the weights. */
 export function standardise(examples: Example[]) {
-  const sides = scalerOf(examples.map(({ sideFeatures }) => sideFeatures), SIDE_FEATURES);
-  const quads = scalerOf(examples.map(({ quadFeatures }) => quadFeatures), QUAD_FEATURES);
+  const sides = scalerOf(
+    examples.map(({ sideFeatures }) => sideFeatures),
+    SIDE_FEATURES,
+  );
+  const quads = scalerOf(
+    examples.map(({ quadFeatures }) => quadFeatures),
+    QUAD_FEATURES,
+  );
   return {
     scaled: (example: Example): Example => ({
       ...example,

@@ -18,7 +18,8 @@ const rowsOf = ({ side, summary, quad, score }: Weights) => [...side, ...summary
 function makeWeights(fill: (inputs: number) => number): Weights {
   const [SIDE_UNITS, QUAD_UNITS] = [K.su ?? 12, K.qu ?? 16];
   const row = (inputs: number) => Array.from({ length: inputs }, () => fill(inputs));
-  const layer = (units: number, inputs: number): Layer => Array.from({ length: units }, () => [...row(inputs), 0]);
+  const layer = (units: number, inputs: number): Layer =>
+    Array.from({ length: units }, () => [...row(inputs), 0]);
   return {
     side: layer(SIDE_UNITS, SIDE_FEATURES),
     summary: layer(QUAD_UNITS, SIDE_UNITS),
@@ -48,7 +49,8 @@ function optimiser(weights: Weights, gradient: Weights) {
 
 function withRivals(example: Example, weights: Weights, random: Random): Example {
   const { scores } = scoreCandidates(example, weights);
-  const best = (values: Float32Array, count: number) => [...values.keys()].sort((a, b) => values[b] - values[a]).slice(0, count);
+  const best = (values: Float32Array, count: number) =>
+    [...values.keys()].sort((a, b) => values[b] - values[a]).slice(0, count);
   const jostled = scores.map((score) => score + random.between(0, 3));
   return keepOnly(example, [...new Set([0, ...best(example.overlaps, 8), ...best(jostled, RIVALS)])]);
 }

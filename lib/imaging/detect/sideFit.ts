@@ -17,9 +17,17 @@ interface Course {
   last: number;
 }
 
-const K = (globalThis as any).K ?? {};
 const MIDDLE = DEPTHS / 2;
 const LONGEST_GAP = 8;
+const STEEPEST_BEND = 0.35;
+const STIFFNESS = 3;
+/** What a chain pays: for each step, and for moving sideways on entry, across a gap, or between neighbours. */
+const COST = { step: 0.1, entry: 0.5, jump: 1.5, bend: 0.4 };
+/** The share of its weight that a step keeps when it is far off the course, or goes the other way in brightness. */
+const WORTH = { far: 0.6, reversed: 0.4 };
+/** In stations: how far from a corner the side still decides where that corner is. */
+const END_SPAN = 4;
+const ANCHOR = 0.02;
 
 const depthAt = ({ first, last }: Course, station: number) => first + ((last - first) * station) / STATIONS;
 
@@ -59,23 +67,22 @@ function follow(steps: Step[], course: Course & { rising: boolean }, slenderness
   const offsets = steps.map(({ station, depth }) => depth - depthAt(course, station));
   const totals = new Float32Array(steps.length);
   const previous = new Int16Array(steps.length).fill(-1);
-  const stiffness = (K.stiff ?? 4) * slenderness;
+  const stiffness = STIFFNESS * slenderness;
   let best = -1;
   for (let at = 0; at < steps.length; at++) {
     const { station, weight, rising } = steps[at];
     const offset = offsets[at];
     // A chain starts and ends on the course unless it pays for the distance.
-    let most = -stiffness * Math.abs(offset) * (station < 3 ? 0 : (K.entry ?? 0.5));
+    let most = -stiffness * Math.abs(offset) * (station < 3 ? 0 : COST.entry);
     for (let from = at - 1; from >= 0 && station - steps[from].station <= LONGEST_GAP; from--) {
       const gap = station - steps[from].station;
       const shift = Math.abs(offset - offsets[from]);
-      if (gap === 0 || shift * slenderness > (K.steep ?? 0.35) * gap + slenderness) continue;
-      const total = totals[from] - stiffness * shift * (gap > 1 ? (K.jump ?? 1.5) : (K.run ?? 0.4));
+      if (gap === 0 || shift * slenderness > STEEPEST_BEND * gap + slenderness) continue;
+      const total = totals[from] - stiffness * shift * (gap > 1 ? COST.jump : COST.bend);
       if (total > most) [most, previous[at]] = [total, from];
     }
-    const nearness = (K.far ?? 0.6) + (1 - (K.far ?? 0.6)) / (1 + (offset * offset) / 4);
-    totals[at] =
-      most + weight * nearness * (rising === course.rising ? 1 : (K.flip ?? 0.4)) - (K.toll ?? 0.1);
+    const nearness = WORTH.far + (1 - WORTH.far) / (1 + (offset * offset) / 4);
+    totals[at] = most + weight * nearness * (rising === course.rising ? 1 : WORTH.reversed) - COST.step;
     if (best < 0 || totals[at] > totals[best]) best = at;
   }
   const chain: Step[] = [];
@@ -85,19 +92,16 @@ function follow(steps: Step[], course: Course & { rising: boolean }, slenderness
 
 /** A robust line through the chain, which listens most to the steps near one end. */
 function courseNear(end: number, chain: Step[], whole: Course): Course {
-  const heed = chain.map(
-    ({ station, weight }) => weight * Math.exp(-Math.abs(station - end) / (K.span ?? 6)),
-  );
+  const heed = chain.map(({ station, weight }) => weight * Math.exp(-Math.abs(station - end) / END_SPAN));
   let course = whole;
   for (const tolerance of [12, 4, 2, 1]) {
     // Two light anchors hold the line to the whole side's where that end shows no edge.
-    const anchor = K.anchor ?? 0.02;
     let [total, sumX, sumY, sumXX, sumXY] = [
-      2 * anchor,
-      anchor,
-      anchor * (whole.first + whole.last),
-      anchor,
-      anchor * whole.last,
+      2 * ANCHOR,
+      ANCHOR,
+      ANCHOR * (whole.first + whole.last),
+      ANCHOR,
+      ANCHOR * whole.last,
     ];
     for (let at = 0; at < chain.length; at++) {
       const { station, depth } = chain[at];

@@ -10,12 +10,15 @@ export interface Step {
   rising: boolean;
 }
 
-const K = (globalThis as any).K ?? {};
 const STEPS_PER_STATION = 5;
 /** Squared contrasts, in grey levels. */
 const FAINTEST = 9;
 /** How far to each hand the change must last, in samples. */
 const LASTING = 6;
+/** The contrast, in grey levels, that gets half the weight. */
+const HALF_WEIGHT = 10;
+/** What a step loses if the change does not last, as at a printed line. */
+const MARK_DISCOUNT = 0.4;
 
 /** The strongest steps of each station, in the order of the stations. */
 export function findSteps({ samples }: Strip): Step[] {
@@ -27,7 +30,7 @@ export function findSteps({ samples }: Strip): Step[] {
     const red = samples[inner + 2] - samples[outer + 2];
     return luma * luma + 4 * (blue * blue + red * red);
   }
-  const saturate = (squared: number) => Math.sqrt(squared) / (Math.sqrt(squared) + (K.half ?? 12));
+  const saturate = (squared: number) => Math.sqrt(squared) / (Math.sqrt(squared) + HALF_WEIGHT);
   for (let station = 0; station < STATIONS; station++) {
     const row = station * DEPTHS * 4;
     for (let depth = 1; depth < DEPTHS - 1; depth++)
@@ -46,7 +49,7 @@ export function findSteps({ samples }: Strip): Step[] {
       found.push({
         station: station + 0.5,
         depth: depth + 0.5 + (after - before) / (2 * (2 * here - before - after)),
-        weight: saturate(here) * (1 - (K.last ?? 0.6) * (1 - saturate(lasting))),
+        weight: saturate(here) * (1 - MARK_DISCOUNT * (1 - saturate(lasting))),
         rising: samples[at + 4] > samples[at - 4],
       });
     }
