@@ -2,15 +2,18 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Label } from '@/components/Label';
-import { splitIntoPassages } from '@/lib/features/text/passages';
+import { piecesOf } from '@/lib/text/pieces';
 import { GUTTER } from '@/lib/theme/metrics';
+
+/** Short enough to lay out in a frame or two. */
+const PASSAGE_LENGTH = 2000;
 
 interface PlainTextProps {
   text: string;
 }
 
 export function PlainText({ text }: PlainTextProps) {
-  const passages = useMemo(() => splitIntoPassages(text), [text]);
+  const passages = useMemo(() => [...piecesOf(text, PASSAGE_LENGTH)], [text]);
   return (
     <FlatList
       tabIndex={0}
@@ -20,7 +23,7 @@ export function PlainText({ text }: PlainTextProps) {
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <Label preset="monospace" selectable>
-          {item}
+          {item.replace(/\n$/, '')}
         </Label>
       )}
     />

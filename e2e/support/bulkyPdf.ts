@@ -1,21 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
+import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
 import { reencodeJpeg } from '@/lib/imaging/jpeg';
-import { buildScanPdf } from '@/lib/pdf/scanPdf';
-import { nodeFonts } from '@/scripts/support/nodeFonts';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 /** A scan of the sample photos at a very high quality, with pages added until it passes `bytes`. */
 export async function bulkyPdf(bytes) {
   const graphics = await loadGraphics();
-  async function* pages() {
-    for (let total = 0, number = 0; total <= bytes; number++) {
-      const photo = readFileSync(join(__dirname, `../../assets/samples/page-${(number % 3) + 1}.jpg`));
-      const { jpeg } = reencodeJpeg(graphics, photo, 2000 - number, 98);
-      total += jpeg.length;
-      yield jpeg;
-    }
+  const jpegs = [];
+  for (let total = 0; total <= bytes; total += jpegs.at(-1).length) {
+    jpegs.push(reencodeJpeg(graphics, sampleJpeg(jpegs.length), 2000 - jpegs.length, 98).jpeg);
   }
-  return Buffer.from(await buildScanPdf(pages(), { title: 'Scan', pageSize: 'A4', header: null }, nodeFonts));
+  return Buffer.from(await scanPdf(jpegs));
 }

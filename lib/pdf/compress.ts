@@ -1,4 +1,5 @@
 import { PdfName, PdfNumber, type PDF } from '@libpdf/core';
+import { PDFDocument } from 'pdf-lib';
 
 import type { Size } from '@/lib/imaging/geometry';
 import type { Graphics } from '@/lib/imaging/graphics';
@@ -77,7 +78,6 @@ const imageBytes = (targets: Target[]) =>
 async function saveCompactly(document: PDF, expectedLength: number): Promise<Uint8Array> {
   const saved = await savePdf(document);
   if (document.isEncrypted || saved.length < expectedLength + TOLERATED_GROWTH) return saved;
-  const { PDFDocument } = await import('pdf-lib');
   const reread = await PDFDocument.load(saved, {
     updateMetadata: false,
     parseSpeed: 500,

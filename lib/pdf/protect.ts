@@ -38,11 +38,19 @@ export async function protectPdf(pdf: Uint8Array, password: string): Promise<Uin
   return encrypted;
 }
 
-/** The PDF without its encryption, for use in memory only. */
-export async function unlockPdf(pdf: Uint8Array, password: string): Promise<Uint8Array> {
-  for (const spelling of new Set([password.normalize('NFKC'), password])) {
+async function openWithPassword(pdf: Uint8Array, typed: string) {
+  for (const spelling of new Set([typed.normalize('NFKC'), typed])) {
     const opened = await tryPassword(pdf, spelling);
-    if (!opened.isLocked) return saveUnencrypted(opened.document);
+    if (!opened.isLocked) return { document: opened.document, spelling };
   }
   throw new WrongPassword();
+}
+
+/** The spelling of a typed password that opens the PDF, found without decrypting its pages. */
+export const acceptedPassword = async (pdf: Uint8Array, typed: string) =>
+  (await openWithPassword(pdf, typed)).spelling;
+
+/** The PDF without its encryption, for use in memory only. */
+export async function unlockPdf(pdf: Uint8Array, password: string): Promise<Uint8Array> {
+  return saveUnencrypted((await openWithPassword(pdf, password)).document);
 }

@@ -3,8 +3,8 @@ import type { SkImage, SkParagraph, SkTypefaceFontProvider } from '@shopify/reac
 import { disposing } from '@/lib/imaging/disposal';
 import type { Graphics } from '@/lib/imaging/graphics';
 import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { piecesOf } from '@/lib/text/pieces';
 
-import { piecesOf } from './characters';
 import type { LinePicture, SystemFonts, TextStyle } from './fontSource';
 import { JPEG_QUALITY } from './options';
 import type { Box } from './pageLayout';

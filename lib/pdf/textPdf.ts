@@ -3,8 +3,9 @@ import { say } from '@/lib/i18n';
 import type { Graphics } from '@/lib/imaging/graphics';
 import { checkpoint, type Job } from '@/lib/job';
 import { isListItem, type Block } from '@/lib/text/blocks';
+import { piecesOf } from '@/lib/text/pieces';
 
-import { charactersBeyondHelvetica, piecesOf, printable } from './characters';
+import { charactersBeyondHelvetica, printable } from './characters';
 import { Flow } from './flow';
 import type { FontSource } from './fontSource';
 import { headerText, setHeader } from './header';

@@ -3,6 +3,7 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { disposing } from '@/lib/imaging/disposal';
 import type { Graphics } from '@/lib/imaging/graphics';
 import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { openPhoto } from '@/lib/imaging/photo';
 import type { Picture } from '@/lib/text/blocks';
 
 import type { Flow } from './flow';
@@ -18,7 +19,6 @@ const MAX_EDGE = 2200;
 
 /** Upright, on white and without metadata, like any photo. Null if it cannot be decoded. */
 export async function decodePicture(graphics: Graphics, { base64, text }: Picture): Promise<Jpeg | null> {
-  const { openPhoto } = await import('@/lib/imaging/photo');
   try {
     const bytes = fromBase64(decodeURIComponent(base64).replace(/\s+/g, ''));
     const { image } = await openPhoto(graphics, bytes, text, MAX_EDGE);

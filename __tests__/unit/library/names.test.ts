@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { documentNameRule, foldForSearch, nameFromFile, nameKey, uniqueName } from '@/lib/features/names';
-import { splitIntoPassages } from '@/lib/features/text/passages';
+import { piecesOf } from '@/lib/text/pieces';
 
 const seeded = { seed: 7, numRuns: 200 };
 const anyText = fc.string({ unit: 'grapheme', maxLength: 100, size: 'max' });
@@ -57,15 +57,15 @@ test('search sees composed and decomposed text alike', () => {
   expect(foldForSearch('Straße İÇ ΟΔΟΣ')).toBe(foldForSearch('strasse ic οδοσ'));
 });
 
-test('the reader’s passages hold all of the text, whole characters only', () => {
+test('the pieces of a text hold all of it, whole characters only', () => {
   const long = fc.array(fc.tuple(fc.constantFrom('a', '😀', 'word ', 'line\r\n'), fc.nat(1500)), {
     maxLength: 6,
   });
   fc.assert(
     fc.property(long, (runs) => {
       const text = runs.map(([piece, count]) => piece.repeat(count)).join('');
-      const passages = splitIntoPassages(text);
-      expect(passages.join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+      const passages = [...piecesOf(text, 2000)];
+      expect(passages.join('')).toBe(text);
       expect(passages.every((passage) => passage.length <= 2000 && passage.isWellFormed())).toBe(true);
     }),
     seeded,

@@ -1,7 +1,7 @@
 export { pdfFonts } from '@/lib/device/pdfFonts';
 export { compressPdf, estimateCompressedSize } from '@/lib/pdf/compress';
 export { inspectPdf, pageJpeg, pagesWithJpeg } from '@/lib/pdf/inspect';
-export { protectPdf, unlockPdf } from '@/lib/pdf/protect';
+export { acceptedPassword, protectPdf, unlockPdf } from '@/lib/pdf/protect';
 export { buildScanPdf } from '@/lib/pdf/scanPdf';
 export { buildTextPdf } from '@/lib/pdf/textPdf';
 export { contentOf, plainTextOf } from '@/lib/text/content';

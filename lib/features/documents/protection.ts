@@ -34,6 +34,5 @@ export async function readPdf(document: Document, password = ''): Promise<Uint8A
 }
 
 export async function checkPassword(document: Document, password: string): Promise<string> {
-  await readPdf(document, password);
-  return password;
+  return (await loadPdfTools()).acceptedPassword(await readFile(document.filePath), password);
 }

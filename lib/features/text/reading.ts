@@ -29,7 +29,6 @@ export const openStoredText = (name: string, path: string, job: Job) =>
 
 export async function saveFileAsNote(file: ImportedFile, job: Job): Promise<string> {
   const { contentOf, plainTextOf } = await loadPdfTools();
-  const body =
-    file.kind === 'html' ? plainTextOf(await contentOf(file, job)) : file.source.replace(/\r\n?/g, '\n');
+  const body = file.kind === 'html' ? plainTextOf(await contentOf(file, job)) : file.source;
   return addNote(file.title, body, 'import');
 }

@@ -12,7 +12,11 @@ import { RESULT_PREFIX } from './protocol';
 
 const ROOT = join(__dirname, '../../..');
 const CACHE = join(ROOT, 'node_modules/.cache/hermes', presetPackage.version);
-const FOLDERS: Partial<Record<NodeJS.Platform, string>> = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
+const FOLDERS: Partial<Record<NodeJS.Platform, string>> = {
+  linux: 'linux64-bin',
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+};
 const VM = join(ROOT, 'node_modules/hermes-engine-cli', FOLDERS[process.platform] ?? '', 'hermes');
 
 /** The published VM is built for x86-64 only. */
@@ -28,7 +32,13 @@ function lower(filename: string): string {
     cwd: ROOT,
     configFile: false,
     presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-v0', enableBabelRuntime: false }]],
-    caller: { name: 'metro', platform: 'android', engine: 'hermes', isDev: false, supportsStaticESM: true } as TransformCaller,
+    caller: {
+      name: 'metro',
+      platform: 'android',
+      engine: 'hermes',
+      isDev: false,
+      supportsStaticESM: true,
+    } as TransformCaller,
   })?.code;
   mkdirSync(CACHE, { recursive: true });
   writeFileSync(`${cached}.${process.pid}`, code ?? '');
@@ -38,7 +48,8 @@ function lower(filename: string): string {
 
 const babel: Plugin = {
   name: 'babel',
-  setup: (bundler) => bundler.onLoad({ filter: /\.[cm]?[jt]s$/ }, ({ path }) => ({ contents: lower(path), loader: 'js' })),
+  setup: (bundler) =>
+    bundler.onLoad({ filter: /\.[cm]?[jt]s$/ }, ({ path }) => ({ contents: lower(path), loader: 'js' })),
 };
 
 /** `entry` and all that it imports, resolved as Metro does for a phone. */
@@ -72,13 +83,25 @@ export interface HermesRun {
 }
 
 /** Runs one task in a fresh VM, and returns what it returned. */
-export function runOnHermes<Result>(bundle: string, { task, files = {}, heapMegabytes = 3000 }: HermesRun): Result {
+export function runOnHermes<Result>(
+  bundle: string,
+  { task, files = {}, heapMegabytes = 3000 }: HermesRun,
+): Result {
   const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
   try {
     const script = join(folder, 'main.js');
-    const encoded = Object.entries(files).map(([name, bytes]) => [name, Buffer.from(bytes).toString('base64')]);
-    writeFileSync(script, `var request = ${JSON.stringify({ task, files: Object.fromEntries(encoded) })};\n${bundle}`);
-    const vm = spawnSync(VM, ['-w', '-O', `-gc-max-heap=${heapMegabytes}M`, script], { encoding: 'utf8', maxBuffer: 2 ** 28 });
+    const encoded = Object.entries(files).map(([name, bytes]) => [
+      name,
+      Buffer.from(bytes).toString('base64'),
+    ]);
+    writeFileSync(
+      script,
+      `var request = ${JSON.stringify({ task, files: Object.fromEntries(encoded) })};\n${bundle}`,
+    );
+    const vm = spawnSync(VM, ['-w', '-O', `-gc-max-heap=${heapMegabytes}M`, script], {
+      encoding: 'utf8',
+      maxBuffer: 2 ** 28,
+    });
     const answer = vm.stdout.split('\n').find((line) => line.startsWith(RESULT_PREFIX));
     if (!answer) throw new Error(`Hermes: ${vm.stdout}${vm.stderr}`.slice(0, 2000));
     return JSON.parse(answer.slice(RESULT_PREFIX.length), (_, value) =>

@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildScanPdf } from '@/lib/pdf/scanPdf';
+import { buildTextPdf } from '@/lib/pdf/textPdf';
+import { contentOf } from '@/lib/text/content';
+import { readImportedFile } from '@/lib/text/importFile';
+import { nodeFonts } from '@/scripts/support/nodeFonts';
+import { loadGraphics } from '@/scripts/support/nodeGraphics';
+
+const OPTIONS = { title: 'Sample', pageSize: 'A4', header: null };
+
+export const sampleJpeg = (index = 0) =>
+  new Uint8Array(readFileSync(join(__dirname, `../../assets/samples/page-${(index % 3) + 1}.jpg`)));
+
+export function scanPdf(jpegs, options = {}) {
+  async function* pages() {
+    yield* jpegs;
+  }
+  return buildScanPdf(pages(), { ...OPTIONS, ...options }, nodeFonts);
+}
+
+export async function pdfOfFile(name, content, options = {}) {
+  const blocks = await contentOf(readImportedFile(name, new Uint8Array(Buffer.from(content))), {});
+  return (await buildTextPdf(loadGraphics, blocks, { ...OPTIONS, ...options }, nodeFonts, {})).pdf;
+}
