@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/Chips';
 import { FormText } from '@/components/FormText';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScrollBody } from '@/components/ScrollBody';
+import { FormBody } from '@/components/ScrollBody';
 import { PASSWORD_INPUT } from '@/components/TextField';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { browseFolder } from '@/lib/features/documents/browsing';
@@ -65,7 +65,7 @@ export function ExportForm({ subtitle, initial, hasImages, passwordCaveat, save 
         <Button icon="content-save-outline" label={say('common.save')} onPress={handleSubmit(submit)} />
       }
     >
-      <ScrollBody>
+      <FormBody>
         <FormText control={control} name="name" label={say('common.name')} selectTextOnFocus />
         <PlaceFields folderId={folderId} categoryId={categoryId} onChange={setValue} />
         {hasImages && (
@@ -113,7 +113,7 @@ export function ExportForm({ subtitle, initial, hasImages, passwordCaveat, save 
             {passwordCaveat && <Banner tone="info" text={passwordCaveat} />}
           </>
         )}
-      </ScrollBody>
+      </FormBody>
     </ScreenFrame>
   );
 }

@@ -55,7 +55,11 @@ function Launched() {
   }
   return (
     <OverlayHost>
-      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenFailure} />
+      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ScreenFailure}>
+        <Stack.Screen name="(tabs)" />
+        {/* A swipe from the edge would take a drag on a crop handle for Back. */}
+        <Stack.Screen name="scan" options={{ gestureEnabled: false }} />
+      </Stack>
     </OverlayHost>
   );
 }

@@ -11,7 +11,7 @@ import { Label } from '@/components/Label';
 import { PageThumbnail } from '@/components/scan/PageThumbnail';
 import { leaveScan, showCamera, showCrop } from '@/components/scan/scanFlow';
 import { ScanFrame } from '@/components/scan/ScanFrame';
-import { ScrollBody } from '@/components/ScrollBody';
+import { FormBody } from '@/components/ScrollBody';
 import { Tappable } from '@/components/Tappable';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useDraft } from '@/hooks/useDraft';
@@ -47,7 +47,7 @@ export function NewCardScreen() {
       onBack={leaveScan}
       footer={<Button icon="content-save-outline" label={say('common.save')} onPress={handleSubmit(save)} />}
     >
-      <ScrollBody>
+      <FormBody>
         <View style={styles.sides}>
           {pages.map((page, index) => {
             const side = say(`common.side.${SIDES[index]}`);
@@ -74,7 +74,7 @@ export function NewCardScreen() {
           value={type}
           onChange={(value) => setValue('type', value)}
         />
-      </ScrollBody>
+      </FormBody>
     </ScanFrame>
   );
 }

@@ -24,6 +24,10 @@ export function launchApp(): typeof TestingLibrary {
   killApp();
   jest.resetModules();
   jest.requireActual('@/lib/device/polyfills');
+  const reanimated = jest.requireActual('react-native-reanimated');
+  reanimated.setUpTests();
+  // It warns of what Jest lacks, such as a gravity sensor.
+  reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
   running = jest.requireActual('expo-router/testing-library');
   running.configure({ asyncUtilTimeout: 60_000 });
   running.renderRouter('./app');

@@ -15,7 +15,7 @@ const MISSING: [object, string[]][] = [
 for (const [owner, names] of MISSING) for (const name of names) delete owner[name];
 
 // React Native's signal has no reason and no throwIfAborted, and its Blob cannot hold bytes.
-Object.assign(globalThis, { AbortController, AbortSignal });
+Object.assign(globalThis, { AbortController, AbortSignal, navigator: { product: 'ReactNative' } });
 Object.defineProperty(globalThis, 'Blob', {
   configurable: true,
   get: () => jest.requireActual('react-native/Libraries/Blob/Blob').default,

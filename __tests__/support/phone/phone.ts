@@ -35,6 +35,7 @@ export const newPhone = () => ({
   gallery: [] as NamedBytes[],
   clipboard: '',
   ticks: 0,
+  picturesDrawn: 0,
   settingsOpened: 0,
 });
 

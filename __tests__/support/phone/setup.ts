@@ -90,6 +90,8 @@ jest.doMock('@shopify/react-native-skia', () => {
   const fromBytes = Data.fromBytes.bind(Data);
   // On phones this reads the whole buffer, whatever part of it the array covers.
   Data.fromBytes = (bytes: Uint8Array) => fromBytes(new Uint8Array(bytes.buffer));
+  // The views draw nothing here, but the pictures meant for them are really recorded.
+  globalThis.SkiaViewApi = { setJsiProperty: (_view, _name, picture) => picture && phone.picturesDrawn++ };
   return skia;
 });
 
