@@ -6,8 +6,8 @@ import { untilCancelled } from './untilCancelled';
 import { VENDOR_URLS } from './vendorUrls';
 
 async function startWorker(job: Job): Promise<Worker> {
-  const { createWorker, OEM } = await import('tesseract.js');
-  return new Promise((resolve, reject) => {
+  const { createWorker, OEM, PSM } = await import('tesseract.js');
+  const worker = await new Promise<Worker>((resolve, reject) => {
     createWorker('eng', OEM.LSTM_ONLY, {
       workerPath: `${VENDOR_URLS.tesseract}/worker.min.js`,
       corePath: VENDOR_URLS.tesseract,
@@ -22,6 +22,9 @@ async function startWorker(job: Job): Promise<Worker> {
       },
     }).then(resolve, reject);
   });
+  // The default takes the page for one block of text, and drops headings and columns.
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
+  return worker;
 }
 
 export async function recogniseText(jpeg: Uint8Array, job: Job): Promise<string> {
