@@ -105,8 +105,8 @@ it('turns HTML into a note and a PDF, and saves that to the device', async () =>
 
   await user.screen.findByText('Saved to this device.');
   const saved = readFrom(
-    'outside',
-    filesIn('outside').find((path) => path.endsWith('Minutes.pdf')),
+    'saved',
+    filesIn('saved').find((path) => path.endsWith('Minutes.pdf')),
   );
   expect(readText(saved).split(/\s+/).filter(Boolean)).toEqual(['Minutes', 'Привет']);
 

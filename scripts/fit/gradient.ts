@@ -2,7 +2,10 @@ import { scoreCandidates, type Layer, type Weights } from '@/lib/imaging/detect/
 
 import type { Example } from './examples';
 
-const K = (globalThis as any).K ?? {};
+/** How far the scorer may pick its own favourite among good candidates. At 1 it grows overconfident, and loses two points. */
+const OWN_SAY = 0.35;
+/** A candidate with this much less overlap deserves 1/e of the belief. */
+const OVERLAP_SCALE = 0.02;
 
 function softmax(values: number[]): number[] {
   const top = Math.max(...values);
@@ -19,7 +22,7 @@ function scoreSlopes(scores: Float32Array, { overlaps }: Example): number[] {
   const all = [...scores, 0];
   const fit = [...overlaps, overlaps[0]];
   const beliefs = softmax(all);
-  const deserved = softmax(all.map((score, at) => (K.self ?? 1) * score + fit[at] / (K.tau ?? 0.015)));
+  const deserved = softmax(all.map((score, at) => OWN_SAY * score + fit[at] / OVERLAP_SCALE));
   return beliefs.map((belief, at) => belief - deserved[at]);
 }
 

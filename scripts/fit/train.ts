@@ -7,7 +7,12 @@ import { keepOnly, type Example } from './examples';
 import { addGradient } from './gradient';
 import { standardise } from './standardise';
 
-const K = (globalThis as any).K ?? {};
+// Cross-validation found no gain in more units or epochs, and the live pass has no time for more units.
+const SIDE_UNITS = 12;
+const QUAD_UNITS = 24;
+const EPOCHS = 20;
+const RATE = 0.01;
+const DECAY = 0.1;
 const BATCH = 16;
 /** Between looks at all of an example's candidates, only this many rivals of the truth are trained on. */
 const RIVALS = 40;
@@ -16,7 +21,6 @@ const EPOCHS_PER_LOOK = 4;
 const rowsOf = ({ side, summary, quad, score }: Weights) => [...side, ...summary, ...quad, score];
 
 function makeWeights(fill: (inputs: number) => number): Weights {
-  const [SIDE_UNITS, QUAD_UNITS] = [K.su ?? 12, K.qu ?? 16];
   const row = (inputs: number) => Array.from({ length: inputs }, () => fill(inputs));
   const layer = (units: number, inputs: number): Layer =>
     Array.from({ length: units }, () => [...row(inputs), 0]);
@@ -32,7 +36,6 @@ function makeWeights(fill: (inputs: number) => number): Weights {
 function optimiser(weights: Weights, gradient: Weights) {
   const [values, slopes] = [rowsOf(weights), rowsOf(gradient)];
   const [means, squares] = [0, 1].map(() => rowsOf(makeWeights(() => 0)));
-  const decay = K.decay ?? 0.1;
   let steps = 0;
   return (rate: number) => {
     const warmth = 1 - 0.99 ** ++steps;
@@ -40,7 +43,7 @@ function optimiser(weights: Weights, gradient: Weights) {
       for (let at = 0; at < row.length; at++) {
         means[r][at] += 0.1 * (slopes[r][at] - means[r][at]);
         squares[r][at] += 0.01 * (slopes[r][at] ** 2 - squares[r][at]);
-        row[at] -= rate * (means[r][at] / (Math.sqrt(squares[r][at] / warmth) + 1e-6) + decay * row[at]);
+        row[at] -= rate * (means[r][at] / (Math.sqrt(squares[r][at] / warmth) + 1e-6) + DECAY * row[at]);
       }
       slopes[r].fill(0);
     });
@@ -57,7 +60,6 @@ function withRivals(example: Example, weights: Weights, random: Random): Example
 
 /** Fits the scorer so that, in each example, belief goes to the candidates that overlap the truth. */
 export function train(rawExamples: Example[], seed: number): Weights {
-  const EPOCHS = K.epochs ?? 20;
   const random = seededRandom(seed);
   const { scaled, forRawFeatures } = standardise(rawExamples);
   const weights = makeWeights((inputs) => random.between(-1, 1) / Math.sqrt(inputs));
@@ -72,7 +74,7 @@ export function train(rawExamples: Example[], seed: number): Weights {
     for (let drawn = 1; drawn <= examples.length; drawn++) {
       addGradient(random.pick(examples), weights, gradient);
       const progress = (epoch + drawn / examples.length) / EPOCHS;
-      if (drawn % BATCH === 0) step((K.rate ?? 0.01) * (1 - progress));
+      if (drawn % BATCH === 0) step(RATE * (1 - progress));
     }
   }
   return forRawFeatures(weights);

@@ -16,7 +16,8 @@ export interface Detection {
 export const LIVE_EFFORT: Effort = { lines: 14, quads: 350 };
 export const FULL_EFFORT: Effort = { lines: 28, quads: 1200 };
 
-const SURE = 0.75;
+/** In cross-validation, at least 97% of crops above this are usable. */
+const SURE = 0.88;
 /** A crop that keeps more of the photo than this is not worth making. */
 const WHOLE = 0.985;
 
