@@ -1,6 +1,20 @@
 import { distance, isConvex } from '@/lib/imaging/geometry';
 
-import { colourNamer, CORNERS, dragHandle, expectAt, expectCorners, handle, onPhoto, openCrop, PAPER, placeOf, stillness, STRIPES, WHOLE } from './support/crop';
+import {
+  colourNamer,
+  CORNERS,
+  dragHandle,
+  expectAt,
+  expectCorners,
+  handle,
+  onPhoto,
+  openCrop,
+  PAPER,
+  placeOf,
+  stillness,
+  STRIPES,
+  WHOLE,
+} from './support/crop';
 import { button, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf, drag, press } from './support/touch';
@@ -17,10 +31,16 @@ async function pixelsOf(page, holder) {
   });
 }
 
-test('a touch beside a handle grabs it without a jump, and React renders nothing while it moves', async ({ page }) => {
+test('a touch beside a handle grabs it without a jump, and React renders nothing while it moves', async ({
+  page,
+}) => {
   await page.addInitScript(() => {
     window.commits = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => window.commits++ };
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commits++,
+    };
   });
   const commits = () => page.evaluate(() => window.commits);
   await openCrop(page);
@@ -47,14 +67,20 @@ test('a tap, or a drag far from every handle, changes nothing', async ({ page })
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 
-test('the magnifier shows the real detail at the handle, and keeps away from the finger', async ({ page }) => {
+test('the magnifier shows the real detail at the handle, and keeps away from the finger', async ({
+  page,
+}) => {
   await openCrop(page, { width: 3000 });
   await expect(magnifier(page)).toHaveCSS('opacity', '0');
   const finger = await press(page, await placeOf(page, TOP_LEFT));
   await expect(magnifier(page)).toHaveCSS('opacity', '1');
   const corner = await pixelsOf(page, magnifier(page));
   const colourAt = colourNamer(corner, corner.rgba, 4);
-  expect([colourAt(0.55, 0.55), colourAt(0.45, 0.55), colourAt(0.55, 0.45)]).toEqual(['paper', 'desk', 'desk']);
+  expect([colourAt(0.55, 0.55), colourAt(0.45, 0.55), colourAt(0.55, 0.45)]).toEqual([
+    'paper',
+    'desk',
+    'desk',
+  ]);
 
   await finger.moveTo(await onPhoto(page, STRIPES));
   const { width, height, rgba } = await pixelsOf(page, magnifier(page));
@@ -79,7 +105,8 @@ test('the preview follows the finger, and the outside is dimmed', async ({ page 
     const pixels = await pixelsOf(page, preview);
     return colourNamer(pixels, pixels.rgba, 4)(0.3, 0.04);
   }
-  const paperShot = async () => page.screenshot({ clip: { ...(await onPhoto(page, { x: 0.6, y: 0.3 })), width: 4, height: 4 } });
+  const paperShot = async () =>
+    page.screenshot({ clip: { ...(await onPhoto(page, { x: 0.6, y: 0.3 })), width: 4, height: 4 } });
   expect(await nearTopLeft()).toBe('paper');
   const undimmed = await paperShot();
 
@@ -165,7 +192,8 @@ test('arrow keys move a handle, and Undo takes back the whole run', async ({ pag
   await tap(page, 'Full image', 'Rotate 90°');
   const [start, side] = [await placeOf(page, TOP_LEFT), await placeOf(page, 'Right side')];
   await handle(page, TOP_LEFT).focus();
-  for (const key of ['ArrowRight', 'ArrowRight', 'Shift+ArrowDown', 'Shift+ArrowDown']) await page.keyboard.press(key);
+  for (const key of ['ArrowRight', 'ArrowRight', 'Shift+ArrowDown', 'Shift+ArrowDown'])
+    await page.keyboard.press(key);
   await expectAt(page, TOP_LEFT, shifted(start, 2, 16), 0.2);
   await expect(handle(page, TOP_LEFT)).toHaveAttribute('aria-valuetext', '1% across, 7% down');
   await tap(page, 'Undo');

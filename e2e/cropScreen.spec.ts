@@ -1,12 +1,36 @@
-import { chart, CORNERS, dragHandle, editorReady, expectAt, expectCorners, onPhoto, openCrop, PAPER, placeOf, savedPicture, WHOLE } from './support/crop';
-import { button, confirmCrop, heading, openTab, pickFiles, row, storedFiles, tap, text } from './support/steps';
+import {
+  chart,
+  CORNERS,
+  dragHandle,
+  editorReady,
+  expectAt,
+  expectCorners,
+  onPhoto,
+  openCrop,
+  PAPER,
+  placeOf,
+  savedPicture,
+  WHOLE,
+} from './support/crop';
+import {
+  button,
+  confirmCrop,
+  heading,
+  openTab,
+  pickFiles,
+  row,
+  storedFiles,
+  tap,
+  text,
+} from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf, press } from './support/touch';
 
 const [TOP_LEFT] = CORNERS;
 const ON_DESK = { x: 0.08, y: 0.06 };
 const TURNED_PAPER = [3, 0, 1, 2].map((index) => ({ x: 1 - PAPER[index].y, y: PAPER[index].x }));
-const nearCorners = ({ colourAt }, inset) => WHOLE.map(({ x, y }) => colourAt(Math.abs(x - inset), Math.abs(y - inset)));
+const nearCorners = ({ colourAt }, inset) =>
+  WHOLE.map(({ x, y }) => colourAt(Math.abs(x - inset), Math.abs(y - inset)));
 
 async function toPages(page) {
   await confirmCrop(page);
@@ -17,7 +41,8 @@ async function toPages(page) {
 test('four rough drags put the paper, and no desk, in the saved PDF', async ({ page }) => {
   await openCrop(page);
   await tap(page, 'Full image');
-  for (const [index, name] of CORNERS.entries()) await dragHandle(page, name, await onPhoto(page, PAPER[index], -5, 4));
+  for (const [index, name] of CORNERS.entries())
+    await dragHandle(page, name, await onPhoto(page, PAPER[index], -5, 4));
   await toPages(page);
 
   const picture = await savedPicture(page);
@@ -55,7 +80,9 @@ test('Undo takes back each change in turn, and Reset returns to the detected cor
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 
-test('Recrop reopens the original with the last corners, and Back drops what was changed', async ({ page }) => {
+test('Recrop reopens the original with the last corners, and Back drops what was changed', async ({
+  page,
+}) => {
   const edited = [ON_DESK, ...PAPER.slice(1)];
   await openCrop(page);
   await dragHandle(page, TOP_LEFT, await onPhoto(page, ON_DESK));
@@ -146,7 +173,8 @@ test('one Crop screen after another takes no more memory and no more WebGL conte
       };
     }
   });
-  const usage = () => page.evaluate(() => ({ contexts: window.contexts.size, heap: CanvasKit.HEAPU8.length }));
+  const usage = () =>
+    page.evaluate(() => ({ contexts: window.contexts.size, heap: CanvasKit.HEAPU8.length }));
   await page.goto('/');
   await openTab(page, 'Tools');
   await pickFiles(page, row(page, 'Images to PDF'), Array(18).fill(await chart(page, { width: 1500 })));

@@ -42,9 +42,11 @@ export async function chart(page, { width = 900, paper = PAPER } = {}) {
       if (paper.length > 0) {
         pen.fillStyle = '#000';
         const left = Math.round((stripes.x - 0.03) * width);
-        for (let x = left; x < left + 0.06 * width; x += 4) pen.fillRect(x, (stripes.y - 0.02) * height, 2, 0.04 * height);
+        for (let x = left; x < left + 0.06 * width; x += 4)
+          pen.fillRect(x, (stripes.y - 0.02) * height, 2, 0.04 * height);
         pen.font = `${width / 60}px sans-serif`;
-        for (let y = 0.44; y < 0.66; y += 0.025) pen.fillText('The quick brown fox jumps over the lazy dog', 0.32 * width, y * height);
+        for (let y = 0.44; y < 0.66; y += 0.025)
+          pen.fillText('The quick brown fox jumps over the lazy dog', 0.32 * width, y * height);
       }
       return canvas.toDataURL('image/jpeg', 0.95);
     },
@@ -54,7 +56,8 @@ export async function chart(page, { width = 900, paper = PAPER } = {}) {
 }
 
 export const handle = (page, name) => control(page, 'slider', name);
-export const editorReady = (page) => expect(page.getByTestId('crop-editor')).toHaveAttribute('aria-busy', 'false');
+export const editorReady = (page) =>
+  expect(page.getByTestId('crop-editor')).toHaveAttribute('aria-busy', 'false');
 
 export async function openCrop(page, options) {
   await page.goto('/');
@@ -88,11 +91,14 @@ export async function onPhoto(page, fraction, right = 0, down = 0) {
 export const dragHandle = async (page, name, to) => drag(page, await placeOf(page, name), to);
 
 export async function expectAt(page, name, point, within = 1) {
-  await expect.poll(async () => distance(await placeOf(page, name), point), { message: name, timeout: 15_000 }).toBeLessThan(within);
+  await expect
+    .poll(async () => distance(await placeOf(page, name), point), { message: name, timeout: 15_000 })
+    .toBeLessThan(within);
 }
 
 export async function expectCorners(page, fractions, within = 1.5) {
-  for (const [index, name] of CORNERS.entries()) await expectAt(page, name, await onPhoto(page, fractions[index]), within);
+  for (const [index, name] of CORNERS.entries())
+    await expectAt(page, name, await onPhoto(page, fractions[index]), within);
 }
 
 function nameColour([red, green, blue]) {
@@ -102,7 +108,8 @@ function nameColour([red, green, blue]) {
 
 /** Names the chart's colour at fractions of a picture that has `channels` bytes to a pixel. */
 export function colourNamer({ width, height }, bytes, channels) {
-  return (x, y) => nameColour(bytes.slice(channels * (Math.floor(y * height) * width + Math.floor(x * width))));
+  return (x, y) =>
+    nameColour(bytes.slice(channels * (Math.floor(y * height) * width + Math.floor(x * width))));
 }
 
 /** From Pages: saves, and gives the picture inside the PDF's margins as poppler renders it. */
