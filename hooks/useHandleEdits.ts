@@ -48,14 +48,16 @@ export function useHandleEdits(pageId: string, photo: SkImage, view: PhotoView, 
     void attempt(() => {
       const corners = settle(handle, start, dropped);
       // The detector may have answered during the touch. Undo leads back to what the user saw.
-      return Promise.all([editCrop(pageId, { corners: start }), edit({ corners })]);
+      const restored = editCrop(pageId, { corners: start });
+      edit({ corners });
+      return restored;
     });
   }
 
   function nudge(handle: Handle, by: Point) {
     void attempt(() => {
       const quad = moveHandle(toView(draftPage(pageId).crop.corners, view), handle, by, view);
-      return edit({ corners: fromView(quad, view) }, `nudge ${handle}`);
+      edit({ corners: fromView(quad, view) }, `nudge ${handle}`);
     });
   }
 

@@ -8,12 +8,12 @@ import { flatPreview, thumbnailsOf } from '@/lib/features/scan/previews';
 import { FILTERS } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
 
+import { afterUiThread } from './uiThread';
+
 const STRIP_EDGE = 200;
-/** The UI thread may still be drawing an image for a frame or two after React lets go of it. */
-const DRAWING_MS = 500;
 
 function useDisposal(image: SkImage | undefined): void {
-  useEffect(() => () => void (image && setTimeout(() => image.dispose(), DRAWING_MS)), [image]);
+  useEffect(() => () => afterUiThread(() => image?.dispose()), [image]);
 }
 
 /** Runs pixel work after the screen has answered the tap, and drops it if the inputs change first. */

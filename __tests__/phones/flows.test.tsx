@@ -35,7 +35,12 @@ it('scans, resumes after a kill, saves, reads, shares and protects', async () =>
   await user.see('Resume unsaved scan?');
   await user.tap('Resume');
   await user.confirmCrop();
-  await user.tap('Done', 'Next');
+  await user.tap('Done');
+  await user.press('radio', 'Colour');
+  user.layOut('enhance');
+  const drawn = phone.picturesDrawn;
+  await user.waitFor(() => expect(phone.picturesDrawn).toBeGreaterThan(drawn));
+  await user.tap('Next');
   await user.see('Pages');
   await user.tap('Save');
   await user.type('Name', 'Lease [1/2]');

@@ -2,14 +2,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
+import { LiveImage } from '@/components/LiveImage';
 import { say } from '@/lib/i18n';
 import type { Crop } from '@/lib/imaging/edits';
 import type { Quad } from '@/lib/imaging/geometry';
 import { photoToPage, trueAspect } from '@/lib/imaging/perspective';
 import { sizeOf } from '@/lib/imaging/pixels';
 
-import type { Placement } from './liveDrawing';
-import { LiveImage } from './LiveImage';
+import type { Placement } from '@/components/liveDrawing';
 
 export const PREVIEW = { width: 68, height: 68 };
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { LiveImage } from '@/components/LiveImage';
 import type { Drag } from '@/hooks/useHandleDrag';
 import { useTheme } from '@/hooks/useTheme';
 import { mapQuad, type Quad } from '@/lib/imaging/geometry';
@@ -10,7 +11,6 @@ import { handlePoint } from '@/lib/imaging/handles';
 import { imageToView, LENS_RADIUS, toView, type PhotoView } from '@/lib/imaging/handlesView';
 import { sizeOf } from '@/lib/imaging/pixels';
 
-import { LiveImage } from './LiveImage';
 import { Outline } from './Outline';
 
 /** About one pixel of a 12 MP photo to each pixel of a phone's screen. */

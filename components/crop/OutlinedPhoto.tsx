@@ -1,13 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
+import { LiveImage } from '@/components/LiveImage';
 import type { Drag } from '@/hooks/useHandleDrag';
 import { toFractions, type Point, type Quad } from '@/lib/imaging/geometry';
 import { handlePoint, HANDLES, type Handle } from '@/lib/imaging/handles';
 import { imageToView, toView, type PhotoView } from '@/lib/imaging/handlesView';
 
 import { HandleGrip } from './HandleGrip';
-import { LiveImage } from './LiveImage';
 import { Outline } from './Outline';
 
 interface OutlinedPhotoProps {

@@ -24,7 +24,7 @@ export function LookEditor({ page }: LookEditorProps) {
   };
 
   return (
-    <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+    <ScrollView testID="enhance" contentContainerStyle={styles.content} alwaysBounceVertical={false}>
       <LookPreview image={filtered} {...tones} />
       <FilterStrip
         thumbnails={thumbnails}

@@ -1,14 +1,16 @@
-import { Canvas, ColorMatrix, FilterMode, Image, MipmapMode, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
+import type { Placement } from '@/components/liveDrawing';
+import { LiveImage } from '@/components/LiveImage';
 import { useTheme } from '@/hooks/useTheme';
 import { say } from '@/lib/i18n';
 import { toneMatrix } from '@/lib/imaging/filters/tone';
+import type { Size } from '@/lib/imaging/geometry';
 
 const MARGIN = 12;
-const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface LookPreviewProps {
   image?: SkImage;
@@ -16,10 +18,30 @@ interface LookPreviewProps {
   contrast: SharedValue<number>;
 }
 
-export function LookPreview({ image, brightness, contrast }: LookPreviewProps) {
+interface TonedImageProps extends Required<LookPreviewProps> {
+  stage: Size;
+}
+
+function TonedImage({ image, stage, brightness, contrast }: TonedImageProps) {
+  const scale = Math.min(
+    (stage.width - 2 * MARGIN) / image.width(),
+    (stage.height - 2 * MARGIN) / image.height(),
+  );
+  const size = { width: Math.ceil(scale * image.width()), height: Math.ceil(scale * image.height()) };
+  const placement = useDerivedValue<Placement>(() => ({
+    matrix: [scale, 0, 0, 0, scale, 0, 0, 0, 1],
+    colorMatrix: toneMatrix(brightness.get(), contrast.get()),
+  }));
+  return (
+    <View style={styles.centre}>
+      <LiveImage image={image} size={size} placement={placement} />
+    </View>
+  );
+}
+
+export function LookPreview({ image, ...tones }: LookPreviewProps) {
   const { colors } = useTheme();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const matrix = useDerivedValue(() => toneMatrix(brightness.get(), contrast.get()));
+  const [stage, setStage] = useState<Size>();
   return (
     <View
       accessible
@@ -27,22 +49,10 @@ export function LookPreview({ image, brightness, contrast }: LookPreviewProps) {
       aria-label={say('enhance.preview')}
       aria-busy={!image}
       style={[styles.stage, { backgroundColor: colors.hairline }]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
     >
-      {image && width > 0 ? (
-        <Canvas style={StyleSheet.absoluteFill}>
-          <Image
-            image={image}
-            fit="contain"
-            x={MARGIN}
-            y={MARGIN}
-            width={width - 2 * MARGIN}
-            height={height - 2 * MARGIN}
-            sampling={SMOOTH}
-          >
-            <ColorMatrix matrix={matrix} />
-          </Image>
-        </Canvas>
+      {image && stage && stage.width > 2 * MARGIN ? (
+        <TonedImage image={image} stage={stage} {...tones} />
       ) : (
         <ActivityIndicator aria-hidden color={colors.brand} />
       )}
@@ -52,4 +62,5 @@ export function LookPreview({ image, brightness, contrast }: LookPreviewProps) {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, minHeight: 220, justifyContent: 'center' },
+  centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

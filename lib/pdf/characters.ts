@@ -4,6 +4,9 @@ export const REPLACEMENT = '\ufffd';
 const INKLESS = '\xad\u034f\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff';
 const WIN_ANSI = ' -~\xa0-\xff€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ';
 
+/** Saved logs are full of these, and without its escape character one would print as "[32m". */
+const TERMINAL_COLOUR = /\x1b\[[\d;]*m/g;
+
 const inkless = new RegExp(`[${INKLESS}]`);
 const beyondHelvetica = new RegExp(
   `[\ud800-\udbff][\udc00-\udfff]|[^${WIN_ANSI}${INKLESS}${REPLACEMENT}\t\n]`,
@@ -19,6 +22,7 @@ export const charactersBeyondHelvetica = (text: string): string[] => text.match(
 export function printable(text: string): string {
   if (!/[^ -~\t\n]/.test(text)) return text;
   return text
+    .replace(TERMINAL_COLOUR, '')
     .replace(/\r\n?|[\v\f\x85\u2028\u2029]/g, '\n')
     .replace(/[\0-\b\x0e-\x1f\x7f-\x9f]/g, '')
     .normalize('NFC');

@@ -27,7 +27,15 @@ const thumb: Thing = (pen, random, scale) => {
 };
 
 const mug: Thing = (pen, random, scale) => {
-  for (const width of [0.3, 0.24]) pen.box(anyColor(random), (-width * scale) / 2, (-width * scale) / 2, width * scale, width * scale, scale);
+  for (const width of [0.3, 0.24])
+    pen.box(
+      anyColor(random),
+      (-width * scale) / 2,
+      (-width * scale) / 2,
+      width * scale,
+      width * scale,
+      scale,
+    );
 };
 
 const slab: Thing = (pen, random, scale) => {
@@ -39,7 +47,8 @@ const keyboard: Thing = (pen, random, scale) => {
   const [key, color] = [scale * 0.08, anyColor(random)];
   pen.box(anyColor(random), -6.3 * key, -2.3 * key, 12.5 * key, random.pick([5.5, 9]) * key, key / 3);
   for (let row = 0; row < 5; row++) {
-    for (let column = 0; column < 12; column++) pen.box(color, (column - 6) * key, (row - 2) * key, key * 0.85, key * 0.85, key / 8);
+    for (let column = 0; column < 12; column++)
+      pen.box(color, (column - 6) * key, (row - 2) * key, key * 0.85, key * 0.85, key / 8);
   }
 };
 
@@ -65,7 +74,8 @@ function edgeOfTable(pen: Pen, random: Random, { width, height }: Size, scale: n
   pen.canvas.translate(width / 2, height / 2);
   pen.canvas.rotate(random.between(-12, 12), 0, 0);
   for (const half of [height / 2, width / 2, height / 2, width / 2]) {
-    if (random.chance(0.8)) pen.box(floor, -2 * scale, half + scale * random.between(0.12, 0.5), 4 * scale, scale);
+    if (random.chance(0.8))
+      pen.box(floor, -2 * scale, half + scale * random.between(0.12, 0.5), 4 * scale, scale);
     pen.canvas.rotate(90, 0, 0);
   }
   pen.canvas.restore();
@@ -83,7 +93,13 @@ export function clutterDesk(pen: Pen, random: Random, paper: Size): void {
 export function clutterPaper(pen: Pen, random: Random, paper: Size): void {
   for (let count = random.pick([0, 0, 0, 0, 1, 1, 3]); count > 0; count--) {
     const thing = random.pick([pencil, pencil, cable, thumb, thumb, mug]);
-    place(pen, random, thing, around(random, paper, random.between(0.7, 1.1)), Math.sqrt(paper.width * paper.height));
+    place(
+      pen,
+      random,
+      thing,
+      around(random, paper, random.between(0.7, 1.1)),
+      Math.sqrt(paper.width * paper.height),
+    );
   }
 }
 
@@ -94,6 +110,12 @@ export function frameBoard(pen: Pen, random: Random, { width, height }: Size): v
     pen.box(anyColor(random), -width, y, 3 * width, height * random.pick([0.02, 0.06, 0.1]));
   }
   const rim = random.between(1.5, 5);
-  pen.box('rgba(0,0,0,0.3)', -rim - 0.6, -rim - 0.4, width + 2 * rim + 1.2, height + 2 * rim + random.between(1, 5));
+  pen.box(
+    'rgba(0,0,0,0.3)',
+    -rim - 0.6,
+    -rim - 0.4,
+    width + 2 * rim + 1.2,
+    height + 2 * rim + random.between(1, 5),
+  );
   pen.box(tinted(random, random.between(0.4, 0.85), 0.03), -rim, -rim, width + 2 * rim, height + 2 * rim);
 }

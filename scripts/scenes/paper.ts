@@ -87,7 +87,10 @@ export function layPaper(pen: Pen, paper: Paper): void {
   const outline = outlineOf(paper);
   for (let ring = 1; ring <= 6; ring++) {
     const spread = (ring * width) / 700;
-    const shadow = outline.map(({ x, y }) => ({ x: x + spread * ((1.2 * x) / width - 1 / 3), y: y + (spread * y) / height }));
+    const shadow = outline.map(({ x, y }) => ({
+      x: x + spread * ((1.2 * x) / width - 1 / 3),
+      y: y + (spread * y) / height,
+    }));
     pen.shape(`rgba(0,0,0,${((paper.lift ?? 0.2) / 6).toFixed(3)})`, shadow);
   }
   pen.shape(paper.color, outline);

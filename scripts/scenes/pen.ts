@@ -36,9 +36,11 @@ export function createPen(skia: SkiaApi, canvas: SkCanvas) {
     draw(paint);
     paint.dispose();
   }
-  function withPath(points: readonly Point[], use: (path: SkPath) => void): void {
-    const path = skia.Path.MakeFromSVGString(`M${points.map(({ x, y }) => `${x.toFixed(4)} ${y.toFixed(4)}`).join('L')}`);
-    if (path) use(path);
+  function withPath(points: readonly Point[], draw: (path: SkPath) => void): void {
+    const path = skia.Path.MakeFromSVGString(
+      `M${points.map(({ x, y }) => `${x.toFixed(4)} ${y.toFixed(4)}`).join('L')}`,
+    );
+    if (path) draw(path);
     path?.dispose();
   }
   return {

@@ -18,7 +18,9 @@ export function randomShadows(random: Random): Shadow[] {
     offset: random.between(-0.1, 0.3),
   });
   const uneven = shadow(random.between(0, 0.4), 1);
-  return random.chance(0.3) ? [uneven, shadow(random.between(0.15, 0.55), random.pick([0.01, 0.04, 0.15]))] : [uneven];
+  return random.chance(0.3)
+    ? [uneven, shadow(random.between(0.15, 0.55), random.pick([0.01, 0.04, 0.15]))]
+    : [uneven];
 }
 
 export function randomPhotoSize(random: Random, longEdge: number, isWide: boolean): Size {
@@ -57,7 +59,16 @@ export function sceneAround(paper: Paper, random: Random, longEdge: number): Sce
 
 /** A page, receipt, card, open book or class board, as someone might photograph it. */
 export function randomScene(random: Random, longEdge: number): SceneOptions {
-  const kind = random.pick(['page', 'page', 'page', 'receipt', 'card', 'openBook', 'board', 'board'] as const);
+  const kind = random.pick([
+    'page',
+    'page',
+    'page',
+    'receipt',
+    'card',
+    'openBook',
+    'board',
+    'board',
+  ] as const);
   const paper = SUBJECTS[kind](random);
   const scene = sceneAround(paper, random, longEdge);
   if (kind !== 'board') return scene;

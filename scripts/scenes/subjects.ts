@@ -17,7 +17,13 @@ const ink = (random: Random) => tinted(random, random.between(0.05, 0.4), 0.06);
 const curl = (random: Random, most: number) => [0, 1, 2, 3].map(() => most * random.between(-1, 1));
 
 function fill(pen: Pen, random: Random, area: Area): void {
-  const marks = random.pick([[prose], [handwriting], [prose, prose, table, picture], [table], [prose, picture]]);
+  const marks = random.pick([
+    [prose],
+    [handwriting],
+    [prose, prose, table, picture],
+    [table],
+    [prose, picture],
+  ]);
   typeset(pen, random, area, marks, ink(random), random.between(4, 7));
 }
 
@@ -35,7 +41,8 @@ function page(random: Random): Paper {
     color: random.chance(0.1) ? tinted(random, 0.75, 0.2) : white(random),
     curl: curl(random, random.pick([0, 0, 2, 6])),
     decorate(pen) {
-      if (random.chance(0.12)) pen.box(anyColor(random), 0, 0, size.width, size.height * random.between(0.05, 0.25));
+      if (random.chance(0.12))
+        pen.box(anyColor(random), 0, 0, size.width, size.height * random.between(0.05, 0.25));
       fill(pen, random, inset(size, random.between(8, 28)));
       if (random.chance(0.25)) fold(pen, random, size);
     },
@@ -64,8 +71,16 @@ function card(random: Random): Paper {
     color: tinted(random, isDark ? 0.25 : 0.8, random.pick([0.03, 0.18])),
     decorate(pen) {
       const area = inset(size, 4);
-      typeset(pen, random, area, [prose, prose, picture], isDark ? white(random) : ink(random), random.between(3, 6));
-      if (random.chance(0.5)) pen.box(random.pick([ink, anyColor])(random), 0, random.pick([0, 4]), size.width, 11);
+      typeset(
+        pen,
+        random,
+        area,
+        [prose, prose, picture],
+        isDark ? white(random) : ink(random),
+        random.between(3, 6),
+      );
+      if (random.chance(0.5))
+        pen.box(random.pick([ink, anyColor])(random), 0, random.pick([0, 4]), size.width, 11);
     },
   };
 }
@@ -79,7 +94,8 @@ function openBook(random: Random): Paper {
     decorate(pen) {
       for (const left of [0, leaf.width]) fill(pen, random, inset(leaf, 13, left));
       const gutter = tinted(random, 0, 0, random.between(0.03, 0.12));
-      for (const half of [0.5, 1.5, 3, 6]) pen.box(gutter, leaf.width - half, -10, 2 * half, leaf.height + 20);
+      for (const half of [0.5, 1.5, 3, 6])
+        pen.box(gutter, leaf.width - half, -10, 2 * half, leaf.height + 20);
     },
   };
 }

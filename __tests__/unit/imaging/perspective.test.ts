@@ -74,9 +74,8 @@ describe.each(Object.entries(PAPER_SIZES))('true proportions of %s at up to 40°
   test.each([
     ['an unnamed main lens', between(0.6, 0.66), false],
     ['any lens from 13 to 120 mm that EXIF names', between(0.3, 2.8), true],
-  ])('through %s', (__, lens, named) => {
+  ])('through %s', (_name, lens, named) => {
     const measured = errors(lens, named, 2);
-    if (process.env.SHOW) console.log(_, __, median(measured), Math.max(...measured));
     expect(median(measured)).toBeLessThanOrEqual(0.03);
     expect(Math.max(...measured)).toBeLessThanOrEqual(0.05);
   });

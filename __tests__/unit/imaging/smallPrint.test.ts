@@ -64,7 +64,6 @@ async function shareReadBack({ width, height, rgb }: RenderedPage): Promise<numb
     read.forEach((found, i) => next.push(found === word ? common[i] + 1 : Math.max(common[i + 1], next[i])));
     common = next;
   }
-  if (process.env.SHOW) console.log(common[read.length], expected.length);
   return common[read.length] / expected.length;
 }
 

@@ -23,6 +23,7 @@ test.each([
   ['a byte-order mark', `\ufeff${TEXT}`],
   ['CRLF', TEXT.replaceAll('\n', '\r\n')],
   ['old Mac line ends', TEXT.replaceAll('\n', '\r')],
+  ['terminal colours', `\x1b[1;32m${TEXT}\x1b[0m`],
   ['decomposed accents', TEXT.normalize('NFD')],
   ['UTF-16 LE', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
   ['UTF-16 BE', Buffer.from(`\ufeff${TEXT}`, 'utf16le').swap16()],

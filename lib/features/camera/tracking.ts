@@ -36,9 +36,13 @@ export function trackOutline(feed: CameraFeed, { detect, onOutline, onTooSlow }:
 
   /** Returns how long it held the thread. */
   async function look(): Promise<number> {
-    const frame = await feed.grabFrame();
+    const asked = Date.now();
+    const grabbing = feed.grabFrame();
+    // A browser copies the frame before it returns; a phone takes its still on another thread.
+    const grabMs = Date.now() - asked;
+    const frame = await grabbing;
     if (!frame) return 0;
-    const began = Date.now();
+    const began = Date.now() - grabMs;
     try {
       if (stopped) return 0;
       const found = detect(frame.image);

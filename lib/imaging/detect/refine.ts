@@ -37,7 +37,7 @@ function runsAlongFrame({ from, to, photo }: Strip): boolean {
 /** Fits each side afresh at the photo's own detail, and takes the corners from where the sides meet. */
 export function refineOutline(outline: Quad, photo: Size, read: (stretches: Stretch[]) => Strip[]): Quad {
   const strips = read(outline.map((_, side) => stretchOf(outline, side, photo, REACH)));
-  const sides = strips.map((strip): Omit<SideFit, 'support'> => {
+  const sides = strips.map((strip): Pick<SideFit, 'start' | 'end'> => {
     const fit = runsAlongFrame(strip) ? null : fitSide(strip, DOUBT);
     const guess: [Point, Point] = [strip.from, strip.to];
     return fit && fit.support > LEAST_SUPPORT ? fit : { start: guess, end: guess };

@@ -9,6 +9,8 @@ export interface SideFit {
   end: [Point, Point];
   /** 0 to 1: how much of a straight edge was found. */
   support: number;
+  /** The steps that the edge runs through. */
+  chain: Step[];
 }
 
 /** A straight line in a strip: its depths at the first and the last station boundary. */
@@ -131,5 +133,5 @@ export function fitSide(strip: Strip, doubt: number): SideFit {
     const { first, last } = courseNear(end, chain, course);
     return [placeOf(strip, 0, first), placeOf(strip, STATIONS, last)];
   };
-  return { start: lineNear(0), end: lineNear(STATIONS), support: course.support };
+  return { start: lineNear(0), end: lineNear(STATIONS), support: course.support, chain };
 }

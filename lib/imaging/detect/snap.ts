@@ -18,18 +18,22 @@ import { clampToFrame } from './framing';
 import { stretchOf } from './refine';
 import { fitSide, type SideFit } from './sideFit';
 import { readStrips, type Stretch } from './strips';
+import { surfaceContrast } from './surfaces';
 
 /** Less than this is texture or print, not an edge. */
 const REAL_EDGE = 0.25;
+/** In grey levels. Less than this is one surface with a line on it. */
+const TWO_SURFACES = 8;
 /** Strips are wider than the reach, so that an edge at its limit has room to show both of its hands. */
 const ROOM = 1.4;
 /** The length of side looked at beside a corner, in reaches, when the whole side leads nowhere. */
 const CORNER_ARM = 4;
 
 function fitEdges(graphics: Graphics, photo: SkImage, stretches: Stretch[]): (SideFit | null)[] {
-  return readStrips(graphics, photo, stretches)
-    .map((strip) => fitSide(strip, 1))
-    .map((fit) => (fit.support > REAL_EDGE ? fit : null));
+  return readStrips(graphics, photo, stretches).map((strip) => {
+    const fit = fitSide(strip, 1);
+    return fit.support > REAL_EDGE && surfaceContrast(strip, fit.chain) > TWO_SURFACES ? fit : null;
+  });
 }
 
 /** The corners with some of them moved to places given in pixels, if that leaves a convex shape. */

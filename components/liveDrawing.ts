@@ -2,6 +2,7 @@ import {
   ClipOp,
   FilterMode,
   MipmapMode,
+  Skia,
   type SkCanvas,
   type SkImage,
   type SkRect,
@@ -18,6 +19,8 @@ export interface Placement {
   /** Row-major 3×3, from the image's pixels to the view's points. */
   matrix: number[];
   clip?: SkRect;
+  /** 4×5. */
+  colorMatrix?: number[];
 }
 
 export interface LiveImageProps {
@@ -27,11 +30,18 @@ export interface LiveImageProps {
   placement: DerivedValue<Placement>;
 }
 
-export function drawPlaced(canvas: SkCanvas, image: SkImage, { matrix, clip }: Placement): void {
+export function drawPlaced(canvas: SkCanvas, image: SkImage, { matrix, clip, colorMatrix }: Placement): void {
   'worklet';
+  const paint = Skia.Paint();
+  if (colorMatrix) {
+    const filter = Skia.ColorFilter.MakeMatrix(colorMatrix);
+    paint.setColorFilter(filter);
+    filter.dispose();
+  }
   canvas.save();
   if (clip) canvas.clipRect(clip, Intersect, true);
   canvas.concat(matrix);
-  canvas.drawImageOptions(image, 0, 0, Linear, NoMipmaps);
+  canvas.drawImageOptions(image, 0, 0, Linear, NoMipmaps, paint);
   canvas.restore();
+  paint.dispose();
 }
