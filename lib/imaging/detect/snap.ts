@@ -23,7 +23,7 @@ import { surfaceContrast } from './surfaces';
 /** Less than this is texture or print, not an edge. */
 const REAL_EDGE = 0.25;
 /** In grey levels. Less than this is one surface with a line on it. */
-const TWO_SURFACES = 8;
+const TWO_SURFACES = 12;
 /** Strips are wider than the reach, so that an edge at its limit has room to show both of its hands. */
 const ROOM = 1.4;
 /** The length of side looked at beside a corner, in reaches, when the whole side leads nowhere. */
