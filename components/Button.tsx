@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { RADIUS } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
@@ -20,7 +20,7 @@ export interface ButtonProps extends TappableProps {
 }
 
 export function Button({ label, icon, kind = 'main', style, ...rest }: ButtonProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const { fill, border, text } = KINDS[kind];
   const look = { backgroundColor: colors[fill], borderColor: colors[border] };
   return (

@@ -1,10 +1,10 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { RADIUS } from '@/lib/theme/metrics';
 
 export function Card({ style, ...rest }: ViewProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <View
       style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.hairline }, style]}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { RADIUS } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
@@ -23,7 +23,7 @@ export interface ChipsProps<Value> {
 }
 
 export function Chips<Value>({ label, choices, value, onChange }: ChipsProps<Value>) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => {

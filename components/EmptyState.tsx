@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
@@ -15,7 +15,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, line, children }: EmptyStateProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <View style={styles.frame}>
       <Icon name={icon} size={64} color={colors.outline} />

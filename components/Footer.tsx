@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useJustArrived } from '@/hooks/useJustArrived';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { GUTTER } from '@/lib/theme/metrics';
 
 interface FooterProps {
@@ -11,7 +11,7 @@ interface FooterProps {
 
 /** Every screen's main action is in this same spot, so a double tap must not carry over from one to the next. */
 export function Footer({ children }: FooterProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const justArrived = useJustArrived();
   return (
     <View style={[styles.footer, { borderColor: colors.hairline }]}>

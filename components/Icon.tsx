@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -13,6 +13,6 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 22, color }: IconProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return <MaterialCommunityIcons name={name} size={size} color={color ?? colors.text} aria-hidden />;
 }

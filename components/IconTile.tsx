@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { tint } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/metrics';
 
@@ -16,7 +16,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, accent, place = 'row' }: IconTileProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const color = accent ?? colors.brand;
   const size = SIZES[place];
   return (

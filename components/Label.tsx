@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { Colors } from '@/lib/theme/colors';
 import { TYPE } from '@/lib/theme/type';
 
@@ -10,6 +10,6 @@ interface LabelProps extends TextProps {
 }
 
 export function Label({ preset = 'body', color = 'text', style, ...rest }: LabelProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return <Text maxFontSizeMultiplier={2} style={[TYPE[preset], { color: colors[color] }, style]} {...rest} />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 
 import { Footer } from './Footer';
@@ -41,7 +41,7 @@ export function ScreenFrame({
   footer,
   children,
 }: ScreenFrameProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { backgroundColor: colors.screen }]}>

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useFileUri } from '@/hooks/useFileUri';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 
 import { Icon } from './Icon';
@@ -16,7 +16,7 @@ interface StoredImageProps {
 }
 
 export function StoredImage({ path, label, fit = 'contain', style }: StoredImageProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const uri = useFileUri(path);
   return (
     <View style={[styles.frame, style]}>

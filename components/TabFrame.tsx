@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { GUTTER } from '@/lib/theme/metrics';
 
@@ -19,7 +19,7 @@ interface TabFrameProps {
 }
 
 export function TabFrame({ title, footer, children }: TabFrameProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { backgroundColor: colors.screen, paddingTop: top }]}>

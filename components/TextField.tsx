@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { RADIUS } from '@/lib/theme/metrics';
 import { TYPE } from '@/lib/theme/type';
 
@@ -26,7 +26,7 @@ export const PASSWORD_INPUT = {
 
 /** A multiline field takes all the height that its parent has left. */
 export function TextField({ label, hideLabel, hint, error, multiline, ...input }: TextFieldProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const look = {
     color: colors.text,
     outlineColor: colors.brand,

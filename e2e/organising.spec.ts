@@ -61,6 +61,8 @@ test('a card needs no back', async ({ page }) => {
   await openTab(page, 'Wallet');
   await tap(page, 'Add card', 'Take photo');
   await confirmCrop(page);
+  await tap(page, 'Skip', 'Add the back');
+  await expect(text(page, 'Now the back side')).toBeVisible();
   await tap(page, 'Skip');
   await enterName(page, 'Library');
   await row(page, 'Library').click();

@@ -55,6 +55,19 @@ test('check 1: a fresh install is empty and asks for no login', async ({ page })
   await expect(page.getByText(/log ?in|sign ?(in|up)|account/i)).toHaveCount(0);
 });
 
+test('the first screen shows without the PDF, encryption or OCR code', async ({ page }) => {
+  const scripts = await page.locator('script[defer]').evaluateAll((tags) => tags.map(({ src }) => src));
+  for (const url of scripts) {
+    const code = await (await page.request.get(url)).text();
+    expect(/PDFDocument|AESV3|tessedit/.exec(code)?.[0]).toBeUndefined();
+  }
+  await page.route('**/*.js', (route) =>
+    scripts.includes(route.request().url()) || /worker/.test(route.request().url()) ? route.continue() : null,
+  );
+  await page.reload({ waitUntil: 'commit' });
+  await expect(heading(page, 'No documents yet')).toBeVisible();
+});
+
 test('check 2: a batch of three becomes "Lease", three A4 pages that survive a reload', async ({
   page,
   aimCamera,

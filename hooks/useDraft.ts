@@ -2,6 +2,3 @@ import { useDraftStore } from '@/lib/features/scan/draftStore';
 
 /** The open draft. Null while a scan step is on its way out. */
 export const useDraft = () => useDraftStore((state) => state.draft);
-
-export const useDraftPage = (pageId: string) =>
-  useDraftStore((state) => state.draft?.pages.find(({ id }) => id === pageId));

@@ -128,11 +128,18 @@ it('turns HTML into a note and a PDF, and saves that to the device', async () =>
   expect(await user.screen.findByRole('switch', { name: 'Torch on', checked: true })).toBeOnTheScreen();
 }, 400_000);
 
-it('asks before the system’s Back drops a photo, and turns Images to PDF off when the gallery is refused', async () => {
+it('moves a handle by screen reader, asks before Back drops a photo, and turns Images to PDF off when the gallery is refused', async () => {
   phone.photosToPick = [samplePhoto(1)];
   const user = startAsUser();
   await user.openTool('Images to PDF');
   await user.see('Crop');
+  user.layOut('crop-editor');
+  await user.screen.findByText('Drag a corner or a side to adjust.');
+  const corner = () => user.screen.getByLabelText('Top left corner');
+  const before = corner().props['aria-valuetext'];
+  user.fireEvent(corner(), 'accessibilityAction', { nativeEvent: { actionName: 'right' } });
+  await user.waitFor(() => expect(corner().props['aria-valuetext']).not.toBe(before));
+
   await user.systemBack();
   await user.see('Discard this photo?');
   await user.tap('Keep for later');

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { CameraFeed } from '@/lib/device/camera/feed';
 import { startOutline } from '@/lib/features/camera/liveOutline';
 import { FULL_FRAME, type Quad, type Size } from '@/lib/imaging/geometry';
@@ -28,7 +28,7 @@ interface LiveOutlineProps {
 }
 
 export function LiveOutline({ feed, box: { width, height } }: LiveOutlineProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const coordinates = useSharedValue(coordinatesOf(FULL_FRAME));
   const opacity = useSharedValue(0);
 

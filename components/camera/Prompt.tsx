@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { Draft } from '@/lib/features/scan/draft';
 import { say } from '@/lib/i18n';
 import { formatPageCount } from '@/lib/i18n/format';
@@ -24,7 +24,7 @@ interface PromptProps {
 
 /** The batch's counter, or the side that comes next. */
 export function Prompt({ draft, floating }: PromptProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const prompt = promptFor(draft);
   if (!prompt) return null;
   return (

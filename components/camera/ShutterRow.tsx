@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Tappable, type Action } from '@/components/Tappable';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 
 const SHUTTER = 68;
@@ -22,7 +22,7 @@ interface ShutterRowProps {
 }
 
 export function ShutterRow({ gallery, shutter, finish }: ShutterRowProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <View style={styles.row}>
       <View style={styles.side}>

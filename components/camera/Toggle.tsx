@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { TOUCH_TARGET } from '@/lib/theme/metrics';
 
 interface ToggleProps {
@@ -14,7 +14,7 @@ interface ToggleProps {
 
 /** A round switch that can be read over any picture. */
 export function Toggle({ label, icon, on, onChange }: ToggleProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <IconButton
       role="switch"

@@ -3,7 +3,7 @@ import { openAppSettings } from '@/lib/device/appSettings';
 import { fileAtUri } from '@/lib/device/pickers';
 import { SAMPLE_PHOTO_URIS } from '@/lib/device/samplePhotos';
 import { notify } from '@/lib/features/feedback/notices';
-import { skipBack } from '@/lib/features/scan/capture';
+import { setAwaitsBack } from '@/lib/features/scan/capture';
 import { roomLeft } from '@/lib/features/scan/draft';
 import { openDraft } from '@/lib/features/scan/draftStore';
 import { say } from '@/lib/i18n';
@@ -21,6 +21,6 @@ export async function takeInSamples(): Promise<void> {
 }
 
 export async function finishWithoutBack(): Promise<void> {
-  await skipBack();
+  await setAwaitsBack(false);
   await finishCapture();
 }

@@ -7,7 +7,7 @@ import { useCornerDetection } from '@/hooks/useCornerDetection';
 import type { EditCrop } from '@/hooks/useCropHistory';
 import type { CropPhoto } from '@/hooks/useCropPhoto';
 import { useLiveCorners } from '@/hooks/useLiveCorners';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
 import { say } from '@/lib/i18n';
 import type { Size } from '@/lib/imaging/geometry';
@@ -29,7 +29,7 @@ function advice({ detection, stage }: DraftPage, hasLooked: boolean) {
 }
 
 export function CropEditor({ page, photo, onEdit }: CropEditorProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const [stage, setStage] = useState<Size>();
   const live = useLiveCorners(page.crop);
   const photoShows = Boolean(photo && stage);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import type { Drag } from '@/hooks/useHandleDrag';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { Point, Quad } from '@/lib/imaging/geometry';
 import { endsOf, handlePoint, isCorner, type Handle } from '@/lib/imaging/handles';
 import { tint } from '@/lib/theme/colors';
@@ -23,7 +23,7 @@ interface HandleGripProps {
 
 /** What a handle looks like, and how it works without dragging. Touches go to the stage. */
 export function HandleGrip({ handle, quad, drag, position, onNudge }: HandleGripProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const placement = useAnimatedStyle(() => {
     const { x, y } = handlePoint(quad.get(), handle);
     return { transform: [{ translateX: x }, { translateY: y }] };

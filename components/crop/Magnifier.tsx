@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { LiveImage } from '@/components/LiveImage';
 import type { Drag } from '@/hooks/useHandleDrag';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { mapQuad, type Quad } from '@/lib/imaging/geometry';
 import { handlePoint } from '@/lib/imaging/handles';
 import { imageToView, LENS_RADIUS, toView, type PhotoView } from '@/lib/imaging/handlesView';
@@ -29,7 +29,7 @@ interface MagnifierProps {
 
 /** Stays mounted while hidden, so that a phone has the photo on its GPU before the first touch. */
 export function Magnifier({ photo, view, corners, drag }: MagnifierProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const photoSize = sizeOf(photo);
   const quad = useDerivedValue(() => toView(corners.get(), view));
   const shift = useDerivedValue(() => {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { Quad, Size } from '@/lib/imaging/geometry';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -20,7 +20,7 @@ interface OutlineProps {
 }
 
 export function Outline({ quad, size: { width, height }, dimming }: OutlineProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const outside = useAnimatedProps(() => ({ d: `M0 0H${width}V${height}H0Z${pathOf(quad.get())}` }));
   const edge = useAnimatedProps(() => ({ d: pathOf(quad.get()) }));
   return (

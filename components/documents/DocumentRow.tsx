@@ -4,7 +4,7 @@ import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
 import { StoredImage } from '@/components/StoredImage';
 import type { Action } from '@/components/Tappable';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { formatDate, formatDetails, formatPageCount, formatSize } from '@/lib/i18n/format';
 import type { Category, Document } from '@/lib/storage/records';
@@ -18,7 +18,7 @@ interface DocumentRowProps {
 }
 
 export function DocumentRow({ document, category, onPress, onMenu }: DocumentRowProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const { name, thumbnailPath, isProtected, format, pageCount, sizeBytes, createdAt } = document;
   const picture = thumbnailPath ? (
     <StoredImage

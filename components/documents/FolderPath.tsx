@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { browseFolder } from '@/lib/features/documents/browsing';
 import { say } from '@/lib/i18n';
 import type { Folder } from '@/lib/storage/records';
@@ -16,7 +16,7 @@ interface FolderPathProps {
 }
 
 export function FolderPath({ path }: FolderPathProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const steps = [{ id: null, name: say('folder.top') }, ...path];
   return (
     <View style={styles.bar}>

@@ -34,7 +34,7 @@ async function offerToResume(draft: UnsavedDraft) {
   await answer?.(draft);
 }
 
-/** A row for each scan that waits on disk. At launch it also asks about the latest. */
+/** A row for each scan that waits on disk. At launch it also offers to resume one. */
 export function UnsavedScans() {
   const drafts = useLibraryData(findUnsavedDrafts);
   const hasAsked = useRef(false);

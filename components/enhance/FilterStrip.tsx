@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { FILTERS, type Filter } from '@/lib/imaging/edits';
 import { RADIUS } from '@/lib/theme/metrics';
@@ -16,7 +16,7 @@ interface FilterStripProps {
 }
 
 export function FilterStrip({ thumbnails, value, onChange }: FilterStripProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <ScrollView
       horizontal

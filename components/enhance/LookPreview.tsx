@@ -5,7 +5,7 @@ import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Placement } from '@/components/liveDrawing';
 import { LiveImage } from '@/components/LiveImage';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { toneMatrix } from '@/lib/imaging/filters/tone';
 import type { Size } from '@/lib/imaging/geometry';
@@ -40,7 +40,7 @@ function TonedImage({ image, stage, brightness, contrast }: TonedImageProps) {
 }
 
 export function LookPreview({ image, ...tones }: LookPreviewProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const [stage, setStage] = useState<Size>();
   return (
     <View

@@ -3,7 +3,7 @@ import { useState, type KeyboardEvent } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Label } from '@/components/Label';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { TOUCH_TARGET } from '@/lib/theme/metrics';
 import { TYPE } from '@/lib/theme/type';
 
@@ -26,7 +26,7 @@ interface ToneSliderProps {
 }
 
 export function ToneSlider({ label, initial, onSlide, onSettle }: ToneSliderProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const [settled, setSettled] = useState(initial);
   const [shown, setShown] = useState(initial);
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 
@@ -16,7 +16,7 @@ interface SheetProps {
 }
 
 export function Sheet({ title, onClose, children }: SheetProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (

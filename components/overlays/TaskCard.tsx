@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { useSystemBack } from '@/hooks/useSystemBack';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { useTask } from '@/lib/features/feedback/tasks';
 import { say } from '@/lib/i18n';
 
@@ -20,7 +20,7 @@ const APPEAR_LATE = {
 } as const;
 
 export function TaskCard() {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const task = useTask((state) => state.task);
   const [startedAt] = useState(Date.now);
   // Before that, a tap there is the second half of a double tap.

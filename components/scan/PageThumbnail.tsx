@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { usePageThumbnail } from '@/hooks/usePageThumbnail';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
 
 interface PageThumbnailProps {
@@ -12,7 +12,7 @@ interface PageThumbnailProps {
 }
 
 export function PageThumbnail({ page, aspectRatio }: PageThumbnailProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const uri = usePageThumbnail(page);
   return (
     <View style={[styles.frame, { aspectRatio, backgroundColor: colors.hairline }]}>

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { LIGHT } from '@/lib/theme/colors';
 
 interface SwitchRowProps {
@@ -22,7 +22,7 @@ const DECORATION = { inert: true };
 
 /** The whole row is the switch, which makes a target far larger than the switch itself. */
 export function SwitchRow({ label, detail, icon, accent, value, onChange }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <Tappable
       role="switch"

@@ -10,7 +10,7 @@ import { ICON_FONT } from '@/components/Icon';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { SystemThemed } from '@/components/Themed';
 import { useLaunch } from '@/hooks/useLaunch';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { WIDEST_SCREEN } from '@/lib/theme/metrics';
 import { FONTS } from '@/lib/theme/type';
@@ -24,7 +24,7 @@ interface BackdropProps {
 }
 
 function Backdrop({ children }: BackdropProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <View style={[styles.window, { backgroundColor: colors.screen }]}>
       <View style={styles.column}>{children}</View>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
 import { Tappable } from '@/components/Tappable';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 
 const TABS = [
@@ -22,7 +22,7 @@ interface TabBarProps {
 
 // The navigator's own bar has a fixed height, which clips large text.
 function TabBar({ current, onChoose }: TabBarProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { borderColor: colors.hairline, paddingBottom: bottom }]}>

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { StoredImage } from '@/components/StoredImage';
 import { useLibraryData } from '@/hooks/useLibraryData';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { pageImagePaths } from '@/lib/features/documents/documents';
 import { say } from '@/lib/i18n';
 
@@ -16,7 +16,7 @@ interface ImagePagesProps {
 
 /** One image to a screenful. */
 export function ImagePages({ documentId, onPageChange }: ImagePagesProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const paths = useLibraryData(useCallback(() => pageImagePaths(documentId), [documentId]));
   const [height, setHeight] = useState(0);
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 
 import { PAGE_GAP, type PdfViewProps } from './pdfViewProps';
 
@@ -9,7 +9,7 @@ const FIT_WIDTH = 0;
 
 /** The system reads the file where it is and decrypts it in memory, so no copy is made. */
 export function PdfView({ uri, password, onPageChange, onLoad, onError }: PdfViewProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   return (
     <Pdf
       // On iOS the native view ignores a new password unless its path changes too.

@@ -2,7 +2,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { openWithPdfJs } from '@/lib/device/pdfjs';
 import { say } from '@/lib/i18n';
 
@@ -21,7 +21,7 @@ function pageBeingRead({ scrollTop, scrollHeight, clientHeight, children }: HTML
 }
 
 function OpenPdf({ uri, password, onPageChange, onLoad, onError }: PdfViewProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const [opened, setOpened] = useState<{ pdf: PDFDocumentProxy; aspectRatio: number }>();
   const [failure, setFailure] = useState<unknown>();
   const [width, setWidth] = useState(0);

@@ -10,7 +10,7 @@ import { showMenu } from '@/components/overlays/choose';
 import { goBack, ScreenFrame } from '@/components/ScreenFrame';
 import { StoredImage } from '@/components/StoredImage';
 import { useLibraryData } from '@/hooks/useLibraryData';
-import { useTheme } from '@/hooks/useTheme';
+import { usePalette } from '@/hooks/usePalette';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { shareCard } from '@/lib/features/sharing/sharing';
 import { cardSides, deleteCard, getCard } from '@/lib/features/wallet/cards';
@@ -48,7 +48,7 @@ interface CardScreenProps {
 }
 
 export function CardScreen({ id }: CardScreenProps) {
-  const { colors } = useTheme();
+  const colors = usePalette();
   const card = useLibraryData(useCallback(() => getCard(id), [id]));
   const [shown, setShown] = useState(0);
   if (!card) return card === null && <Gone />;

@@ -17,6 +17,7 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useDraft } from '@/hooks/useDraft';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
+import { setAwaitsBack } from '@/lib/features/scan/capture';
 import { cardRule, saveCard, type CardChoices } from '@/lib/features/wallet/cards';
 import { say } from '@/lib/i18n';
 import { CARD_TYPES, SIDES } from '@/lib/storage/records';
@@ -64,7 +65,12 @@ export function NewCardScreen() {
             );
           })}
           {pages.length === 1 && (
-            <Button kind="add" label={say('wallet.addBack')} onPress={showCamera} style={styles.side} />
+            <Button
+              kind="add"
+              label={say('wallet.addBack')}
+              onPress={() => setAwaitsBack(true).then(showCamera)}
+              style={styles.side}
+            />
           )}
         </View>
         <FormText control={control} name="name" label={say('common.name')} />

@@ -41,7 +41,6 @@ export interface Document {
 }
 
 export const SIDES = ['front', 'back'] as const;
-export type Side = (typeof SIDES)[number];
 
 export interface Page extends Crop, Look {
   id: string;
@@ -49,7 +48,7 @@ export interface Page extends Crop, Look {
   index: number;
   originalPath: string;
   processedPath: string;
-  side: Side | null;
+  side: (typeof SIDES)[number] | null;
 }
 
 export interface Note {

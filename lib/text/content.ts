@@ -4,8 +4,6 @@ import { blockText, isListItem, type Block } from './blocks';
 import { blocksOfHtml } from './htmlBlocks';
 import type { ImportedFile } from './importFile';
 
-export type { Block };
-
 export async function contentOf(file: Pick<ImportedFile, 'kind' | 'source'>, job: Job): Promise<Block[]> {
   if (file.kind === 'text') return [{ kind: 'paragraph', text: file.source }];
   return blocksOfHtml(file.source, job);

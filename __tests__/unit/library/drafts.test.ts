@@ -1,7 +1,7 @@
 import { memoryDevice } from '@/__tests__/support/memoryDevice';
 import { choices, draftOf, photo, pickedFile, restart } from '@/__tests__/support/nodeApp';
 import { graphics } from '@/lib/device/graphics';
-import { addPhotos, setCaptureMode, skipBack } from '@/lib/features/scan/capture';
+import { addPhotos, setAwaitsBack, setCaptureMode } from '@/lib/features/scan/capture';
 import { MAX_PAGES } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
 import { draftPage, openDraft, startDraft } from '@/lib/features/scan/draftStore';
@@ -42,7 +42,7 @@ test('front/back pairs the captures, and a skipped or retaken side keeps the pai
   startDraft('scan');
   await setCaptureMode('frontBack');
   await addPhotos([photo(), photo(), photo()]);
-  await skipBack();
+  await setAwaitsBack(false);
   await addPhotos([photo(), photo()]);
   await removePage(pageIds()[4]);
   await addPhotos([photo()]);

@@ -83,4 +83,4 @@ export async function addPhotos(files: PickedFile[], job: Job = {}): Promise<str
 
 export const setCaptureMode = (mode: CaptureMode) => changeDraft(() => ({ mode, awaitsBack: false }));
 
-export const skipBack = () => changeDraft(() => ({ awaitsBack: false }));
+export const setAwaitsBack = (awaitsBack: boolean) => changeDraft(() => ({ awaitsBack }));
