@@ -1,4 +1,3 @@
-// Redraws assets/icons: npx tsx scripts/drawIcons.ts
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
