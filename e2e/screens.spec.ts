@@ -89,7 +89,7 @@ for (const { name, viewport, colorScheme, textSize } of SETUPS) {
       await inspect('compress', text(page, 'Estimated size').locator('..').getByText(/B$/));
       await tap(page, 'Compress');
       await inspect('compressed', button(page, 'Done'));
-      await tap(page, 'Done', 'OCR');
+      await tap(page, 'Done', 'OCR', 'Page 1');
       await inspect('recognised', heading(page, 'Recognised text'));
       await tap(page, 'Save as note', 'Back');
       await downloadFrom(page, () => tap(page, 'Share'));

@@ -55,7 +55,7 @@ it('scans, resumes after a kill, saves, reads, shares and protects', async () =>
   for (const { width, height } of readImages(bytes)) expect(height / width).toBeCloseTo(Math.SQRT2, 1);
 
   phone.recognisedLines = ['Lease Agreement'];
-  await user.tap('OCR');
+  await user.tap('OCR', 'Page 1');
   await user.screen.findByDisplayValue('Lease Agreement');
   await user.tap('Copy', 'Share as text');
   expect([phone.clipboard, (await lastShared(user, 2)).text]).toEqual(['Lease Agreement', 'Lease Agreement']);

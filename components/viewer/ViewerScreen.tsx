@@ -9,7 +9,7 @@ import { documentActions, share } from '@/components/documents/documentActions';
 import { protect } from '@/components/documents/protect';
 import { Gone } from '@/components/Gone';
 import { IconButton } from '@/components/IconButton';
-import { showMenu } from '@/components/overlays/choose';
+import { choose, showMenu } from '@/components/overlays/choose';
 import { goBack, ScreenFrame } from '@/components/ScreenFrame';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { getDocument } from '@/lib/features/documents/documents';
@@ -22,6 +22,13 @@ import { ACCENTS } from '@/lib/theme/colors';
 
 import { ImagePages } from './ImagePages';
 import { PdfPages } from './PdfPages';
+
+/** Asked, because several short pages can be in view at once. The one being read comes first. */
+async function choosePage(readable: boolean[], shown: number): Promise<number | undefined> {
+  const indexes = [...new Set([shown, ...readable.keys()])].filter((index) => readable[index]);
+  const options = indexes.map((value) => ({ value, label: say('common.page', { number: value + 1 }) }));
+  return indexes.length > 1 ? choose(say('ocr.whichPage'), options, shown) : indexes[0];
+}
 
 interface ViewerProps {
   document: Document;
@@ -47,8 +54,10 @@ function Viewer({ document }: ViewerProps) {
   }
 
   async function readText() {
+    const chosen = await choosePage(readable ?? [], index);
+    if (chosen === undefined) return;
     const known = await unlock();
-    await runTask(say('ocr.reading'), (job) => readPageText(document, index, known, job));
+    await runTask(say('ocr.reading'), (job) => readPageText(document, chosen, known, job));
     router.navigate('/recognised');
   }
 
@@ -83,7 +92,7 @@ function Viewer({ document }: ViewerProps) {
                   icon: 'lock-outline',
                   onPress: () => protect(document),
                 },
-              readable?.[index] === true && {
+              readable?.includes(true) === true && {
                 label: say('ocr.action'),
                 icon: 'text-recognition',
                 onPress: readText,

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Crop, Look } from './edits';
 import { lookLayer } from './filters/applyLook';
-import { flatLayer } from './flatten';
+import { flatLayer, MAX_PAGE_EDGE } from './flatten';
 import { shrinkToEdge } from './geometry';
 import type { Graphics } from './graphics';
 import { encodeJpeg } from './jpeg';
@@ -33,5 +33,13 @@ export function renderPage(
       jpeg: encodeJpeg(page, jpegQuality),
       thumbnail: encodeJpeg(shrunk(studio, sample, THUMBNAIL_EDGE), THUMBNAIL_QUALITY),
     };
+  });
+}
+
+/** A JPEG of a flattened preview in a look. It is filtered first and shrunk after, or print would blur and skew the filter. */
+export function renderThumbnail(graphics: Graphics, flat: SkImage, look: Look, edge: number): Uint8Array {
+  return inStudio(graphics, (studio) => {
+    const filtered = settle(studio, lookLayer(studio, imageLayer(studio, flat), look, MAX_PAGE_EDGE));
+    return encodeJpeg(shrunk(studio, filtered, edge), THUMBNAIL_QUALITY);
   });
 }

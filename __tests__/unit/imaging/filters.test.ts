@@ -15,7 +15,7 @@ import { toneMatrix } from '@/lib/imaging/filters/tone';
 import { flatten } from '@/lib/imaging/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import type { Graphics } from '@/lib/imaging/graphics';
-import { renderPage } from '@/lib/imaging/page';
+import { renderPage, renderThumbnail } from '@/lib/imaging/page';
 import { seededRandom } from '@/scripts/scenes/random';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -161,8 +161,9 @@ describe('a preview looks like the finished page', () => {
     const expected = overview(
       decodeImage(graphics, renderPage(graphics, scene.image, crop, plain(filter), 90).jpeg),
     );
-    for (const edge of [1280, 640]) {
-      const preview = applyLook(graphics, flatten(graphics, scene.image, crop, edge), plain(filter));
+    const flat = flatten(graphics, scene.image, crop, 1280);
+    const thumbnail = decodeImage(graphics, renderThumbnail(graphics, flat, plain(filter), 200));
+    for (const preview of [applyLook(graphics, flat, plain(filter)), thumbnail]) {
       expect(meanDifference(overview(preview), expected)).toBeLessThan(8);
     }
   });

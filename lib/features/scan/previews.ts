@@ -4,12 +4,10 @@ import pLimit from 'p-limit';
 
 import { graphics } from '@/lib/device/graphics';
 import { newId } from '@/lib/device/ids';
-import { disposing } from '@/lib/imaging/disposal';
 import type { Crop, Look } from '@/lib/imaging/edits';
-import { applyLook } from '@/lib/imaging/filters/applyLook';
 import { flatten } from '@/lib/imaging/flatten';
-import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { renderThumbnail } from '@/lib/imaging/page';
 import { decodeImage } from '@/lib/imaging/photo';
 import { checkpoint } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
@@ -21,9 +19,6 @@ import { withPhoto } from './photoSlot';
 
 const PREVIEW_EDGE = 1280;
 const PREVIEW_QUALITY = 90;
-/** Any smaller and print blurs to grey, which the filters would then treat unlike the finished page. */
-const FILTERING_EDGE = 640;
-const WHOLE: Crop = { corners: FULL_FRAME, rotation: 0, focalLength: null };
 
 async function keptPreview({ preview, crop }: DraftPage): Promise<SkImage | null> {
   return preview?.crop === JSON.stringify(crop) ? decodeImage(graphics, await readFile(preview.path)) : null;
@@ -51,13 +46,9 @@ export async function flatPreview(pageId: string): Promise<SkImage> {
 
 /** A small picture of a flattened page in each look, as data URIs. */
 export function thumbnailsOf(flat: SkImage, edge: number, looks: Look[]): string[] {
-  return disposing((keep) => {
-    const small = keep(flatten(graphics, flat, WHOLE, FILTERING_EDGE));
-    return looks.map((look) => {
-      const thumbnail = keep(flatten(graphics, keep(applyLook(graphics, small, look)), WHOLE, edge));
-      return `data:image/jpeg;base64,${toBase64(encodeJpeg(thumbnail, PREVIEW_QUALITY))}`;
-    });
-  });
+  return looks.map(
+    (look) => `data:image/jpeg;base64,${toBase64(renderThumbnail(graphics, flat, look, edge))}`,
+  );
 }
 
 const GRID_EDGE = 420;

@@ -2,6 +2,7 @@ export const ocr = {
   'ocr.action': 'OCR',
   'ocr.title': 'Recognised text',
   'ocr.subtitle': 'Check it before you use it',
+  'ocr.whichPage': 'Read the text of',
   'ocr.reading': 'Reading the text…',
   'ocr.nothing': 'No text found',
   'ocr.noPicture': 'This page has no picture to read.',
