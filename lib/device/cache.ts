@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { newId } from './ids';
 import { safeFileName, type OutgoingFile } from './outgoingFile';
+import { writeWhole } from './writeWhole';
 
 const OWN_FOLDER = 'Copies';
 // Named one by one, because fonts and other assets that the runtime needs are cached beside them.
@@ -14,7 +15,7 @@ export async function copyToCache(file: Omit<OutgoingFile, 'mimeType'>): Promise
   const copy = new File(Paths.cache, OWN_FOLDER, newId(), safeFileName(file.name));
   copy.create({ intermediates: true });
   try {
-    copy.write(bytes);
+    writeWhole(copy, bytes);
   } catch (error) {
     deleteCacheCopy(copy);
     throw error;

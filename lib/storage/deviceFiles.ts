@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { writeWhole } from '@/lib/device/writeWhole';
+
 import type { FileStore } from './fileStore';
 
 const fileAt = (path: string) => new File(Paths.document, path);
@@ -10,7 +12,7 @@ export const deviceFiles: FileStore = {
   async write(path, bytes) {
     const file = fileAt(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
-    file.write(bytes);
+    writeWhole(file, bytes);
   },
   async remove(path) {
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();

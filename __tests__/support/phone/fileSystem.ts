@@ -67,7 +67,10 @@ class FileSystemFile extends Entry {
     fs.writeFileSync(this.path, '');
   }
   write(content: string | Uint8Array) {
-    writePath(this.path, typeof content === 'string' ? new TextEncoder().encode(content) : content);
+    if (typeof content === 'string') return writePath(this.path, new TextEncoder().encode(content));
+    // Android hands bytes to FileChannel.write once, and ignores how many it took.
+    const isSilent = !isIos && !isContentUri(this.location);
+    writePath(this.path, isSilent ? content.subarray(0, phone.freeBytes) : content);
   }
   bytesSync() {
     return readPath(this.path).bytes;
