@@ -2,10 +2,10 @@ import { useCallback } from 'react';
 
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
-import { EditorBody } from '@/components/EditorBody';
+import { EditorFrame } from '@/components/EditorFrame';
 import { exportText } from '@/components/export/TextExportScreen';
 import { confirmDelete } from '@/components/overlays/ask';
-import { goBack, ScreenFrame } from '@/components/ScreenFrame';
+import { goBack } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLibraryData } from '@/hooks/useLibraryData';
@@ -57,7 +57,7 @@ function NoteEditor({ id, stored }: NoteEditorProps) {
 
   const toPdf = () => exportText({ origin: 'note', title: name, text: { kind: 'text', source: text.body } });
   return (
-    <ScreenFrame
+    <EditorFrame
       title={say('notes.editor')}
       subtitle={say('notes.savedAsYouType')}
       icon="note-edit-outline"
@@ -80,22 +80,20 @@ function NoteEditor({ id, stored }: NoteEditorProps) {
         </>
       }
     >
-      <EditorBody>
-        <TextField
-          label={say('notes.titleField')}
-          value={text.title}
-          error={refusal.title}
-          onChangeText={(value) => change('title', value)}
-        />
-        <TextField
-          multiline
-          label={say('notes.bodyField')}
-          value={text.body}
-          error={refusal.body}
-          onChangeText={(value) => change('body', value)}
-        />
-      </EditorBody>
-    </ScreenFrame>
+      <TextField
+        label={say('notes.titleField')}
+        value={text.title}
+        error={refusal.title}
+        onChangeText={(value) => change('title', value)}
+      />
+      <TextField
+        multiline
+        label={say('notes.bodyField')}
+        value={text.body}
+        error={refusal.body}
+        onChangeText={(value) => change('body', value)}
+      />
+    </EditorFrame>
   );
 }
 

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { ActionBar } from '@/components/ActionBar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { EditorBody } from '@/components/EditorBody';
+import { EditorFrame } from '@/components/EditorFrame';
 import { exportText } from '@/components/export/TextExportScreen';
 import { confirmDelete } from '@/components/overlays/ask';
-import { ScreenFrame } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { copyText } from '@/lib/device/clipboard';
@@ -43,7 +42,7 @@ function RecognisedText({ title, text: recognised }: RecognisedTextProps) {
   }
 
   return (
-    <ScreenFrame
+    <EditorFrame
       title={say('ocr.title')}
       subtitle={say('ocr.subtitle')}
       icon="text-recognition"
@@ -76,11 +75,9 @@ function RecognisedText({ title, text: recognised }: RecognisedTextProps) {
         </>
       }
     >
-      <EditorBody>
-        {recognised === '' && <Banner tone="info" text={say('ocr.nothing')} />}
-        <TextField multiline hideLabel label={say('notes.bodyField')} value={text} onChangeText={setText} />
-      </EditorBody>
-    </ScreenFrame>
+      {recognised === '' && <Banner tone="info" text={say('ocr.nothing')} />}
+      <TextField multiline hideLabel label={say('notes.bodyField')} value={text} onChangeText={setText} />
+    </EditorFrame>
   );
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
 import { Label } from '@/components/Label';
+import { useFieldInView } from '@/hooks/useFieldInView';
 import { usePalette } from '@/hooks/usePalette';
 
 interface DialogProps {
@@ -17,6 +18,7 @@ interface DialogProps {
 export function Dialog({ title, message, children, buttons }: DialogProps) {
   const colors = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim }]}>
       <Card
@@ -29,6 +31,7 @@ export function Dialog({ title, message, children, buttons }: DialogProps) {
         ]}
       >
         <ScrollView
+          {...fieldInView}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

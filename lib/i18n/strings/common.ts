@@ -8,6 +8,7 @@ export const common = {
   'common.cannotUndo': 'This cannot be undone.',
   'common.discard': 'Discard',
   'common.dismiss': 'Dismiss',
+  'common.hideKeyboard': 'Hide keyboard',
   'common.menuFor': 'More for {name}',
   'common.name': 'Name',
   'common.rename': 'Rename',
