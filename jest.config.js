@@ -35,7 +35,8 @@ function phoneProject(platform) {
     setupFiles: [`${PHONE}/hermesGlobals.ts`, ...preset.setupFiles],
     setupFilesAfterEnv: [`${PHONE}/setup.ts`],
     // expo-router's renderer turns fake timers on, and the app's long work waits on timers.
-    fakeTimers: { advanceTimers: true },
+    // React's scheduler keeps the setImmediate that it loads with, and an earlier run's fake one never fires.
+    fakeTimers: { advanceTimers: true, doNotFake: ['setImmediate', 'clearImmediate'] },
     transform: {
       '\\.m?[jt]sx?$': ['babel-jest', { ...babel, plugins: ['@babel/plugin-transform-dynamic-import'] }],
       '\\.(jpg|png|ttf|xml)$': `${PHONE}/assetTransform.js`,

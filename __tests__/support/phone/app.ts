@@ -11,8 +11,6 @@ function killApp(): void {
   running?.cleanup();
   running = undefined;
   jest.clearAllTimers();
-  // React's scheduler keeps the timers that it loads with, and the last run's fake ones never fire again.
-  jest.useRealTimers();
   closeDatabases();
 }
 

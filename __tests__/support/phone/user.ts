@@ -12,7 +12,7 @@ export function startAsUser() {
   };
 
   async function press(role, name) {
-    const target = await waitFor(() => screen.getByRole(role, { name, disabled: false }));
+    const target = await screen.findByRole(role, { name, disabled: false });
     await act(async () => fireEvent.press(target));
   }
 
@@ -40,7 +40,8 @@ export function startAsUser() {
       const editor = screen.getByTestId('crop-editor');
       await waitFor(() => expect(editor).not.toBeBusy());
       await user.tap('Confirm');
-      await waitFor(() => expect(screen.queryByTestId('crop-editor')).not.toBe(editor));
+      // Compared here, since a failing matcher would spend seconds printing each element.
+      await waitFor(() => expect(screen.queryByTestId('crop-editor') === editor).toBe(false));
     },
     async openTool(name) {
       await press('tab', 'Tools');
