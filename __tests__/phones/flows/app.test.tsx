@@ -75,7 +75,7 @@ it('scans, resumes after a kill, saves, reads, shares and protects', async () =>
   await user.type('Password', 'abcd');
   await user.tap('Open');
   expect((await user.screen.findByTestId('pdf')).props.password).toBe('abcd');
-}, 400_000);
+});
 
 it('keeps a card, and shares it as two images', async () => {
   const user = startAsUser();
@@ -94,7 +94,7 @@ it('keeps a card, and shares it as two images', async () => {
   await user.tap('Back');
   await user.press('tab', 'Shared');
   expect(await user.screen.findByText(/^Images ·/)).toBeOnTheScreen();
-}, 400_000);
+});
 
 it('turns HTML into a note and a PDF, and saves that to the device', async () => {
   phone.fileToPick = textFile('Minutes.html', '<h1>Minutes</h1><script>alert(1)</script><p>Привет</p>');
@@ -126,7 +126,7 @@ it('turns HTML into a note and a PDF, and saves that to the device', async () =>
   await user.tap('Save', 'More for Work', 'Close', 'Back', 'Settings');
   await user.press('switch', 'Torch on');
   expect(await user.screen.findByRole('switch', { name: 'Torch on', checked: true })).toBeOnTheScreen();
-}, 400_000);
+});
 
 it('moves a handle by screen reader, asks before Back drops a photo, and turns Images to PDF off when the gallery is refused', async () => {
   phone.photosToPick = [samplePhoto(1)];

@@ -26,7 +26,7 @@ it('makes a protected PDF of a text file, through the Protect tool', async () =>
   await user.waitFor(() => expect(phone.shared).toHaveLength(1));
   const [{ bytes }] = phone.shared[0].files;
   expect(readText(bytes, { password: 'abcd' })).toMatch(/Milk\s+Łódź/);
-}, 400_000);
+});
 
 it('gives a note the footer’s room while the keyboard is up, and keeps its typing through a kill', async () => {
   let user = startAsUser();
@@ -48,4 +48,4 @@ it('gives a note the footer’s room while the keyboard is up, and keeps its typ
   await user.openTool('Notes');
   await user.tap(/^Plan,/);
   expect(await user.screen.findByDisplayValue('Call the bank')).toBeOnTheScreen();
-}, 400_000);
+});
