@@ -13,7 +13,7 @@ import {
 import { fitSide, type SideFit } from './sideFit';
 import type { Stretch, Strip } from './strips';
 
-// On the labelled photos, halving or doubling any constant of the side fit moves the mean overlap by under 0.002.
+// On the labelled photos, other values tried for these and the side fit moved the mean overlap by under 0.002.
 /** As a fraction of the photo's long edge. */
 const REACH = 0.05;
 const DOUBT = 0.2;
