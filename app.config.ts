@@ -46,6 +46,8 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   plugins: [
     'expo-router',
+    // Built with Xcode 27, an app that has no scene stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -61,6 +63,7 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_REASON,
         microphonePermission: false,
         recordAudioAndroid: false,
+        // On Android this acts only because package.json has expo-camera built from source.
         barcodeScannerEnabled: false,
       },
     ],

@@ -19,9 +19,11 @@ function run(cwd: string, command: string, ...args: string[]) {
   });
 }
 
+const autolinking = (command: string, platform: string) =>
+  JSON.parse(run(ROOT, 'expo-modules-autolinking', command, '-p', platform, '--json'));
+
 function linked(platform: string) {
-  const ask = (command: string) =>
-    JSON.parse(run(ROOT, 'expo-modules-autolinking', command, '-p', platform, '--json'));
+  const ask = (command: string) => autolinking(command, platform);
   const expoModules = ask('resolve').modules.map(({ packageName }) => packageName);
   return [...expoModules, ...Object.keys(ask('react-native-config').dependencies)];
 }
@@ -91,7 +93,25 @@ describe('Android', () => {
       expect.arrayContaining(['@react-native-ml-kit/text-recognition', 'react-native-pdf']),
     );
     expect(android).not.toContain('expo-text-extractor');
+  });
+
+  it('builds the camera from source, without which its barcode switch does nothing', () => {
     expect(read('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
+    const { configuration, modules } = autolinking('resolve', 'android');
+    const [{ name }] = modules.find(({ packageName }) => packageName === 'expo-camera').projects;
+    expect(configuration.buildFromSource).toContain(name);
+  });
+
+  it('links a PDF view that lets its rendering thread finish before it closes the document', () => {
+    const { sourceDir } = autolinking('react-native-config', 'android').dependencies['react-native-pdf']
+      .platforms.android;
+    const source = (path: string) => readFileSync(join(sourceDir, 'src/main/java', path), 'utf8');
+    expect(source('org/wonday/pdf/PdfView.java')).toMatch(
+      /void recycle\(\) {\s*RenderingThread\.drain\(this\);\s*super\.recycle/,
+    );
+    expect(source('com/github/barteksc/pdfviewer/RenderingThread.java')).toMatch(
+      /removeCallbacksAndMessages.*post\(.*await\(/s,
+    );
   });
 });
 
@@ -106,8 +126,14 @@ describe('iOS', () => {
 
   it('excludes the document folder from backup before JavaScript starts', () => {
     expect(read('ios/Flatleaf/AppDelegate.swift')).toMatch(
-      /didFinishLaunching.*\.documentDirectory.*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+      /didFinishLaunching.*\.documentDirectory.*isExcludedFromBackup = true.*setResourceValues.*ExpoReactNativeFactory\(/s,
     );
+  });
+
+  it('starts in a scene, as Xcode 27 requires, and opens no window outside it', () => {
+    expect(read('ios/Flatleaf/Info.plist')).toMatch(/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+    expect(read('ios/Flatleaf/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(read('ios/Flatleaf/AppDelegate.swift')).not.toMatch(/UIWindow\(frame|startReactNative/);
   });
 
   it('keeps the document folder out of the Files app', () => {
