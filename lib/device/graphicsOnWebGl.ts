@@ -4,8 +4,8 @@ import type { CanvasKit, GrDirectContext } from 'canvaskit-wasm';
 import { createGraphics, type Graphics, type SkiaApi } from '@/lib/imaging/graphics';
 
 interface SharedContext {
-  canvas: OffscreenCanvas;
   skia: GrDirectContext | null;
+  isLost(): boolean;
 }
 
 /** Every surface shares one WebGL context: a page may hold only a few, and images cannot cross between them. */
@@ -15,13 +15,22 @@ export function createGraphicsOnWebGl(skia: SkiaApi, canvasKit: CanvasKit): Grap
   function openContext(): SharedContext {
     const canvas = new OffscreenCanvas(1, 1);
     const handle = canvasKit.GetWebGLContext(canvas as unknown as HTMLCanvasElement);
-    return { canvas, skia: canvasKit.MakeWebGLContext(handle) };
+    return {
+      skia: canvasKit.MakeWebGLContext(handle),
+      isLost: () => (canvas.getContext('webgl2') ?? canvas.getContext('webgl'))?.isContextLost() ?? true,
+    };
   }
 
-  return createGraphics(skia, ({ width, height }) => {
-    // Browsers take the oldest context away when they run short, and a lost one draws nothing without a word.
-    if (!shared || shared.canvas.getContext('webgl2')?.isContextLost()) shared = openContext();
-    const surface = shared.skia && canvasKit.MakeRenderTarget(shared.skia, width, height);
-    return surface && new JsiSkSurface(canvasKit, surface);
+  return createGraphics(skia, {
+    makeSurface({ width, height }) {
+      shared ??= openContext();
+      const surface = shared.skia && canvasKit.MakeRenderTarget(shared.skia, width, height);
+      return surface && new JsiSkSurface(canvasKit, surface);
+    },
+    // Browsers take a context away at any moment. It is replaced only here, so that no work spans two.
+    watch() {
+      if (shared?.isLost()) shared = undefined;
+      return () => !shared?.isLost();
+    },
   });
 }

@@ -13,3 +13,6 @@ export const formatDate = (time: number) => dayjs(time).format('D MMM YYYY');
 export const formatTime = (time: number) => dayjs(time).format('D MMM YYYY, HH:mm');
 
 export const formatDetails = (...details: (string | false)[]) => details.filter(Boolean).join(' · ');
+
+export const formatNames = (names: string[]) =>
+  names.map((name) => say('common.quoted', { name })).join(', ');

@@ -17,3 +17,8 @@ export function disposing<Result>(work: (keep: Keep) => Result): Result {
     kept.reverse().forEach((object) => object.dispose());
   }
 }
+
+/** For the result of work that has to be done again. */
+export function disposeIfImage(result: unknown): void {
+  (result as Partial<SkiaObject> | null | undefined)?.dispose?.();
+}

@@ -1,4 +1,4 @@
-import type { Quad } from './geometry';
+import { distance, type Quad } from './geometry';
 
 export const FILTERS = ['original', 'auto', 'color', 'light', 'denoise'] as const;
 export type Filter = (typeof FILTERS)[number];
@@ -21,3 +21,6 @@ export interface Look {
   brightness: number;
   contrast: number;
 }
+
+export const isSameCrop = (a: Crop, b: Crop) =>
+  a.rotation === b.rotation && a.corners.every((corner, index) => distance(corner, b.corners[index]) < 1e-6);

@@ -17,12 +17,15 @@ function nextMarker(jpeg: Uint8Array, from: number): number {
   return at;
 }
 
+const endOfSegment = (jpeg: Uint8Array, at: number) =>
+  at + 2 + (jpeg[at + 2] << 8) + (jpeg[at + 3] ?? jpeg.length);
+
 /** Every segment between the start and end markers, each scan with its data. Null if the end never comes. */
 export function splitJpeg(jpeg: Uint8Array): Uint8Array[] | null {
   const segments: Uint8Array[] = [];
   let at = nextMarker(jpeg, 2);
   while (at >= 0 && jpeg[at + 1] !== END_OF_IMAGE) {
-    const end = at + 2 + (jpeg[at + 2] << 8) + jpeg[at + 3];
+    const end = endOfSegment(jpeg, at);
     if (!(end <= jpeg.length)) return null;
     const next = nextMarker(jpeg, end);
     segments.push(jpeg.subarray(at, jpeg[at + 1] === START_OF_SCAN ? next : end));
@@ -31,10 +34,23 @@ export function splitJpeg(jpeg: Uint8Array): Uint8Array[] | null {
   return at < 0 ? null : segments;
 }
 
+const isProfile = (segment: Uint8Array) =>
+  segment[1] === COLOR_PROFILE && String.fromCharCode(...segment.subarray(4, 15)) === 'ICC_PROFILE';
+
+/** Reads only the segments before the picture. */
+export function isJpegWithoutProfile(bytes: Uint8Array): boolean {
+  if (bytes[0] !== MARKER) return false;
+  for (let at = nextMarker(bytes, 2); at >= 0; at = nextMarker(bytes, endOfSegment(bytes, at))) {
+    if (bytes[at + 1] === START_OF_SCAN) return true;
+    if (isProfile(bytes.subarray(at))) break;
+  }
+  return false;
+}
+
 function shapesPixels(segment: Uint8Array): boolean {
   const code = segment[1];
   if (code === JFIF) return segment.length === JFIF_WITHOUT_THUMBNAIL;
-  if (code === COLOR_PROFILE) return String.fromCharCode(...segment.subarray(4, 15)) === 'ICC_PROFILE';
+  if (code === COLOR_PROFILE) return isProfile(segment);
   return code === ADOBE || (code !== COMMENT && (code & 0xf0) !== 0xe0);
 }
 

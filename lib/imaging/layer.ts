@@ -32,7 +32,7 @@ export interface Studio {
 }
 
 export function inStudio<Result>(graphics: Graphics, work: (studio: Studio) => Result): Result {
-  return disposing((keep) => work({ graphics, keep }));
+  return graphics.checked(() => disposing((keep) => work({ graphics, keep })));
 }
 
 /** The image through a 3×3 matrix, which shrinks no part of it more than `shrinking` times. */

@@ -1,9 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { UserError } from '@/lib/errors';
+import { TransientError, UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 
-import { decodeImage } from './decode';
+import { decodeWhenAllowed } from './decode';
 import type { Graphics } from './graphics';
 import { encodeJpeg } from './jpeg';
 import { joinWithoutMetadata, splitJpeg } from './jpegSegments';
@@ -48,8 +48,9 @@ async function readPixelsOf(
       return await readPixelsOf(graphics, await platformDecoder(bytes, maxEdge), name, maxEdge);
     }
     const jpeg = segments && !isLarge ? joinWithoutMetadata(segments, header.orientation) : null;
-    return { image: decodeImage(graphics, jpeg ?? bytes, maxEdge), jpeg };
+    return { image: await decodeWhenAllowed(graphics, jpeg ?? bytes, maxEdge), jpeg };
   } catch (cause) {
+    if (cause instanceof TransientError) throw cause;
     const format = header.type?.toUpperCase() ?? '';
     const message = needsPlatform ? say('photo.noDecoder', { name, format }) : say('photo.damaged', { name });
     throw new UserError(message, { cause });

@@ -2,7 +2,7 @@ import { PdfName, PdfNumber, type PDF } from '@libpdf/core';
 import { PDFDocument } from 'pdf-lib';
 
 import type { Size } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
+import { DrawingLost, type Graphics } from '@/lib/imaging/graphics';
 import { reencodeJpeg } from '@/lib/imaging/jpeg';
 import { checkpoint, type Job } from '@/lib/job';
 
@@ -13,6 +13,7 @@ import { createJpegFinder } from './placedJpegs';
 import { extractJpeg, type PlainJpeg } from './plainJpeg';
 import { COMPRESSION_DPI } from './rules';
 import { estimateTotal } from './sampling';
+import { removeSignatures } from './signatures';
 
 /** Encoding a JPEG again at its own level saves a few bytes and loses detail each time. */
 const WORTHWHILE_SHARE = 0.97;
@@ -53,7 +54,8 @@ function shrink(
   try {
     const smaller = reencodeJpeg(graphics, file, edge, JPEG_QUALITY[level]);
     return smaller.jpeg.length < jpeg.stream.data.length * WORTHWHILE_SHARE ? smaller : null;
-  } catch {
+  } catch (error) {
+    if (error instanceof DrawingLost) throw error;
     return null;
   }
 }
@@ -75,8 +77,9 @@ const imageBytes = (targets: Target[]) =>
  * libpdf writes every small object out in full. Where the source had many of them packed into compressed
  * streams, as tagged PDFs do, that can outweigh all that was saved, so pdf-lib packs them again.
  */
-async function saveCompactly(document: PDF, expectedLength: number): Promise<Uint8Array> {
-  const saved = await savePdf(document);
+async function saveCompactly(document: PDF, expectedLength: number, { signal }: Job): Promise<Uint8Array> {
+  removeSignatures(document);
+  const saved = await savePdf(document, { signal });
   if (document.isEncrypted || saved.length < expectedLength + TOLERATED_GROWTH) return saved;
   const reread = await PDFDocument.load(saved, {
     updateMetadata: false,
@@ -98,13 +101,13 @@ export async function compressPdf(
   const otherBytes = pdf.length - imageBytes(targets);
   let isChanged = false;
   for (const [index, target] of targets.entries()) {
-    const smaller = shrink(graphics, target, level);
+    const smaller = await graphics.whileAllowed(() => shrink(graphics, target, level));
     if (smaller) replace(target.jpeg, smaller.jpeg, smaller.size);
     isChanged ||= smaller !== null;
     await checkpoint(job, index + 1, targets.length);
   }
   if (!isChanged) return null;
-  const compressed = await saveCompactly(document, otherBytes + imageBytes(targets));
+  const compressed = await saveCompactly(document, otherBytes + imageBytes(targets), job);
   return compressed.length < pdf.length ? compressed : null;
 }
 
@@ -135,5 +138,5 @@ export async function estimateCompressedSize(
   // Rewriting changes the size of everything else too, so that part is measured, with the images emptied.
   const otherBytes = pdf.length - imageBytes(targets);
   for (const { jpeg } of targets) replace(jpeg, new Uint8Array(), jpeg);
-  return Math.min(pdf.length, Math.round(estimate) + (await saveCompactly(document, otherBytes)).length);
+  return Math.min(pdf.length, Math.round(estimate) + (await saveCompactly(document, otherBytes, job)).length);
 }

@@ -2,22 +2,28 @@ import type { PDF } from '@libpdf/core';
 
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
+import { partOf, type Job } from '@/lib/job';
 
 import { openPdf, savePdf, tryPassword } from './open';
 import { WrongPassword } from './rules';
+import { removeSignatures } from './signatures';
 
 /** The first version whose readers know AES-256. */
 const AES_256_VERSION = '1.7';
 
-function saveUnencrypted(document: PDF): Promise<Uint8Array> {
+function saveUnencrypted(document: PDF, job: Job): Promise<Uint8Array> {
   document.removeProtection({ ignorePermissions: true });
-  return savePdf(document);
+  return savePdf(document, job);
 }
 
 /** Encrypts with AES-256 (revision 6), and opens the result with the password before returning it. */
-export async function protectPdf(pdf: Uint8Array, password: string): Promise<Uint8Array> {
+export async function protectPdf(pdf: Uint8Array, password: string, job: Job = {}): Promise<Uint8Array> {
   const source = await openPdf(pdf);
-  const document = source.isEncrypted ? await openPdf(await saveUnencrypted(source)) : source;
+  const decrypted = source.isEncrypted ? 0.5 : 0;
+  const document = source.isEncrypted
+    ? await openPdf(await saveUnencrypted(source, partOf(job, 0, decrypted)))
+    : source;
+  removeSignatures(document);
   // The standard has readers normalise what is typed; qpdf and poppler do not. A PDF has two passwords, so
   // each kind of reader gets its own spelling of a password such as "m²".
   const userPassword = password.normalize('NFKC');
@@ -25,7 +31,7 @@ export async function protectPdf(pdf: Uint8Array, password: string): Promise<Uin
   const access = source.isEncrypted ? { permissions: source.getPermissions() } : { ownerPassword: password };
   document.setProtection({ algorithm: 'AES-256', userPassword, ...access });
   document.upgradeVersion(AES_256_VERSION);
-  const encrypted = await savePdf(document);
+  const encrypted = await savePdf(document, partOf(job, decrypted, 1));
 
   const check = await tryPassword(encrypted, userPassword);
   if (
@@ -51,6 +57,6 @@ export const acceptedPassword = async (pdf: Uint8Array, typed: string) =>
   (await openWithPassword(pdf, typed)).spelling;
 
 /** The PDF without its encryption, for use in memory only. */
-export async function unlockPdf(pdf: Uint8Array, password: string): Promise<Uint8Array> {
-  return saveUnencrypted((await openWithPassword(pdf, password)).document);
+export async function unlockPdf(pdf: Uint8Array, password: string, job: Job = {}): Promise<Uint8Array> {
+  return saveUnencrypted((await openWithPassword(pdf, password)).document, job);
 }

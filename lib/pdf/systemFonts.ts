@@ -1,8 +1,8 @@
 import type { SkImage, SkParagraph, SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
-import { disposing } from '@/lib/imaging/disposal';
 import type { Graphics } from '@/lib/imaging/graphics';
 import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { inStudio } from '@/lib/imaging/layer';
 import { piecesOf } from '@/lib/text/pieces';
 
 import type { LinePicture, SystemFonts, TextStyle } from './fontSource';
@@ -44,11 +44,13 @@ export function createSystemFonts(graphics: Graphics, provider?: SkTypefaceFontP
   }
 
   function capture<Result>(paragraph: SkParagraph, box: Box, read: (image: SkImage) => Result): Result {
-    const image = graphics.render(box, (canvas) => {
-      canvas.drawColor(skia.Color('white'));
-      paragraph.paint(canvas, -box.x, -box.y);
+    return inStudio(graphics, ({ keep }) => {
+      const image = graphics.render(box, (canvas) => {
+        canvas.drawColor(skia.Color('white'));
+        paragraph.paint(canvas, -box.x, -box.y);
+      });
+      return read(keep(image));
     });
-    return disposing((keep) => read(keep(image)));
   }
 
   /** Pixels are read only where the width does not already tell the character from a missing one. */

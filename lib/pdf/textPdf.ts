@@ -1,7 +1,7 @@
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 import type { Graphics } from '@/lib/imaging/graphics';
-import { checkpoint, type Job } from '@/lib/job';
+import { pace, type Job } from '@/lib/job';
 import { isListItem, type Block } from '@/lib/text/blocks';
 import { piecesOf } from '@/lib/text/pieces';
 
@@ -19,7 +19,6 @@ import { Writer } from './writer';
 
 const BLOCK_GAP = 7;
 const LIST_ITEM_GAP = 2;
-const MS_BETWEEN_CHECKPOINTS = 80;
 const PIECE_LENGTH = 32 * 1024;
 
 /** The blocks with their text made printable, and what has to be known of it before any is set. */
@@ -57,18 +56,6 @@ function* prepare(blocks: Block[], copy: Copy): Steps {
       copy.hasBold ||= block.kind === 'heading';
     }
   }
-}
-
-/** Returns what runs steps to their end, with a checkpoint whenever the thread has been held for long. */
-function pace(job: Job, progress: () => [done: number, total: number]): (steps: Steps) => Promise<void> {
-  let due = 0;
-  return async (steps) => {
-    do {
-      if (Date.now() < due) continue;
-      await checkpoint(job, ...progress());
-      due = Date.now() + MS_BETWEEN_CHECKPOINTS;
-    } while (!steps.next().done);
-  };
 }
 
 /** `graphics` may be a loader, which is called only if the blocks hold a picture. 'Fit' means A4. */

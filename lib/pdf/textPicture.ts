@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { disposing } from '@/lib/imaging/disposal';
-import type { Graphics } from '@/lib/imaging/graphics';
+import { DrawingLost, type Graphics } from '@/lib/imaging/graphics';
 import { encodeJpeg } from '@/lib/imaging/jpeg';
 import { openPhoto } from '@/lib/imaging/photo';
 import type { Picture } from '@/lib/text/blocks';
@@ -23,7 +23,8 @@ export async function decodePicture(graphics: Graphics, { base64, text }: Pictur
     const bytes = fromBase64(decodeURIComponent(base64).replace(/\s+/g, ''));
     const { image } = await openPhoto(graphics, bytes, text, MAX_EDGE);
     return await describeJpeg(disposing((keep) => encodeJpeg(keep(image), JPEG_QUALITY.high)));
-  } catch {
+  } catch (error) {
+    if (error instanceof DrawingLost) throw error;
     return null;
   }
 }

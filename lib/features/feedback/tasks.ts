@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { keepAwake } from '@/lib/device/keepAwake';
 import { Cancelled } from '@/lib/errors';
 import type { Job } from '@/lib/job';
 
@@ -21,6 +22,7 @@ export async function runTask<T>(label: string, work: (job: Job) => Promise<T>):
   const task = { label, cancel: () => stop.abort() };
   dismissNotice();
   useTask.setState({ task });
+  const letSleep = keepAwake();
   try {
     // The card must be on screen before work that holds the JavaScript thread begins.
     await new Promise((resolve) => setTimeout(resolve, 20));
@@ -29,6 +31,7 @@ export async function runTask<T>(label: string, work: (job: Job) => Promise<T>):
       onProgress: (done, total) => useTask.setState({ task: { ...task, progress: { done, total } } }),
     });
   } finally {
+    letSleep();
     useTask.setState({ task: null });
   }
 }

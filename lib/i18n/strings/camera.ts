@@ -4,6 +4,7 @@ export const camera = {
   'camera.hint.card': 'Fit the whole card in view',
   'camera.hint.text': 'Fit all the text in view',
   'camera.shutter': 'Take photo',
+  'camera.holdStill': 'Hold still…',
   'camera.gallery': 'Gallery',
   'camera.done': 'Done',
   'camera.skip': 'Skip',

@@ -9,8 +9,10 @@ export const common = {
   'common.discard': 'Discard',
   'common.dismiss': 'Dismiss',
   'common.hideKeyboard': 'Hide keyboard',
+  'common.keepForLater': 'Keep for later',
   'common.menuFor': 'More for {name}',
   'common.name': 'Name',
+  'common.quoted': '“{name}”',
   'common.rename': 'Rename',
   'common.save': 'Save',
   'common.saved': 'Saved “{name}”.',
@@ -40,9 +42,9 @@ export const common = {
   'name.onlySymbols': 'A name needs more than the characters / \\ : * ? " < > |',
   'name.tooLong': 'Keep it to {max} characters.',
 
-  'storage.full': 'Not enough storage. Free up some space and try again; your work is kept.',
+  'storage.full': 'Not enough storage. Free up some space and try again.',
   'storage.fileMissing': 'The file is missing from this device.',
   'storage.newerFormat': 'They were saved by a newer version of Flatleaf. Update the app to open them.',
 
-  'error.unexpected': 'That did not work, and nothing was changed. ({reason})',
+  'error.unexpected': 'That did not work. ({reason})',
 } as const;

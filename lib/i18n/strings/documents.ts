@@ -29,6 +29,14 @@ export const documents = {
   'export.header': 'Header (optional)',
   'export.headerHint': 'Printed at the top of every page.',
   'export.password': 'Password (optional)',
+  'export.retypePassword': 'Passwords are never stored. Type yours again to protect this PDF.',
+  'export.unprotected.images': 'Images cannot be protected',
+  'export.unprotected.imagesLine':
+    'Only a PDF can have a password. Anyone who gets these images can open them.',
+  'export.unprotected.forgotten': 'Save without a password?',
+  'export.unprotected.forgottenLine':
+    'The password that you typed earlier was not stored. Cancel to type it again.',
+  'export.saveUnprotected': 'Save without a password',
   'export.noteStays': 'Only the PDF is protected. The note it is made from stays readable in Notes.',
 
   'password.label': 'Password',
@@ -43,7 +51,14 @@ export const documents = {
   'protect.action': 'Protect',
   'protect.title': 'Protect with a password',
   'protect.working': 'Encrypting…',
-  'protect.done': '“{name}” is protected.',
+  'protect.done': '{names} is protected.',
+  'protect.doneWithCopies': '{names} are protected.',
+  'protect.copies': 'Protect its compressed copies too',
+  'protect.originalStays': '“{name}”, which this was copied from, stays readable.',
+  'protect.textGoes': 'The unsaved text that was read from it is discarded.',
+  'protect.signed':
+    'This PDF is digitally signed, and a password would void the signature. A protected copy is made, which is unsigned. The signed original stays, and stays readable.',
+  'protect.doneUnsigned': '{outcome} Copies are unsigned, and the signed original stays.',
 
   'compress.action': 'Compress',
   'compress.level': 'Level',
@@ -54,6 +69,8 @@ export const documents = {
   'compress.target': 'Result',
   'compress.target.copy': 'Save a copy',
   'compress.target.replace': 'Replace original',
+  'compress.signed':
+    'This PDF is digitally signed, and compressing would void the signature. The smaller copy is unsigned, and the signed original stays.',
   'compress.current': 'Current size',
   'compress.before': 'Size before',
   'compress.estimate': 'Estimated size',

@@ -1,4 +1,5 @@
 export const imaging = {
+  'drawing.lost': 'The device stopped drawing partway, so the result was not kept. Try again.',
   'photo.empty': '“{name}” is an empty file.',
   'photo.unrecognised': '“{name}” is not an image, or is damaged. Use a JPEG, PNG or WebP image.',
   'photo.unsupported':

@@ -9,6 +9,9 @@ export const ocr = {
   'ocr.copy': 'Copy',
   'ocr.copied': 'Copied.',
   'ocr.share': 'Share as text',
-  'ocr.discardTitle': 'Discard your changes?',
-  'ocr.discardMessage': 'The text that you typed here has not been saved.',
+  'ocr.unsaved': 'Unsaved text',
+  'ocr.discardTitle': 'Discard this text?',
+  'ocr.leaveTitle': 'Leave without saving the text?',
+  'ocr.leaveMessage': 'Text kept for later waits on the Documents tab.',
+  'ocr.leaveProtectedMessage': 'It comes from a protected PDF, so your changes are not stored anywhere.',
 } as const;
