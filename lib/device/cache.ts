@@ -1,18 +1,23 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { rethrowIfFull } from '@/lib/storage/storageFull';
+
 import { newId } from './ids';
 import { safeFileName, type OutgoingFile } from './outgoingFile';
-import { writeWhole } from './writeWhole';
+import { readWhole, writeWhole } from './wholeFiles';
 
 const OWN_FOLDER = 'Copies';
 // Named one by one, because fonts and other assets that the runtime needs are cached beside them.
 const COPY_FOLDERS = [OWN_FOLDER, 'Camera', 'ImagePicker', 'ImageManipulator'];
 
-/** Writes a file where other apps and native libraries can read it, alone in a folder so that names never clash. */
+/** Alone in a folder, so that names never clash. */
+const placeForCopy = (name: string) => new File(Paths.cache, OWN_FOLDER, newId(), safeFileName(name));
+
+/** Writes a file where other apps and native libraries can read it. */
 export async function copyToCache(file: Omit<OutgoingFile, 'mimeType'>): Promise<File> {
   const bytes = await file.read();
-  const copy = new File(Paths.cache, OWN_FOLDER, newId(), safeFileName(file.name));
+  const copy = placeForCopy(file.name);
   copy.create({ intermediates: true });
   try {
     writeWhole(copy, bytes);
@@ -47,6 +52,19 @@ export async function withCacheCopy<Result>(
   const copy = await copyToCache(file);
   try {
     return await work(uriForOthers(copy));
+  } finally {
+    deleteCacheCopy(copy);
+  }
+}
+
+/** Reads another app's file. The system streams it into the cache, whatever its size. */
+export async function readThroughCache(file: File): Promise<Uint8Array> {
+  const copy = placeForCopy('picked');
+  copy.parentDirectory.create({ intermediates: true });
+  try {
+    await file.copy(copy).catch(rethrowIfFull);
+    // From a provider that gives only a pipe, the copy comes out empty and reports nothing.
+    return await (copy.size ? readWhole(copy) : file.bytes());
   } finally {
     deleteCacheCopy(copy);
   }

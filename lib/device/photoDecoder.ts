@@ -6,6 +6,7 @@ import { imageMeta } from 'image-meta';
 import type { PlatformDecoder } from '@/lib/imaging/photo';
 
 import { withCacheCopy } from './cache';
+import { readWhole } from './wholeFiles';
 
 const QUALITY = 0.95;
 
@@ -27,15 +28,24 @@ async function convert(uri: string, maxEdge: number, format: SaveFormat): Promis
   }
 }
 
+/** A picture on disk as upright bytes that Skia can read. Only the small result passes through JavaScript. */
+export async function shrinkAtUri(
+  uri: string,
+  maxEdge: number,
+  format = SaveFormat.JPEG,
+): Promise<Uint8Array> {
+  const converted = new File(await convert(uri, maxEdge, format));
+  try {
+    return await readWhole(converted);
+  } finally {
+    converted.delete();
+  }
+}
+
 export const decodeOnDevice: PlatformDecoder = async (bytes, maxEdge) => {
   const { type } = imageMeta(bytes);
   // Android's JPEG encoder turns transparency black.
   const format = type === 'png' || type === 'webp' ? SaveFormat.PNG : SaveFormat.JPEG;
   const source = { name: `photo.${type}`, read: async () => bytes };
-  const converted = new File(await withCacheCopy(source, (uri) => convert(uri, maxEdge, format)));
-  try {
-    return await converted.bytes();
-  } finally {
-    converted.delete();
-  }
+  return withCacheCopy(source, (uri) => shrinkAtUri(uri, maxEdge, format));
 };

@@ -4,7 +4,9 @@ import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode 
 
 import { say } from '@/lib/i18n';
 
+import { readThroughCache } from './cache';
 import { GalleryDenied, type PickedFile, type PickedKind } from './pickedFile';
+import { readWhole } from './wholeFiles';
 
 const MIME_TYPES = { text: ['text/plain', 'text/html'], pdf: ['application/pdf'] };
 // Android's picker throws when it is asked for more.
@@ -12,13 +14,14 @@ const MOST_PHOTOS = 100;
 
 export async function fileAtUri(uri: string, name: string): Promise<PickedFile> {
   const file = new File(uri);
+  // A content:// URI is the user's own file, not a copy.
+  const isCopy = uri.startsWith('file:');
   return {
     name,
     size: file.size ?? 0,
-    read: () => file.bytes(),
+    read: () => (isCopy ? readWhole(file) : readThroughCache(file)),
     release: async () => {
-      // A content:// URI is the user's own file, not a copy.
-      if (uri.startsWith('file:') && file.exists) file.delete();
+      if (isCopy && file.exists) file.delete();
     },
   };
 }

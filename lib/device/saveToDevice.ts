@@ -3,9 +3,12 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 import MultipleShare from 'react-native-share';
 
+import { rethrowIfFull } from '@/lib/storage/storageFull';
+
 import { withCacheCopy } from './cache';
 import { safeFileName, type OutgoingFile } from './outgoingFile';
 import { GalleryDenied } from './pickedFile';
+import { writeInPieces } from './wholeFiles';
 
 // Both pickers report Cancel as an error: Android's folder picker, then iOS's Save to Files.
 const CANCEL_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'CANCELLED'];
@@ -16,10 +19,10 @@ async function saveToChosenFolder(file: OutgoingFile): Promise<void> {
   // The system numbers a name that is taken, so nothing is overwritten.
   const saved = folder.createFile(safeFileName(file.name), file.mimeType);
   try {
-    saved.write(bytes);
+    writeInPieces(saved, bytes);
   } catch (error) {
     saved.delete();
-    throw error;
+    rethrowIfFull(error);
   }
 }
 

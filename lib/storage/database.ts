@@ -12,7 +12,11 @@ export interface Database {
   write: Access;
 }
 
-export async function openDatabase(sql: SqlConnection): Promise<Database> {
+/** `explain` throws the error that a failed transaction should end with. */
+export async function openDatabase(
+  sql: SqlConnection,
+  explain: (failure: unknown) => Promise<never>,
+): Promise<Database> {
   // secure_delete wipes what Protect and Delete clear, which would otherwise linger in free pages.
   await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   await migrate(sql);
@@ -20,6 +24,6 @@ export async function openDatabase(sql: SqlConnection): Promise<Database> {
   const inTurn = pLimit(1);
   return {
     read: (work) => inTurn(() => work(repository)),
-    write: (work) => inTurn(() => inTransaction(sql, () => work(repository))),
+    write: (work) => inTurn(() => inTransaction(sql, () => work(repository)).catch(explain)),
   };
 }

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { writeWhole } from '@/lib/device/writeWhole';
+import { readWhole, writeWhole } from '@/lib/device/wholeFiles';
 
 import type { FileStore } from './fileStore';
 
@@ -8,7 +8,7 @@ const fileAt = (path: string) => new File(Paths.document, path);
 const folderAt = (path: string) => new Directory(Paths.document, path);
 
 export const deviceFiles: FileStore = {
-  read: (path) => fileAt(path).bytes(),
+  read: (path) => readWhole(fileAt(path)),
   async write(path, bytes) {
     const file = fileAt(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -18,6 +18,7 @@ export const deviceFiles: FileStore = {
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
   },
   exists: async (path) => fileAt(path).exists,
+  writtenAt: async (path) => fileAt(path).lastModified ?? 0,
   async list(path) {
     const folder = folderAt(path);
     // Records are plain objects; list() would make a native object for each of thousands of files.

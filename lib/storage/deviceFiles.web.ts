@@ -43,6 +43,7 @@ export const deviceFiles: FileStore = {
       .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
       .catch(ifMissing(undefined)),
   exists: (path) => handleAt(path).then(() => true, ifMissing(false)),
+  writtenAt: async (path) => (await fileAt(path)).lastModified,
   list: (path) => folderAt(path.split('/')).then(namesIn, ifMissing([])),
   async link(path) {
     const uri = URL.createObjectURL(await fileAt(path));

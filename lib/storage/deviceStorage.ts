@@ -10,7 +10,11 @@ export interface Storage {
   files: FileStore;
 }
 
+// On Android a second open shares the first one's native connection, and collecting either object closes it.
+let sql: SqlConnection | undefined;
+
 export async function openDeviceStorage(onWait: () => void): Promise<Storage> {
   await claimStorage(onWait);
-  return { sql: await openDatabaseAsync('flatleaf.db'), files: deviceFiles };
+  sql ??= await openDatabaseAsync('flatleaf.db');
+  return { sql, files: deviceFiles };
 }

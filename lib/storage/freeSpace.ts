@@ -1,18 +1,20 @@
-import { UserError } from '@/lib/errors';
-import { say } from '@/lib/i18n';
-
-import { library } from './library';
+import { discardFiles, library } from './library';
+import { rethrowIfFull, StorageFull } from './storageFull';
 
 export const MIN_FREE_BYTES = 50 * 1024 * 1024;
 
-export class StorageFull extends UserError {}
-
 export async function requireFreeSpace(bytes: number): Promise<void> {
   const free = await library().files.freeBytes();
-  if (free !== null && free < bytes) throw new StorageFull(say('storage.full'));
+  if (free !== null && free < bytes) throw new StorageFull();
 }
 
+/** A write that fails leaves no part of the file behind. */
 export async function writeIfItFits(path: string, bytes: Uint8Array): Promise<void> {
   await requireFreeSpace(bytes.length);
-  await library().files.write(path, bytes);
+  try {
+    await library().files.write(path, bytes);
+  } catch (error) {
+    await discardFiles([path]);
+    rethrowIfFull(error);
+  }
 }

@@ -7,6 +7,7 @@ import { openDatabase, type Database } from './database';
 import type { Storage } from './deviceStorage';
 import type { FileStore } from './fileStore';
 import type { Repository } from './repository';
+import { rethrowIfFilesAreFull } from './storageFull';
 
 interface Library {
   database: Database;
@@ -25,7 +26,7 @@ export const useLibraryRevision = create(() => 0);
 export const announceChange = () => useLibraryRevision.setState((revision) => revision + 1);
 
 export async function openLibrary({ sql, files }: Storage): Promise<void> {
-  const database = await openDatabase(sql);
+  const database = await openDatabase(sql, (failure) => rethrowIfFilesAreFull(files, failure));
   const id = await database.read((repository) => repository.libraryId());
   opened = { database, files, folder: `library-${id}`, pending: new Set() };
 }
@@ -36,6 +37,9 @@ export function library(): Library {
 }
 
 export const query: Database['read'] = (work) => library().database.read(work);
+
+/** A transaction that changes nothing on show in a list, and so reloads none. For keeping up with typing. */
+export const commitQuietly: Database['write'] = (work) => library().database.write(work);
 
 export async function readFile(path: string): Promise<Uint8Array> {
   const { files } = library();

@@ -18,6 +18,8 @@ export interface Frame {
 export interface Pace {
   /** The least pause between two looks. */
   restMs: number;
+  /** A frame that takes longer to come makes the pauses grow, since the shutter has to wait behind it. */
+  briskMs: number;
   /** A look that takes longer is too late to help with aiming. */
   slowMs: number;
 }

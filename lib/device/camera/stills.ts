@@ -1,7 +1,7 @@
 import type { CameraCapturedPicture, CameraPictureOptions } from 'expo-camera';
 
 import { graphics } from '@/lib/device/graphics';
-import { decodeOnDevice } from '@/lib/device/photoDecoder';
+import { shrinkAtUri } from '@/lib/device/photoDecoder';
 import { fileAtUri } from '@/lib/device/pickers';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
@@ -19,15 +19,17 @@ const PROBE: CameraPictureOptions = { ...PHOTO, quality: 0.3, shutterSound: fals
 
 const fileOf = ({ uri }: CameraCapturedPicture) => fileAtUri(uri, say('camera.photoName'));
 
+const discard = async (still: CameraCapturedPicture) => (await fileOf(still)).release();
+
 export function stillsFeed(
   takePicture: (options: CameraPictureOptions) => Promise<CameraCapturedPicture>,
   currentGrip: () => Grip,
 ): CameraFeed {
-  const queue = createCaptureQueue(async (late: CameraCapturedPicture) => (await fileOf(late)).release());
+  const queue = createCaptureQueue(discard);
   return {
     // expo-camera cannot tell, and ignores the torch where there is none.
     hasTorch: true,
-    pace: { restMs: 250, slowMs: 2500 },
+    pace: { restMs: 250, briskMs: 500, slowMs: 2500 },
     takePhoto: () =>
       queue
         .photo(() => takePicture(PHOTO))
@@ -38,10 +40,9 @@ export function stillsFeed(
       const grip = currentGrip();
       const still = await queue.probe(() => takePicture(PROBE));
       if (!still) return null;
-      const file = await fileOf(still);
-      const bytes = await file.read().finally(file.release);
       // The system shrinks it off the JavaScript thread, and the shutter is free meanwhile.
-      const image = decodeImage(graphics, await decodeOnDevice(bytes, FRAME_EDGE));
+      const small = await shrinkAtUri(still.uri, FRAME_EDGE).finally(() => discard(still));
+      const image = decodeImage(graphics, small);
       return { image, turn: turnOfStill(sizeOf(image), still.exif?.Orientation, grip) };
     },
   };

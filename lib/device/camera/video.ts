@@ -48,7 +48,7 @@ export function videoFeed(video: HTMLVideoElement, stream: MediaStream): CameraF
   const hasPicture = () => stream.active && video.readyState >= video.HAVE_CURRENT_DATA;
   return {
     hasTorch: hasTorch(stream),
-    pace: { restMs: 60, slowMs: 1500 },
+    pace: { restMs: 60, briskMs: 500, slowMs: 1500 },
     async takePhoto() {
       if (!hasPicture()) throw new UserError(say('camera.noPhoto'));
       const { canvas } = snapshot(video, videoSize(video));

@@ -10,6 +10,8 @@ import { follow, NO_TRACK, type Sighting } from './steadying';
 const STRIKES = 3;
 /** Detection holds the JavaScript thread, and this leaves three quarters of it to the screen. */
 const REST_PER_WORK = 3;
+/** A camera that takes a second is then free for the shutter 60% of the time, and one that takes two 69%. */
+const REST_PER_DELAY = 3;
 /** Lets the screen's transition end and the exposure settle. */
 const FIRST_REST_MS = 400;
 
@@ -57,12 +59,14 @@ export function trackOutline(feed: CameraFeed, { detect, onOutline, onTooSlow }:
     const began = Date.now();
     const workMs = await look().catch(() => null);
     if (stopped) return;
-    strikes = workMs === null || Date.now() - began > feed.pace.slowMs ? strikes + 1 : 0;
+    const lookMs = Date.now() - began;
+    strikes = workMs === null || lookMs > feed.pace.slowMs ? strikes + 1 : 0;
     if (strikes === STRIKES) return onTooSlow();
     if (workMs === null) show(null);
     // Capped, so that compiling the shaders does not hold up the second look for long.
-    const restMs = Math.min(REST_PER_WORK * (workMs ?? 0), feed.pace.slowMs);
-    timer = setTimeout(lookAndRest, Math.max(feed.pace.restMs, restMs));
+    const forScreen = Math.min(REST_PER_WORK * (workMs ?? 0), feed.pace.slowMs);
+    const forShutter = REST_PER_DELAY * (lookMs - (workMs ?? 0) - feed.pace.briskMs);
+    timer = setTimeout(lookAndRest, Math.max(feed.pace.restMs, forScreen, forShutter));
   }
 
   return () => {
