@@ -16,35 +16,47 @@ interface RowProps {
   detail?: string;
   tag?: TagProps;
   disabled?: boolean;
-  onPress: Action;
+  /** Without it the row is not a button. */
+  onPress?: Action;
   /** Opens the row's menu, on a long press and from a button for those who cannot hold. */
   onMenu?: Action;
   trailing?: ReactNode;
 }
 
 export function Row({ leading, title, detail, tag, disabled, onPress, onMenu, trailing }: RowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Label preset="strong" numberOfLines={2}>
+          {title}
+        </Label>
+        {detail ? (
+          <Label preset="caption" color="secondaryText" numberOfLines={3}>
+            {detail}
+          </Label>
+        ) : null}
+        {tag && <Tag {...tag} />}
+      </View>
+    </>
+  );
   return (
     <Card style={styles.card}>
-      <Tappable
-        label={[title, detail, tag?.text].filter(Boolean).join(', ')}
-        disabled={disabled}
-        onPress={onPress}
-        onLongPress={onMenu}
-        style={styles.body}
-      >
-        {leading}
-        <View style={styles.texts}>
-          <Label preset="strong" numberOfLines={2}>
-            {title}
-          </Label>
-          {detail ? (
-            <Label preset="caption" color="secondaryText" numberOfLines={3}>
-              {detail}
-            </Label>
-          ) : null}
-          {tag && <Tag {...tag} />}
+      {onPress ? (
+        <Tappable
+          label={[title, detail, tag?.text].filter(Boolean).join(', ')}
+          disabled={disabled}
+          onPress={onPress}
+          onLongPress={onMenu}
+          style={styles.body}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View accessible style={styles.body}>
+          {content}
         </View>
-      </Tappable>
+      )}
       {trailing}
       {onMenu && (
         <IconButton icon="dots-vertical" label={say('common.menuFor', { name: title })} onPress={onMenu} />

@@ -1,21 +1,14 @@
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { useFieldInView } from '@/hooks/useFieldInView';
 import { GUTTER } from '@/lib/theme/metrics';
 
-/** A screen's scrolling content, with the app's gutters. */
+/** A screen's scrolling content, with the app's gutters. Its frame makes room for the keyboard, so it must not. */
 export function ScrollBody(props: ScrollViewProps) {
-  return <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" {...props} />;
-}
-
-/** The footer's height and a field's error line. */
-const ABOVE_KEYBOARD = 110;
-
-/** The same for a form: the field being typed in stays above the keyboard and the footer. */
-export function FormBody(props: ScrollViewProps) {
+  const fieldInView = useFieldInView();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={ABOVE_KEYBOARD}
+    <ScrollView
+      {...fieldInView}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       {...props}

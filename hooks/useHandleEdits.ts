@@ -7,6 +7,7 @@ import { attempt } from '@/lib/features/feedback/notices';
 import { draftPage } from '@/lib/features/scan/draftStore';
 import { editCrop } from '@/lib/features/scan/editing';
 import { snapCorner, snapSide } from '@/lib/imaging/detect/snap';
+import { isSameCrop } from '@/lib/imaging/edits';
 import { distance, type Point, type Quad } from '@/lib/imaging/geometry';
 import { handlePoint, isAllowed, isCorner, moveHandle, type Handle } from '@/lib/imaging/handles';
 import { SNAP_REACH, welcomesSnap } from '@/lib/imaging/handlesRelease';
@@ -47,8 +48,11 @@ export function useHandleEdits(pageId: string, photo: SkImage, view: PhotoView, 
   function drop(handle: Handle, start: Quad, dropped: Quad) {
     void attempt(() => {
       const corners = settle(handle, start, dropped);
-      // The detector may have answered during the touch. Undo leads back to what the user saw.
-      const restored = editCrop(pageId, { corners: start });
+      // A mere tap sets no corners, but the handles must still catch up with a detection that came during it.
+      if (corners === start) return edit({});
+      // After such a detection, Undo leads back to what the user saw.
+      const { crop } = draftPage(pageId);
+      const restored = isSameCrop(crop, { ...crop, corners: start }) || editCrop(pageId, { corners: start });
       edit({ corners });
       return restored;
     });

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { estimateSize, type OpenedPdf } from '@/lib/features/documents/compression';
+import { estimateSize } from '@/lib/features/documents/compression';
+import type { OpenedPdf } from '@/lib/features/documents/reading';
 import type { Quality } from '@/lib/pdf/options';
 
 /** The size after compressing at `level`: undefined while it is worked out, and null if it cannot be. */

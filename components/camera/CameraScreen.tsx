@@ -81,6 +81,7 @@ function Camera({ draft }: { draft: Draft }) {
           <ShutterRow
             gallery={{ onPress: pick, disabled: !canAdd || galleryDenied }}
             shutter={{ onPress: () => feed && shoot(feed), disabled: !canAdd || !feed }}
+            isShooting={busyWith === 'shutter'}
             finish={finishFor(draft, busy)}
           />
         </>
@@ -107,11 +108,12 @@ function Camera({ draft }: { draft: Draft }) {
         active={isFocused && (inForeground || busyWith === 'shutter')}
         feed={feed}
         aiming={canAdd}
+        covered={busyWith === 'gallery'}
         hidden={problem !== undefined}
         onState={setCamera}
       />
       {problem && <NoCamera problem={problem} hasRoom={hasRoom} onRetry={retry} />}
-      <Prompt draft={draft} floating={!problem} />
+      <Prompt draft={draft} isShooting={busyWith === 'shutter'} floating={!problem} />
     </ScanFrame>
   );
 }

@@ -18,14 +18,17 @@ function promptFor({ mode, awaitsBack, pages }: Draft): { icon: IconName; text: 
 
 interface PromptProps {
   draft: Draft;
+  isShooting: boolean;
   /** Over the preview, where it takes no room. */
   floating: boolean;
 }
 
-/** The batch's counter, or the side that comes next. */
-export function Prompt({ draft, floating }: PromptProps) {
+const HOLD_STILL = { icon: 'camera-iris', text: say('camera.holdStill') } as const;
+
+/** The batch's counter, the side that comes next, or that the photo is on its way. */
+export function Prompt({ draft, isShooting, floating }: PromptProps) {
   const colors = usePalette();
-  const prompt = promptFor(draft);
+  const prompt = isShooting ? HOLD_STILL : promptFor(draft);
   if (!prompt) return null;
   return (
     <View style={[styles.place, floating && styles.floating]}>

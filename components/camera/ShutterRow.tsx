@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -17,11 +17,12 @@ interface Control {
 interface ShutterRowProps {
   gallery: Control;
   shutter: Control;
+  isShooting: boolean;
   /** Done or Skip, where the mode has one. */
   finish?: ButtonProps;
 }
 
-export function ShutterRow({ gallery, shutter, finish }: ShutterRowProps) {
+export function ShutterRow({ gallery, shutter, isShooting, finish }: ShutterRowProps) {
   const colors = usePalette();
   return (
     <View style={styles.row}>
@@ -36,7 +37,9 @@ export function ShutterRow({ gallery, shutter, finish }: ShutterRowProps) {
         style={[styles.ring, { borderColor: colors.text }]}
         {...shutter}
       >
-        <View style={[styles.disc, { backgroundColor: colors.text }]} />
+        <View style={[styles.disc, { backgroundColor: colors.text }]}>
+          {isShooting && <ActivityIndicator aria-hidden color={colors.screen} />}
+        </View>
       </Tappable>
       <View style={styles.side}>{finish && <Button {...finish} />}</View>
     </View>
@@ -48,5 +51,5 @@ const styles = StyleSheet.create({
   side: { flex: 1, alignItems: 'center' },
   gallery: { alignItems: 'center', gap: 2, paddingHorizontal: 12, paddingVertical: 4 },
   ring: { width: SHUTTER, height: SHUTTER, padding: 4, borderWidth: 3, borderRadius: SHUTTER / 2 },
-  disc: { flex: 1, borderRadius: SHUTTER / 2 },
+  disc: { flex: 1, justifyContent: 'center', borderRadius: SHUTTER / 2 },
 });

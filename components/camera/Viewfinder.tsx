@@ -20,11 +20,13 @@ interface ViewfinderProps extends Pick<PreviewProps, 'active' | 'onState'> {
   feed?: CameraFeed;
   /** False while no photo is being lined up, which rests the outline. */
   aiming: boolean;
+  /** Under the system's photo picker, where the camera runs on and the torch must not. */
+  covered: boolean;
   /** A hidden one still notices when the permission changes. */
   hidden: boolean;
 }
 
-export function Viewfinder({ draftId, feed, aiming, hidden, active, onState }: ViewfinderProps) {
+export function Viewfinder({ draftId, feed, aiming, covered, hidden, active, onState }: ViewfinderProps) {
   const [shape, setShape] = useState(SENSOR_SHAPE);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const torch = useTorch(draftId);
@@ -37,7 +39,7 @@ export function Viewfinder({ draftId, feed, aiming, hidden, active, onState }: V
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       <View style={box}>
-        <Preview active={active} torch={torch} onState={onState} onShape={setShape} />
+        <Preview active={active} torch={torch && !covered} onState={onState} onShape={setShape} />
         <LiveOutline feed={outlineOn && aiming ? feed : undefined} box={box} />
       </View>
       {feed && (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { takeIn, takeInFromGallery } from '@/components/scan/scanFlow';
+import { takeInCapture, takeInFromGallery } from '@/components/scan/scanFlow';
 import type { CameraFeed } from '@/lib/device/camera/feed';
+import { tick } from '@/lib/device/haptics';
 import { GalleryDenied } from '@/lib/device/pickedFile';
 import { reportError } from '@/lib/features/feedback/notices';
 import { nextToCrop } from '@/lib/features/scan/draft';
@@ -31,7 +32,10 @@ export function useIntake() {
 
   return {
     busyWith,
-    shoot: (feed: CameraFeed) => receive('shutter', async () => takeIn([await feed.takePhoto()])),
+    shoot(feed: CameraFeed) {
+      tick();
+      return receive('shutter', async () => takeInCapture(await feed.takePhoto()));
+    },
     pick: () => receive('gallery', takeInFromGallery),
   };
 }

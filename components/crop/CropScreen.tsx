@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
+import { ask } from '@/components/overlays/ask';
 import { abandonNewPage, acceptNewPage, returnTo, type Origin } from '@/components/scan/scanFlow';
 import { ScanFrame } from '@/components/scan/ScanFrame';
 import { AlwaysDark } from '@/components/Themed';
@@ -12,7 +13,7 @@ import type { Draft, DraftPage } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
 import { editCrop } from '@/lib/features/scan/editing';
 import { say } from '@/lib/i18n';
-import { ROTATIONS } from '@/lib/imaging/edits';
+import { isSameCrop, ROTATIONS } from '@/lib/imaging/edits';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 
 import { CropEditor } from './CropEditor';
@@ -28,6 +29,16 @@ function placeInDraft({ pages }: Draft, page: DraftPage): string | undefined {
   if (pages.length > 1) return say('common.pageOf', { number: pages.indexOf(page) + 1, count: pages.length });
 }
 
+const askAboutChanges = () =>
+  ask({
+    title: say('crop.changedTitle'),
+    message: say('crop.changedMessage'),
+    answers: [
+      { value: 'keep', label: say('crop.keepChanges') },
+      { value: 'discard', label: say('crop.discardChanges'), kind: 'danger' },
+    ],
+  });
+
 function PageCrop({ draft, page, from }: PageCropProps) {
   const [cropOnArrival] = useState(page.crop);
   const photo = useCropPhoto(photoPath(draft, page.id));
@@ -36,7 +47,11 @@ function PageCrop({ draft, page, from }: PageCropProps) {
 
   async function back() {
     if (!from) return abandonNewPage(page.id);
-    await editCrop(page.id, cropOnArrival);
+    if (!isSameCrop(page.crop, cropOnArrival)) {
+      const answer = await askAboutChanges();
+      if (!answer) return;
+      if (answer === 'discard') await editCrop(page.id, cropOnArrival);
+    }
     returnTo(from, page.id);
   }
 
@@ -48,7 +63,7 @@ function PageCrop({ draft, page, from }: PageCropProps) {
           {
             label: say('crop.reset'),
             icon: 'auto-fix',
-            onPress: () => edit({ corners: page.detection?.corners ?? FULL_FRAME }),
+            onPress: () => edit({ corners: null }),
           },
           { label: say('crop.fullImage'), icon: 'fullscreen', onPress: () => edit({ corners: FULL_FRAME }) },
           {

@@ -23,6 +23,7 @@ import { FolderPath } from './FolderPath';
 import { NoDocuments } from './NoDocuments';
 import { ScanButton } from './ScanButton';
 import { UnsavedScans } from './UnsavedScans';
+import { UnsavedTexts } from './UnsavedTexts';
 
 export function DocumentsScreen() {
   const browsing = useBrowsing();
@@ -67,6 +68,7 @@ export function DocumentsScreen() {
       )}
       <FolderPath path={path} />
       <UnsavedScans />
+      <UnsavedTexts />
       {subfolders.map((folder) => (
         <FolderRow key={folder.id} folder={folder} onPress={() => browseFolder(folder.id)} />
       ))}

@@ -1,37 +1,76 @@
 import { useEffect, useRef } from 'react';
 
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { ask, confirmDelete } from '@/components/overlays/ask';
-import { Row } from '@/components/Row';
+import { Button } from '@/components/Button';
+import { ask } from '@/components/overlays/ask';
+import { Dialog } from '@/components/overlays/Dialog';
+import { present } from '@/components/overlays/present';
 import { resume } from '@/components/scan/scanFlow';
+import type { Action } from '@/components/Tappable';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { attempt } from '@/lib/features/feedback/notices';
 import { discardDraft } from '@/lib/features/scan/draftStore';
 import { findUnsavedDrafts, type UnsavedDraft } from '@/lib/features/scan/recovery';
 import { say } from '@/lib/i18n';
-import { formatPageCount } from '@/lib/i18n/format';
-import { ACCENTS } from '@/lib/theme/colors';
+import { formatDetails, formatPageCount, formatTime } from '@/lib/i18n/format';
 
-const describe = ({ pageCount }: UnsavedDraft) =>
-  say('scan.resumeMessage', { pages: formatPageCount(pageCount) });
+import { UnsavedRow } from './UnsavedRow';
+
+const describe = ({ purpose, pageCount, missingCount, capturedAt, picturePath }: UnsavedDraft) => ({
+  title: say(`scan.unsaved.${purpose}`),
+  detail: formatDetails(
+    formatPageCount(pageCount),
+    missingCount > 0 && say('scan.missingCount', { count: missingCount }),
+    formatTime(capturedAt),
+  ),
+  picturePath,
+});
 
 async function discard(draft: UnsavedDraft) {
-  if (await confirmDelete(say('scan.discardTitle'), say('common.cannotUndo'), say('common.discard')))
-    await discardDraft(draft);
+  const isSure = await ask({
+    title: say('scan.discardTitle'),
+    message: say('common.cannotUndo'),
+    subject: <UnsavedRow {...describe(draft)} />,
+    answers: [{ value: true, label: say('common.discard'), kind: 'danger' }],
+  });
+  if (isSure) await discardDraft(draft);
 }
 
-async function offerToResume(draft: UnsavedDraft) {
-  const answer = await ask({
-    title: say('scan.resumeTitle'),
-    message: describe(draft),
-    answers: [
-      { value: resume, label: say('scan.resume') },
-      { value: discard, label: say('common.discard'), kind: 'danger' },
-    ],
-    cancelLabel: say('scan.later'),
-  });
-  await answer?.(draft);
+/** With several scans there is no plain Discard, which would leave in doubt which one goes. */
+async function offerToResume(drafts: UnsavedDraft[]) {
+  const [newest] = drafts;
+  const isAlone = drafts.length === 1;
+  const answer = await present<Action>((close) => (
+    <Dialog
+      title={say('scan.resumeTitle')}
+      message={isAlone ? undefined : say('scan.resumeOneOf')}
+      buttons={
+        <>
+          <Button
+            label={say(isAlone ? 'scan.resume' : 'scan.resumeNewest')}
+            onPress={() => close(() => resume(newest))}
+          />
+          {isAlone && (
+            <Button
+              kind="danger"
+              label={say('common.discard')}
+              onPress={() => close(() => discard(newest))}
+            />
+          )}
+          <Button kind="plain" label={say('scan.later')} onPress={() => close()} />
+        </>
+      }
+    >
+      {drafts.map((draft) => (
+        <UnsavedRow
+          key={draft.id}
+          {...describe(draft)}
+          onResume={() => close(() => resume(draft))}
+          onDiscard={isAlone ? undefined : () => close(() => discard(draft))}
+        />
+      ))}
+    </Dialog>
+  ));
+  await answer?.();
 }
 
 /** A row for each scan that waits on disk. At launch it also offers to resume one. */
@@ -42,19 +81,15 @@ export function UnsavedScans() {
   useEffect(() => {
     if (!drafts || hasAsked.current) return;
     hasAsked.current = true;
-    if (drafts.length > 0) void attempt(() => offerToResume(drafts[0]));
+    if (drafts.length > 0) void attempt(() => offerToResume(drafts));
   }, [drafts]);
 
   return drafts?.map((draft) => (
-    <Row
+    <UnsavedRow
       key={draft.id}
-      leading={<IconTile icon="file-clock-outline" accent={ACCENTS.amber} />}
-      title={say(`scan.unsaved.${draft.purpose}`)}
-      detail={describe(draft)}
-      onPress={() => resume(draft)}
-      trailing={
-        <IconButton icon="delete-outline" label={say('common.discard')} onPress={() => discard(draft)} />
-      }
+      {...describe(draft)}
+      onResume={() => resume(draft)}
+      onDiscard={() => discard(draft)}
     />
   ));
 }

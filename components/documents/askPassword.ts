@@ -1,7 +1,7 @@
 import { askText } from '@/components/overlays/askText';
 import { PASSWORD_INPUT } from '@/components/TextField';
 import { Cancelled } from '@/lib/errors';
-import { checkPassword } from '@/lib/features/documents/protection';
+import { checkPassword } from '@/lib/features/documents/reading';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { say } from '@/lib/i18n';
 import type { Document } from '@/lib/storage/records';

@@ -14,9 +14,8 @@ import {
   COMPRESS_TARGETS,
   compressDocument,
   type CompressTarget,
-  type OpenedPdf,
 } from '@/lib/features/documents/compression';
-import { readPdf } from '@/lib/features/documents/protection';
+import { openForRewriting, type OpenedPdf } from '@/lib/features/documents/reading';
 import type { Tone } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { say } from '@/lib/i18n';
@@ -86,14 +85,17 @@ function CompressSheet({ opened, close }: CompressSheetProps) {
           <Label preset="caption" color="secondaryText">
             {say('compress.levelDetail', { quality: JPEG_QUALITY[level], dpi: COMPRESSION_DPI[level] })}
           </Label>
-          <ChipsField
-            label={say('compress.target')}
-            choices={TARGET_CHOICES}
-            value={target}
-            onChange={setTarget}
-          />
+          {!opened.isSigned && (
+            <ChipsField
+              label={say('compress.target')}
+              choices={TARGET_CHOICES}
+              value={target}
+              onChange={setTarget}
+            />
+          )}
         </>
       )}
+      {opened.isSigned && <Banner tone="warning" text={say('compress.signed')} />}
       <Card style={styles.figures}>
         <Figure
           name={say(newSize ? 'compress.before' : 'compress.current')}
@@ -119,8 +121,8 @@ function CompressSheet({ opened, close }: CompressSheetProps) {
 
 export async function compress(document: Document, knownPassword?: string): Promise<void> {
   const password = document.isProtected ? (knownPassword ?? (await askPassword(document))) : undefined;
-  const pdf = await runTask(say('viewer.opening'), () => readPdf(document, password));
-  await present((close) => <CompressSheet opened={{ document, pdf, password }} close={close} />);
+  const opened = await runTask(say('viewer.opening'), (job) => openForRewriting(document, password, job));
+  await present((close) => <CompressSheet opened={opened} close={close} />);
 }
 
 const styles = StyleSheet.create({

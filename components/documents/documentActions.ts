@@ -1,6 +1,6 @@
 import type { NamedAction } from '@/components/ActionBar';
 import { chooseCategory, chooseFolder } from '@/components/organise/choosers';
-import { confirmDelete } from '@/components/overlays/ask';
+import { confirmRisk } from '@/components/overlays/ask';
 import { askName } from '@/components/overlays/askText';
 import { showMenu } from '@/components/overlays/choose';
 import { saveImagesToDevice, savePdfToDevice } from '@/lib/device/saveToDevice';
@@ -50,7 +50,7 @@ export const share = (document: Document) =>
 /** What can be done to any document, from the list or the viewer. */
 export function documentActions(document: Document, onDeleted?: () => void): NamedAction[] {
   async function remove() {
-    if (!(await confirmDelete(say('common.deleteNamed', { name: document.name }), say('common.cannotUndo'))))
+    if (!(await confirmRisk(say('common.deleteNamed', { name: document.name }), say('common.cannotUndo'))))
       return;
     await deleteDocument(document.id);
     onDeleted?.();

@@ -1,30 +1,49 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { FormText } from '@/components/FormText';
 import { Dialog } from '@/components/overlays/Dialog';
 import { present, type Close } from '@/components/overlays/present';
+import { SwitchRow } from '@/components/SwitchRow';
 import { PASSWORD_INPUT } from '@/components/TextField';
 import { newPasswordRule } from '@/lib/features/documents/exportChoices';
-import { protectDocument } from '@/lib/features/documents/protection';
+import {
+  findReadableElsewhere,
+  protectDocument,
+  type ReadableElsewhere,
+} from '@/lib/features/documents/protection';
+import { openForRewriting, type OpenedPdf } from '@/lib/features/documents/reading';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { say } from '@/lib/i18n';
+import { formatNames } from '@/lib/i18n/format';
 import type { Document } from '@/lib/storage/records';
 
-interface NewPasswordDialogProps {
-  document: Document;
-  close: Close<string>;
+interface Answer {
+  password: string;
+  copies: Document[];
 }
 
-function NewPasswordDialog({ document, close }: NewPasswordDialogProps) {
+interface NewPasswordDialogProps {
+  opened: OpenedPdf;
+  elsewhere: ReadableElsewhere;
+  close: Close<Answer>;
+}
+
+const namesOf = (documents: Document[]) => formatNames(documents.map(({ name }) => name));
+
+function NewPasswordDialog({ opened: { document, isSigned }, elsewhere, close }: NewPasswordDialogProps) {
+  const { copies, original, hasUnsavedText } = elsewhere;
+  const [includesCopies, setIncludesCopies] = useState(true);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(newPasswordRule),
     defaultValues: { password: '', confirmation: '' },
   });
-  const submit = handleSubmit(({ password }) => close(password));
+  const submit = handleSubmit(({ password }) => close({ password, copies: includesCopies ? copies : [] }));
   return (
     <Dialog
       title={say('protect.title')}
@@ -36,6 +55,7 @@ function NewPasswordDialog({ document, close }: NewPasswordDialogProps) {
         </>
       }
     >
+      {isSigned && <Banner tone="warning" text={say('protect.signed')} />}
       <FormText
         control={control}
         name="password"
@@ -50,14 +70,38 @@ function NewPasswordDialog({ document, close }: NewPasswordDialogProps) {
         onSubmitEditing={() => void submit()}
         {...PASSWORD_INPUT}
       />
+      {copies.length > 0 && (
+        <Card>
+          <SwitchRow
+            label={say('protect.copies')}
+            detail={namesOf(copies)}
+            value={includesCopies}
+            onChange={setIncludesCopies}
+          />
+        </Card>
+      )}
+      {original && <Banner tone="info" text={say('protect.originalStays', { name: original.name })} />}
+      {hasUnsavedText && <Banner tone="warning" text={say('protect.textGoes')} />}
       {document.kind === 'note' && <Banner tone="info" text={say('export.noteStays')} />}
     </Dialog>
   );
 }
 
+function describeOutcome(saved: Document[], isSigned: boolean): string {
+  const names = namesOf(saved);
+  const outcome = say(saved.length > 1 ? 'protect.doneWithCopies' : 'protect.done', { names });
+  return isSigned ? say('protect.doneUnsigned', { outcome }) : outcome;
+}
+
 export async function protect(document: Document): Promise<void> {
-  const password = await present<string>((close) => <NewPasswordDialog document={document} close={close} />);
-  if (password === undefined) return;
-  await runTask(say('protect.working'), (job) => protectDocument(document, password, job));
-  notify('success', say('protect.done', { name: document.name }));
+  const opened = await runTask(say('viewer.opening'), () => openForRewriting(document));
+  const elsewhere = await findReadableElsewhere(document);
+  const answer = await present<Answer>((close) => (
+    <NewPasswordDialog opened={opened} elsewhere={elsewhere} close={close} />
+  ));
+  if (!answer) return;
+  const saved = await runTask(say('protect.working'), (job) =>
+    protectDocument(opened, answer.password, answer.copies, job),
+  );
+  notify('success', describeOutcome(saved, opened.isSigned));
 }

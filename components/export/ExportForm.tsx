@@ -5,14 +5,16 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/Chips';
 import { FormText } from '@/components/FormText';
+import { confirmRisk } from '@/components/overlays/ask';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { FormBody } from '@/components/ScrollBody';
+import { ScrollBody } from '@/components/ScrollBody';
 import { PASSWORD_INPUT } from '@/components/TextField';
-import { useDraftForm } from '@/hooks/useDraftForm';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { browseFolder } from '@/lib/features/documents/browsing';
-import { exportRule, type ExportChoices } from '@/lib/features/documents/exportChoices';
+import { exportRule, whyUnprotected, type ExportChoices } from '@/lib/features/documents/exportChoices';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
+import type { FormKeeper } from '@/lib/features/formKeeper';
 import { say } from '@/lib/i18n';
 import type { Job } from '@/lib/job';
 import { DOCUMENT_FORMATS, type Document } from '@/lib/storage/records';
@@ -27,6 +29,7 @@ const PAPER_CHOICES = PAGE_SIZE_CHOICES.filter(({ value }) => value !== 'Fit');
 interface ExportFormProps {
   subtitle: string;
   initial: ExportChoices;
+  keeper: FormKeeper;
   /** Text has no format, quality or "Fit to image" to choose. */
   hasImages: boolean;
   /** Shown once a password is typed. */
@@ -34,21 +37,32 @@ interface ExportFormProps {
   save(choices: ExportChoices, job: Job): Promise<Document>;
 }
 
-export function ExportForm({ subtitle, initial, hasImages, passwordCaveat, save }: ExportFormProps) {
-  const { control, handleSubmit, setValue } = useDraftForm(exportRule, initial);
-  const [folderId, categoryId, format, pageSize, quality, password, confirmation] = useWatch({
-    control,
-    name: ['folderId', 'categoryId', 'format', 'pageSize', 'quality', 'password', 'confirmation'],
-  });
+async function acceptsUnprotected(choices: ExportChoices): Promise<boolean> {
+  const reason = whyUnprotected(choices);
+  if (!reason) return true;
+  const title = say(`export.unprotected.${reason}`);
+  return confirmRisk(title, say(`export.unprotected.${reason}Line`), say('export.saveUnprotected'));
+}
 
-  function changeFormat(chosen: Document['format']) {
-    setValue('format', chosen);
-    // A hidden field must not block Save, or promise what images cannot keep.
-    if (chosen === 'images')
-      for (const name of ['header', 'password', 'confirmation'] as const) setValue(name, '');
-  }
+export function ExportForm({ subtitle, initial, keeper, hasImages, passwordCaveat, save }: ExportFormProps) {
+  const { control, handleSubmit, setValue } = useKeptForm(exportRule, initial, keeper);
+  const [folderId, categoryId, format, pageSize, quality, password, confirmation, hadPassword] = useWatch({
+    control,
+    name: [
+      'folderId',
+      'categoryId',
+      'format',
+      'pageSize',
+      'quality',
+      'password',
+      'confirmation',
+      'hadPassword',
+    ],
+  });
+  const hasPassword = format === 'pdf' && (password !== '' || confirmation !== '');
 
   async function submit(choices: ExportChoices) {
+    if (!(await acceptsUnprotected(choices))) return;
     const document = await runTask(say('common.saving'), (job) => save(choices, job));
     browseFolder(document.folderId);
     notify('success', say('common.saved', { name: document.name }));
@@ -65,7 +79,7 @@ export function ExportForm({ subtitle, initial, hasImages, passwordCaveat, save 
         <Button icon="content-save-outline" label={say('common.save')} onPress={handleSubmit(submit)} />
       }
     >
-      <FormBody>
+      <ScrollBody>
         <FormText control={control} name="name" label={say('common.name')} selectTextOnFocus />
         <PlaceFields folderId={folderId} categoryId={categoryId} onChange={setValue} />
         {hasImages && (
@@ -74,7 +88,7 @@ export function ExportForm({ subtitle, initial, hasImages, passwordCaveat, save 
               label={say('export.format')}
               choices={FORMAT_CHOICES}
               value={format}
-              onChange={changeFormat}
+              onChange={(value) => setValue('format', value)}
             />
             <ChipsField
               label={say('export.quality')}
@@ -99,9 +113,10 @@ export function ExportForm({ subtitle, initial, hasImages, passwordCaveat, save 
               hint={say('export.headerHint')}
             />
             <FormText control={control} name="password" label={say('export.password')} {...PASSWORD_INPUT} />
+            {hadPassword && !hasPassword && <Banner tone="warning" text={say('export.retypePassword')} />}
           </>
         )}
-        {(password !== '' || confirmation !== '') && (
+        {hasPassword && (
           <>
             <FormText
               control={control}
@@ -113,7 +128,7 @@ export function ExportForm({ subtitle, initial, hasImages, passwordCaveat, save 
             {passwordCaveat && <Banner tone="info" text={passwordCaveat} />}
           </>
         )}
-      </FormBody>
+      </ScrollBody>
     </ScreenFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { useDraft } from '@/hooks/useDraft';
 import { defaultChoices } from '@/lib/features/documents/exportChoices';
+import { draftForm } from '@/lib/features/scan/draftForm';
 import { saveScan } from '@/lib/features/scan/saveScan';
 import { formatPageCount } from '@/lib/i18n/format';
 
@@ -12,6 +13,7 @@ export function ScanExportScreen() {
       <ExportForm
         subtitle={formatPageCount(draft.pages.length)}
         initial={defaultChoices(draft.folderId)}
+        keeper={draftForm}
         hasImages
         save={saveScan}
       />

@@ -2,13 +2,13 @@ import { Redirect, router } from 'expo-router';
 
 import { useBrowsing } from '@/lib/features/documents/browsing';
 import { defaultChoices } from '@/lib/features/documents/exportChoices';
-import { saveTextPdf, useTextExport, type TextExport } from '@/lib/features/text/textExport';
+import { prepareExport, saveTextPdf, useTextExport, type TextExport } from '@/lib/features/text/textExport';
 import { say } from '@/lib/i18n';
 
 import { ExportForm } from './ExportForm';
 
-export function exportText(pending: TextExport): void {
-  useTextExport.setState({ pending });
+export async function exportText(text: TextExport): Promise<void> {
+  await prepareExport(text);
   router.navigate('/export');
 }
 
@@ -21,6 +21,7 @@ export function TextExportScreen() {
     <ExportForm
       subtitle={pending.title}
       initial={{ ...defaults, pageSize: defaults.pageSize === 'Fit' ? 'A4' : defaults.pageSize }}
+      keeper={pending.form}
       hasImages={false}
       passwordCaveat={pending.origin === 'note' ? say('export.noteStays') : undefined}
       save={(choices, job) => saveTextPdf(pending, choices, job)}

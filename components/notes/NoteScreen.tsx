@@ -4,7 +4,7 @@ import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { EditorFrame } from '@/components/EditorFrame';
 import { exportText } from '@/components/export/TextExportScreen';
-import { confirmDelete } from '@/components/overlays/ask';
+import { confirmRisk } from '@/components/overlays/ask';
 import { goBack } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -34,7 +34,7 @@ function NoteEditor({ id, stored }: NoteEditorProps) {
     flush().then(
       () => true,
       (error: unknown) =>
-        confirmDelete(say('notes.unsavedTitle'), describeError(error), say('notes.leaveAnyway')),
+        confirmRisk(say('notes.unsavedTitle'), describeError(error), say('notes.leaveAnyway')),
     ),
   );
 
@@ -50,12 +50,13 @@ function NoteEditor({ id, stored }: NoteEditorProps) {
   }
 
   async function remove() {
-    if (!(await confirmDelete(say('common.deleteNamed', { name }), say('common.cannotUndo')))) return;
+    if (!(await confirmRisk(say('common.deleteNamed', { name }), say('common.cannotUndo')))) return;
     await deleteNote(id);
     goBack();
   }
 
-  const toPdf = () => exportText({ origin: 'note', title: name, text: { kind: 'text', source: text.body } });
+  const toPdf = () =>
+    exportText({ id, origin: 'note', title: name, text: { kind: 'text', source: text.body } });
   return (
     <EditorFrame
       title={say('notes.editor')}

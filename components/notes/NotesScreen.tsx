@@ -9,14 +9,10 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { TOOLS } from '@/components/tools/tools';
 import { usePagedList } from '@/hooks/usePagedList';
 import { newId } from '@/lib/device/ids';
-import { clipName } from '@/lib/features/names';
+import { excerptOf } from '@/lib/features/names';
 import { listNotes, noteTitle } from '@/lib/features/notes/notes';
 import { say } from '@/lib/i18n';
 import { formatDate, formatDetails } from '@/lib/i18n/format';
-
-const EXCERPT_LENGTH = 80;
-
-const excerpt = (body: string) => clipName(body.trimStart(), EXCERPT_LENGTH).replace(/\s+/g, ' ');
 
 const openNote = (id: string) => router.navigate(`/note/${id}`);
 
@@ -40,7 +36,7 @@ export function NotesScreen() {
           <Row
             leading={<IconTile icon="note-text-outline" accent={accent} />}
             title={noteTitle(item)}
-            detail={formatDetails(formatDate(item.updatedAt), excerpt(item.body))}
+            detail={formatDetails(formatDate(item.updatedAt), excerptOf(item.body))}
             onPress={() => openNote(item.id)}
           />
         )}

@@ -1,43 +1,67 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { ActionBar } from '@/components/ActionBar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EditorFrame } from '@/components/EditorFrame';
 import { exportText } from '@/components/export/TextExportScreen';
-import { confirmDelete } from '@/components/overlays/ask';
+import { ask } from '@/components/overlays/ask';
 import { TextField } from '@/components/TextField';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { copyText } from '@/lib/device/clipboard';
-import { notify } from '@/lib/features/feedback/notices';
+import { attempt, notify } from '@/lib/features/feedback/notices';
 import { addNote } from '@/lib/features/notes/notes';
-import { useRecognition } from '@/lib/features/ocr/recognition';
+import {
+  changeOpenText,
+  closeText,
+  discardText,
+  useOpenText,
+  wouldBeLost,
+  type OpenText,
+} from '@/lib/features/ocr/unsavedText';
 import { shareLooseText } from '@/lib/features/sharing/sharing';
 import { say } from '@/lib/i18n';
 import { ACCENTS } from '@/lib/theme/colors';
 
-interface RecognisedTextProps {
-  title: string;
-  text: string;
+async function mayLeave({ id, isStored }: OpenText): Promise<boolean> {
+  const keep = { value: 'keep', label: say('common.keepForLater'), kind: 'plain' } as const;
+  const discard = { value: 'discard', label: say('common.discard'), kind: 'danger' } as const;
+  const answer = await ask<'keep' | 'discard'>({
+    title: say('ocr.leaveTitle'),
+    message: say(isStored ? 'ocr.leaveMessage' : 'ocr.leaveProtectedMessage'),
+    answers: isStored ? [keep, discard] : [discard],
+  });
+  if (answer === 'discard') await discardText(id);
+  return answer !== undefined;
 }
 
-function RecognisedText({ title, text: recognised }: RecognisedTextProps) {
-  const [text, setText] = useState(recognised);
+interface RecognisedTextProps {
+  open: OpenText;
+}
+
+function RecognisedText({ open }: RecognisedTextProps) {
+  const { id, title, text } = open;
+  const [textOnArrival] = useState(text);
   const [noted, setNoted] = useState<string>();
   const disabled = text.trim() === '';
-  useLeaveGuard(text !== recognised && text !== noted, () =>
-    confirmDelete(say('ocr.discardTitle'), say('ocr.discardMessage'), say('common.discard')),
-  );
+  useLeaveGuard(wouldBeLost(open), () => mayLeave(open));
+  useEffect(() => () => void attempt(() => closeText(id)), [id]);
 
   async function copy() {
     await copyText(text);
     notify('success', say('ocr.copied'));
   }
 
+  async function share() {
+    await shareLooseText(title, text);
+    await changeOpenText({ safeText: text });
+  }
+
   async function saveAsNote() {
     await addNote(title, text, 'ocr');
     setNoted(text);
+    await changeOpenText({ safeText: text });
     notify('success', say('notes.savedAs'));
   }
 
@@ -56,7 +80,7 @@ function RecognisedText({ title, text: recognised }: RecognisedTextProps) {
                 label: say('ocr.share'),
                 icon: 'share-variant-outline',
                 disabled,
-                onPress: () => shareLooseText(title, text),
+                onPress: share,
               },
               {
                 label: say('notes.saveAs'),
@@ -70,18 +94,24 @@ function RecognisedText({ title, text: recognised }: RecognisedTextProps) {
             icon="file-pdf-box"
             label={say('notes.makePdf')}
             disabled={disabled}
-            onPress={() => exportText({ origin: 'ocr', title, text: { kind: 'text', source: text } })}
+            onPress={() => exportText({ id, origin: 'ocr', title, text: { kind: 'text', source: text } })}
           />
         </>
       }
     >
-      {recognised === '' && <Banner tone="info" text={say('ocr.nothing')} />}
-      <TextField multiline hideLabel label={say('notes.bodyField')} value={text} onChangeText={setText} />
+      {textOnArrival === '' && <Banner tone="info" text={say('ocr.nothing')} />}
+      <TextField
+        multiline
+        hideLabel
+        label={say('notes.bodyField')}
+        value={text}
+        onChangeText={(typed) => void attempt(() => changeOpenText({ text: typed }))}
+      />
     </EditorFrame>
   );
 }
 
 export function RecognisedScreen() {
-  const result = useRecognition((state) => state.result);
-  return result ? <RecognisedText {...result} /> : <Redirect href="/" />;
+  const open = useOpenText((state) => state.open);
+  return open ? <RecognisedText key={open.id} open={open} /> : <Redirect href="/" />;
 }

@@ -1,5 +1,5 @@
 import { IconTile } from '@/components/IconTile';
-import { confirmDelete } from '@/components/overlays/ask';
+import { confirmRisk } from '@/components/overlays/ask';
 import { askName } from '@/components/overlays/askText';
 import { showMenu } from '@/components/overlays/choose';
 import { Row } from '@/components/Row';
@@ -35,7 +35,7 @@ async function remove(folder: Folder) {
   const subfolderCount = folderIds.length - 1;
   const message = say('folder.deleteMessage', { folders: subfolderCount, documents: documentIds.length });
   const isEmpty = subfolderCount + documentIds.length === 0;
-  if (isEmpty || (await confirmDelete(say('common.deleteNamed', { name }), message))) {
+  if (isEmpty || (await confirmRisk(say('common.deleteNamed', { name }), message))) {
     await runTask(say('documents.deleting'), () => deleteFolder(folder));
   }
 }

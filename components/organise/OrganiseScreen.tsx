@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
-import { confirmDelete } from '@/components/overlays/ask';
+import { confirmRisk } from '@/components/overlays/ask';
 import { Row } from '@/components/Row';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -21,7 +21,7 @@ import { askCategory } from './askCategory';
 import { askNewFolder, FolderRow } from './FolderRow';
 
 async function remove({ id, name }: Category) {
-  if (await confirmDelete(say('common.deleteNamed', { name }), say('category.deleteMessage')))
+  if (await confirmRisk(say('common.deleteNamed', { name }), say('category.deleteMessage')))
     await deleteCategory(id);
 }
 

@@ -11,7 +11,7 @@ import { say } from '@/lib/i18n';
 import { Dialog } from './Dialog';
 
 const HIDDEN_MS = 350;
-// Quick work never shows the card. The fade and the spinner run off the JavaScript thread, which encryption holds.
+// Quick work never shows the card. The fade and the spinner run off the JavaScript thread, which drawing holds.
 const APPEAR_LATE = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
   animationDelay: HIDDEN_MS,
@@ -30,25 +30,28 @@ export function TaskCard() {
 
   const percent = task.progress && Math.round((100 * task.progress.done) / Math.max(1, task.progress.total));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, APPEAR_LATE]}>
-      <Dialog
-        title={task.label}
-        buttons={<Button label={say('common.cancel')} kind="plain" onPress={cancelOnceVisible} />}
-      >
-        <View style={styles.status}>
-          <ActivityIndicator aria-hidden color={colors.brand} />
-          <View
-            accessible
-            role="progressbar"
-            aria-label={task.label}
-            aria-valuenow={percent}
-            style={[styles.track, { backgroundColor: colors.hairline }]}
-          >
-            <View style={[styles.done, { width: `${percent ?? 0}%`, backgroundColor: colors.brand }]} />
+    // iOS gives no touches to a view that is still transparent, so a plain one holds them from the start.
+    <View testID="task" collapsable={false} style={StyleSheet.absoluteFill}>
+      <Animated.View style={[StyleSheet.absoluteFill, APPEAR_LATE]}>
+        <Dialog
+          title={task.label}
+          buttons={<Button label={say('common.cancel')} kind="plain" onPress={cancelOnceVisible} />}
+        >
+          <View style={styles.status}>
+            <ActivityIndicator aria-hidden color={colors.brand} />
+            <View
+              accessible
+              role="progressbar"
+              aria-label={task.label}
+              aria-valuenow={percent}
+              style={[styles.track, { backgroundColor: colors.hairline }]}
+            >
+              <View style={[styles.done, { width: `${percent ?? 0}%`, backgroundColor: colors.brand }]} />
+            </View>
           </View>
-        </View>
-      </Dialog>
-    </Animated.View>
+        </Dialog>
+      </Animated.View>
+    </View>
   );
 }
 

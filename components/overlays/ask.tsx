@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Button, type ButtonProps } from '@/components/Button';
 import { say } from '@/lib/i18n';
 
@@ -6,12 +8,14 @@ import { present } from './present';
 
 interface Question<Value> {
   title: string;
-  message: string;
+  message?: string;
+  /** Shows what the question is about. */
+  subject?: ReactNode;
   answers: { value: Value; label: string; kind?: ButtonProps['kind'] }[];
   cancelLabel?: string;
 }
 
-export function ask<const Value>({ title, message, answers, cancelLabel }: Question<Value>) {
+export function ask<const Value>({ title, message, subject, answers, cancelLabel }: Question<Value>) {
   return present<Value>((close) => (
     <Dialog
       title={title}
@@ -24,11 +28,13 @@ export function ask<const Value>({ title, message, answers, cancelLabel }: Quest
           <Button label={cancelLabel ?? say('common.cancel')} kind="plain" onPress={() => close()} />
         </>
       }
-    />
+    >
+      {subject}
+    </Dialog>
   ));
 }
 
-export async function confirmDelete(
+export async function confirmRisk(
   title: string,
   message: string,
   label = say('common.delete'),

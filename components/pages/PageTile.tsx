@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Label } from '@/components/Label';
-import { confirmDelete } from '@/components/overlays/ask';
+import { confirmRisk } from '@/components/overlays/ask';
 import { showMenu } from '@/components/overlays/choose';
 import { PageThumbnail } from '@/components/scan/PageThumbnail';
 import { showCrop, showEnhance } from '@/components/scan/scanFlow';
@@ -39,7 +39,7 @@ export const PageTile = memo(function PageTile({ page, index }: PageTileProps) {
   const number = index + 1;
 
   async function remove() {
-    if (await confirmDelete(say('pages.deleteTitle', { number }), say('common.cannotUndo')))
+    if (await confirmRisk(say('pages.deleteTitle', { number }), say('common.cannotUndo')))
       await removePage(page.id);
   }
 

@@ -47,7 +47,7 @@ export function ReaderScreen() {
               icon: 'file-pdf-box',
               label: say('notes.makePdf'),
               disabled: isEmpty,
-              onPress: () => exportText({ origin: 'import', title: file.title, text: file }),
+              onPress: () => exportText({ id: file.title, origin: 'import', title: file.title, text: file }),
             },
           ]}
         />

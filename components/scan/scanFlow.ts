@@ -6,7 +6,7 @@ import { useBrowsing } from '@/lib/features/documents/browsing';
 import { reportProblems } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { readDraftText } from '@/lib/features/ocr/recognition';
-import { addPhotos } from '@/lib/features/scan/capture';
+import { addCapture, addPhotos } from '@/lib/features/scan/capture';
 import { MAX_PAGES, nextToCrop, roomLeft, type Purpose } from '@/lib/features/scan/draft';
 import type { DraftName } from '@/lib/features/scan/draftFolder';
 import { closeDraft, discardDraft, openDraft, retireDraft, startDraft } from '@/lib/features/scan/draftStore';
@@ -54,11 +54,18 @@ export async function beginWithPhotos(): Promise<void> {
   else await closeDraft();
 }
 
+function cropWhatCameIn(): void {
+  const first = nextToCrop(openDraft());
+  if (first) showCrop(first.id);
+}
+
+export const takeInCapture = (photo: PickedFile) =>
+  runTask(say('scan.adding'), () => addCapture(photo)).finally(cropWhatCameIn);
+
 /** Adds photos from the camera screen, and opens Crop on the first that came in whole. */
 export async function takeIn(files: PickedFile[]): Promise<void> {
   await addFiles(files);
-  const first = nextToCrop(openDraft());
-  if (first) showCrop(first.id);
+  cropWhatCameIn();
 }
 
 export async function takeInFromGallery(): Promise<void> {
@@ -107,7 +114,7 @@ async function discard(draft: DraftName): Promise<void> {
   await discardDraft(draft);
 }
 
-const KEEP = { value: 'keep', label: say('scan.keep'), kind: 'plain' } as const;
+const KEEP = { value: 'keep', label: say('common.keepForLater'), kind: 'plain' } as const;
 
 /** Back on a photo that was just taken or picked. */
 export async function abandonNewPage(pageId: string): Promise<void> {

@@ -12,7 +12,7 @@ import { say } from '@/lib/i18n';
 import { ACCENTS } from '@/lib/theme/colors';
 import { GUTTER } from '@/lib/theme/metrics';
 
-import { SwitchRow } from './SwitchRow';
+import { SwitchRow } from '@/components/SwitchRow';
 
 export function SettingsScreen() {
   const settings = useSettings();

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { Gone } from '@/components/Gone';
-import { confirmDelete } from '@/components/overlays/ask';
+import { confirmRisk } from '@/components/overlays/ask';
 import { showMenu } from '@/components/overlays/choose';
 import { goBack, ScreenFrame } from '@/components/ScreenFrame';
 import { StoredImage } from '@/components/StoredImage';
@@ -38,7 +38,7 @@ function share(card: WalletCard) {
 }
 
 async function remove({ id, name }: WalletCard) {
-  if (!(await confirmDelete(say('common.deleteNamed', { name }), say('common.cannotUndo')))) return;
+  if (!(await confirmRisk(say('common.deleteNamed', { name }), say('common.cannotUndo')))) return;
   await deleteCard(id);
   goBack();
 }

@@ -11,13 +11,14 @@ import { Label } from '@/components/Label';
 import { PageThumbnail } from '@/components/scan/PageThumbnail';
 import { leaveScan, showCamera, showCrop } from '@/components/scan/scanFlow';
 import { ScanFrame } from '@/components/scan/ScanFrame';
-import { FormBody } from '@/components/ScrollBody';
+import { ScrollBody } from '@/components/ScrollBody';
 import { Tappable } from '@/components/Tappable';
-import { useDraftForm } from '@/hooks/useDraftForm';
 import { useDraft } from '@/hooks/useDraft';
+import { useKeptForm } from '@/hooks/useKeptForm';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { setAwaitsBack } from '@/lib/features/scan/capture';
+import { draftForm } from '@/lib/features/scan/draftForm';
 import { cardRule, saveCard, type CardChoices } from '@/lib/features/wallet/cards';
 import { say } from '@/lib/i18n';
 import { CARD_TYPES, SIDES } from '@/lib/storage/records';
@@ -35,7 +36,11 @@ async function save(choices: CardChoices) {
 
 export function NewCardScreen() {
   const pages = useDraft()?.pages;
-  const { control, handleSubmit, setValue } = useDraftForm<CardChoices>(cardRule, { name: '', type: 'id' });
+  const { control, handleSubmit, setValue } = useKeptForm<CardChoices>(
+    cardRule,
+    { name: '', type: 'id' },
+    draftForm,
+  );
   const type = useWatch({ control, name: 'type' });
   if (!pages) return null;
 
@@ -48,7 +53,7 @@ export function NewCardScreen() {
       onBack={leaveScan}
       footer={<Button icon="content-save-outline" label={say('common.save')} onPress={handleSubmit(save)} />}
     >
-      <FormBody>
+      <ScrollBody>
         <View style={styles.sides}>
           {pages.map((page, index) => {
             const side = say(`common.side.${SIDES[index]}`);
@@ -80,7 +85,7 @@ export function NewCardScreen() {
           value={type}
           onChange={(value) => setValue('type', value)}
         />
-      </FormBody>
+      </ScrollBody>
     </ScanFrame>
   );
 }

@@ -30,6 +30,11 @@ export function clipName(name: string, maxLength: number): string {
     .trimEnd();
 }
 
+const EXCERPT_LENGTH = 80;
+
+/** The start of a text, on one line. */
+export const excerptOf = (text: string) => clipName(text.trimStart(), EXCERPT_LENGTH).replace(/\s+/g, ' ');
+
 /** Names that differ only in case count as the same, as they do in the folders that users save to. */
 export const nameKey = (name: string) => name.normalize('NFC').toLowerCase();
 

@@ -107,6 +107,38 @@ const MIGRATIONS = [
     UNION ALL SELECT id, backPath FROM walletCard WHERE backPath NOT NULL
     UNION ALL SELECT id, textPath FROM shareRecord WHERE textPath NOT NULL;
   `,
+  // Format 1 did not link a compressed copy to its original. A copy has no pages of its own, and was given
+  // the original's name with a number. An added PDF is known to be compressed only by a lower quality.
+  `
+  ALTER TABLE document ADD COLUMN originalId TEXT;
+  CREATE INDEX documentByOriginal ON document (originalId);
+  UPDATE document AS copy SET originalId = (
+    SELECT original.id FROM document AS original
+    WHERE original.kind = copy.kind AND original.pageCount = copy.pageCount
+      AND original.createdAt <= copy.createdAt
+      AND substr(copy.name, 1, length(original.name) + 2) = original.name || ' ('
+      AND CASE copy.kind
+        WHEN 'scan' THEN original.id IN (SELECT documentId FROM page)
+        ELSE original.quality = 'high'
+      END
+    ORDER BY length(original.name) DESC, original.createdAt DESC
+  )
+  WHERE format = 'pdf' AND name GLOB '* ([0-9]*)' AND CASE kind
+    WHEN 'scan' THEN NOT isProtected AND id NOT IN (SELECT documentId FROM page)
+    ELSE kind = 'import' AND quality != 'high'
+  END;
+
+  CREATE TABLE unsavedText (
+    id TEXT PRIMARY KEY,
+    title TEXT NOT NULL,
+    text TEXT NOT NULL,
+    safeText TEXT NOT NULL,
+    documentId TEXT REFERENCES document ON DELETE SET NULL,
+    createdAt INTEGER NOT NULL
+  );
+
+  CREATE TABLE typedExport (id TEXT PRIMARY KEY, fields TEXT NOT NULL);
+  `,
 ];
 
 export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Promise<void> {

@@ -36,6 +36,8 @@ export interface Document {
   headerText: string | null;
   isProtected: boolean;
   quality: Quality;
+  /** For a copy, and a copy of that, the document it all began with. It may have been deleted since. */
+  originalId: string | null;
   createdAt: number;
   updatedAt: number;
 }
@@ -58,6 +60,27 @@ export interface Note {
   source: 'typed' | 'ocr' | 'import';
   createdAt: number;
   updatedAt: number;
+}
+
+/** An OCR result that is open, or was left for later. */
+export interface UnsavedText {
+  id: string;
+  title: string;
+  text: string;
+  /** What `text` was when it could last be had again: from its document, a note or a share. */
+  safeText: string;
+  /** The document that it was read from. */
+  documentId: string | null;
+  createdAt: number;
+}
+
+/** The fields of a form that the user has changed. */
+export type TypedFields = Record<string, string | boolean | null>;
+
+/** What was typed on Export for a text. The id is the note's, the OCR result's, or the imported file's name. */
+export interface TypedExport {
+  id: string;
+  fields: TypedFields;
 }
 
 export const CARD_TYPES = ['id', 'licence', 'certificate', 'degree', 'other'] as const;

@@ -1,4 +1,15 @@
-import type { Category, Document, Folder, Note, Page, Settings, ShareRecord, WalletCard } from './records';
+import type {
+  Category,
+  Document,
+  Folder,
+  Note,
+  Page,
+  Settings,
+  ShareRecord,
+  TypedExport,
+  UnsavedText,
+  WalletCard,
+} from './records';
 import type { SqlConnection, SqlValue } from './sql';
 import { openTable } from './table';
 
@@ -26,6 +37,8 @@ export function createRepository(sql: SqlConnection) {
     folders: openTable<Folder>(sql, 'folder', { order: 'name COLLATE NOCASE' }),
     categories: openTable<Category>(sql, 'category', { order: 'name COLLATE NOCASE' }),
     notes: openTable<Note>(sql, 'note', { order: 'updatedAt DESC' }),
+    unsavedTexts: openTable<UnsavedText>(sql, 'unsavedText', { order: 'createdAt DESC' }),
+    typedExports: openTable<TypedExport>(sql, 'typedExport', { order: 'id', json: ['fields'] }),
     cards: openTable<WalletCard>(sql, 'walletCard', { order: 'createdAt DESC' }),
     shares: openTable<ShareRecord>(sql, 'shareRecord', { order: 'sharedAt DESC' }),
     settings: openTable<Settings & { id: string }>(sql, 'settings', {

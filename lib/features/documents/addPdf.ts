@@ -18,7 +18,9 @@ const THUMBNAIL_EDGE = 256;
 
 async function thumbnailOf(pdf: Uint8Array): Promise<Uint8Array | null> {
   const jpeg = await (await loadPdfTools()).pageJpeg(pdf, 0);
-  return jpeg && reencodeJpeg(graphics, jpeg, THUMBNAIL_EDGE, JPEG_QUALITY.high).jpeg;
+  return (
+    jpeg && graphics.whileAllowed(() => reencodeJpeg(graphics, jpeg, THUMBNAIL_EDGE, JPEG_QUALITY.high).jpeg)
+  );
 }
 
 /** Copies a PDF into the library, byte for byte. */

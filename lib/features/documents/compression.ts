@@ -1,21 +1,14 @@
 import { graphics } from '@/lib/device/graphics';
-import { newId } from '@/lib/device/ids';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import type { Quality } from '@/lib/pdf/options';
 import { commit, library } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
 import type { Document } from '@/lib/storage/records';
 
-import { insertDocument } from './documents';
+import { insertCopy } from './documents';
 import { loadPdfTools } from './loadPdfTools';
-import { storePdf } from './storePdf';
-
-/** A document with its PDF read into memory, decrypted if `password` is set. */
-export interface OpenedPdf {
-  document: Document;
-  pdf: Uint8Array;
-  password?: string;
-}
+import type { OpenedPdf } from './reading';
+import { splitForEncryption, storePdf } from './storePdf';
 
 export const COMPRESS_TARGETS = ['copy', 'replace'] as const;
 export type CompressTarget = (typeof COMPRESS_TARGETS)[number];
@@ -27,22 +20,23 @@ export async function estimateSize({ document, pdf }: OpenedPdf, level: Quality,
 
 /** The smaller document, or null if the PDF is already as small as this level makes it. */
 export async function compressDocument(
-  { document, pdf, password }: OpenedPdf,
+  { document, pdf, password, isSigned }: OpenedPdf,
   level: Quality,
   target: CompressTarget,
   job: Job,
 ): Promise<Document | null> {
-  const smaller = await (await loadPdfTools()).compressPdf(graphics, pdf, level, job);
+  const [making, encrypting] = splitForEncryption(job, password);
+  const smaller = await (await loadPdfTools()).compressPdf(graphics, pdf, level, making);
   if (!smaller) return null;
 
   return withNewFiles(async (addFile) => {
     const changes = {
-      ...(await storePdf(addFile, smaller, password)),
+      ...(await storePdf(addFile, smaller, password, encrypting)),
       quality: level,
       updatedAt: Date.now(),
     };
     stopIfCancelled(job);
-    if (target === 'replace') {
+    if (target === 'replace' && !isSigned) {
       await commit(async ({ documents }, releaseFiles) => {
         await releaseFiles(document.id);
         await documents.update(document.id, changes);
@@ -53,8 +47,6 @@ export async function compressDocument(
     const source = document.thumbnailPath;
     const thumbnailPath =
       source && (await files.exists(source)) ? await addFile('jpg', await files.read(source)) : null;
-    return commit((repository) =>
-      insertDocument(repository, { ...document, ...changes, thumbnailPath, id: newId() }),
-    );
+    return commit((repository) => insertCopy(repository, document, { ...changes, thumbnailPath }));
   });
 }

@@ -1,3 +1,4 @@
+import { newId } from '@/lib/device/ids';
 import { checked, documentNameRule, foldForSearch, NAME_LIMITS, uniqueName } from '@/lib/features/names';
 import { commit, query } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';
@@ -13,17 +14,24 @@ async function nameInFolder(repository: Repository, { id, name, folderId }: Plac
 
 export async function insertDocument(
   repository: Repository,
-  fields: Omit<Document, 'searchName' | 'createdAt' | 'updatedAt'>,
+  fields: Omit<Document, 'searchName' | 'originalId' | 'createdAt' | 'updatedAt'>,
+  originalId: string | null = null,
 ): Promise<Document> {
-  // A scan can wait for days, and outlive the folder that it was meant for.
-  const folderId =
-    fields.folderId && (await repository.folders.get(fields.folderId)) ? fields.folderId : null;
+  // A scan can wait for days, and outlive the folder or the category that it was meant for.
+  const folderId = fields.folderId && ((await repository.folders.get(fields.folderId))?.id ?? null);
+  const categoryId = fields.categoryId && ((await repository.categories.get(fields.categoryId))?.id ?? null);
   const names = await nameInFolder(repository, { ...fields, folderId });
   const now = Date.now();
-  const document = { ...fields, ...names, folderId, createdAt: now, updatedAt: now };
+  const document = { ...fields, ...names, folderId, categoryId, originalId, createdAt: now, updatedAt: now };
   await repository.documents.insert(document);
   return document;
 }
+
+/** A document and all the copies that come from it share this. */
+export const familyOf = ({ id, originalId }: Document) => originalId ?? id;
+
+export const insertCopy = (repository: Repository, source: Document, changes: Partial<Document>) =>
+  insertDocument(repository, { ...source, ...changes, id: newId() }, familyOf(source));
 
 function place(document: Placed): Promise<void> {
   return commit(async (repository) => {

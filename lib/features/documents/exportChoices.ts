@@ -6,7 +6,7 @@ import { useSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { PAGE_SIZES, QUALITIES, type PdfOptions } from '@/lib/pdf/options';
 import { headerRule, passwordRule } from '@/lib/pdf/rules';
-import { DOCUMENT_FORMATS } from '@/lib/storage/records';
+import { DOCUMENT_FORMATS, type TypedFields } from '@/lib/storage/records';
 
 const typedPasswords = z.object({ password: z.string(), confirmation: z.string() });
 
@@ -30,10 +30,16 @@ export const exportRule = typedPasswords
     categoryId: z.string().nullable(),
     format: z.enum(DOCUMENT_FORMATS),
     pageSize: z.enum(PAGE_SIZES),
-    header: headerRule,
+    header: z.string().trim(),
     quality: z.enum(QUALITIES),
+    /** One was typed before the form was closed, and is gone, since passwords are never stored. */
+    hadPassword: z.boolean(),
   })
   .superRefine((choices, context) => {
+    // Images hide the header and the password, and a hidden field must not block Save.
+    if (choices.format !== 'pdf') return;
+    const problem = headerRule.safeParse(choices.header).error?.issues[0].message;
+    if (problem) context.addIssue({ code: 'custom', path: ['header'], message: problem });
     if (choices.password || choices.confirmation) checkPasswords(choices, context);
   });
 
@@ -53,7 +59,19 @@ export function defaultChoices(folderId: string | null, name = ''): ExportChoice
     quality: defaultQuality,
     password: '',
     confirmation: '',
+    hadPassword: false,
   };
+}
+
+/** The typed fields in the form that may be stored. */
+export function withoutPassword({ password, confirmation, ...others }: TypedFields): TypedFields {
+  return password || confirmation ? { ...others, hadPassword: true } : others;
+}
+
+/** Why a document that the user meant to protect would be saved readable, if it would. */
+export function whyUnprotected({ format, password, confirmation, hadPassword }: ExportChoices) {
+  if (format === 'images') return password || confirmation || hadPassword ? 'images' : null;
+  return hadPassword && !password ? 'forgotten' : null;
 }
 
 export function pdfOptions({ name, pageSize, header }: ExportChoices): PdfOptions {

@@ -3,6 +3,7 @@ export { compressPdf, estimateCompressedSize } from '@/lib/pdf/compress';
 export { inspectPdf, pageJpeg, pagesWithJpeg } from '@/lib/pdf/inspect';
 export { acceptedPassword, protectPdf, unlockPdf } from '@/lib/pdf/protect';
 export { buildScanPdf } from '@/lib/pdf/scanPdf';
+export { isSigned } from '@/lib/pdf/signatures';
 export { buildTextPdf } from '@/lib/pdf/textPdf';
 export { contentOf, plainTextOf } from '@/lib/text/content';
 export { readImportedFile } from '@/lib/text/importFile';

@@ -1,38 +1,101 @@
 import { clearCacheCopies } from '@/lib/device/cache';
-import { stopIfCancelled, type Job } from '@/lib/job';
-import { commit, readFile } from '@/lib/storage/library';
+import { deleteText } from '@/lib/features/ocr/unsavedText';
+import { partOf, stopIfCancelled, type Job } from '@/lib/job';
+import { commit, library, query, readFile, type ReleaseFiles } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
 import type { Document } from '@/lib/storage/records';
+import type { Repository } from '@/lib/storage/repository';
 
-import { loadPdfTools } from './loadPdfTools';
+import { familyOf, insertCopy } from './documents';
+import type { OpenedPdf } from './reading';
 import { storePdf } from './storePdf';
 
-/** Swaps a PDF for its encrypted form, and deletes every readable copy of it. */
-export async function protectDocument(document: Document, password: string, job: Job): Promise<void> {
-  await withNewFiles(async (addFile) => {
-    const file = await storePdf(addFile, await readFile(document.filePath), password);
+/** Where else the library holds a document's content readable. */
+export interface ReadableElsewhere {
+  copies: Document[];
+  /** What the document is itself a copy of. */
+  original: Document | null;
+  hasUnsavedText: boolean;
+}
+
+export async function findReadableElsewhere(document: Document): Promise<ReadableElsewhere> {
+  const { relatives, original, texts } = await query(async ({ documents, unsavedTexts }) => ({
+    relatives: await documents.list({ originalId: familyOf(document), isProtected: false }),
+    original: document.originalId ? await documents.get(document.originalId) : null,
+    texts: await unsavedTexts.list(),
+  }));
+  const copies: Document[] = [];
+  for (const relative of relatives) {
+    if (relative.id !== document.id && (await library().files.exists(relative.filePath)))
+      copies.push(relative);
+  }
+  return {
+    copies,
+    original: original?.isProtected ? null : original,
+    hasUnsavedText: texts.some(({ documentId }) => [document, ...copies].some(({ id }) => id === documentId)),
+  };
+}
+
+type StoredPdf = Pick<Document, 'filePath' | 'sizeBytes'>;
+
+const protectedAs = (file: StoredPdf) => ({
+  ...file,
+  isProtected: true,
+  thumbnailPath: null,
+  headerText: null,
+  updatedAt: Date.now(),
+});
+
+async function swapForProtected(
+  repository: Repository,
+  releaseFiles: ReleaseFiles,
+  document: Document,
+  file: StoredPdf,
+): Promise<Document> {
+  const { documents, pages, unsavedTexts } = repository;
+  const documentId = document.id;
+  await releaseFiles(documentId);
+  for (const { id } of await pages.list({ documentId })) await pages.delete(id);
+  for (const { id } of await unsavedTexts.list({ documentId })) await deleteText(repository, id);
+  const changes = protectedAs(file);
+  await documents.update(documentId, changes);
+  return { ...document, ...changes };
+}
+
+/**
+ * Swaps a PDF and its `copies` for their encrypted forms, all or none, and deletes whatever of them is readable.
+ * A signed PDF stays as it is and gets a protected copy. Returns the protected documents, that one's first.
+ */
+export async function protectDocument(
+  { document, pdf, isSigned }: OpenedPdf,
+  password: string,
+  copies: Document[],
+  job: Job,
+): Promise<Document[]> {
+  const targets = [document, ...copies];
+  const totalBytes = targets.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  const result = await withNewFiles(async (addFile) => {
+    const files: StoredPdf[] = [];
+    let done = 0;
+    for (const target of targets) {
+      const part = partOf(job, done, (done += target.sizeBytes / totalBytes));
+      files.push(
+        await storePdf(addFile, target === document ? pdf : await readFile(target.filePath), password, part),
+      );
+    }
     stopIfCancelled(job);
-    await commit(async ({ documents, pages }, releaseFiles) => {
-      await releaseFiles(document.id);
-      for (const { id } of await pages.list({ documentId: document.id })) await pages.delete(id);
-      await documents.update(document.id, {
-        ...file,
-        isProtected: true,
-        thumbnailPath: null,
-        headerText: null,
-        updatedAt: Date.now(),
-      });
+    return commit(async (repository, releaseFiles) => {
+      const saved: Document[] = [];
+      for (const [index, target] of targets.entries()) {
+        saved.push(
+          target === document && isSigned
+            ? await insertCopy(repository, target, protectedAs(files[index]))
+            : await swapForProtected(repository, releaseFiles, target, files[index]),
+        );
+      }
+      return saved;
     });
   });
   await clearCacheCopies().catch(() => {});
-}
-
-/** A document's PDF, decrypted in memory if it is protected. */
-export async function readPdf(document: Document, password = ''): Promise<Uint8Array> {
-  const stored = await readFile(document.filePath);
-  return document.isProtected ? (await loadPdfTools()).unlockPdf(stored, password) : stored;
-}
-
-export async function checkPassword(document: Document, password: string): Promise<string> {
-  return (await loadPdfTools()).acceptedPassword(await readFile(document.filePath), password);
+  return result;
 }

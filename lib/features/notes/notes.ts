@@ -38,4 +38,8 @@ export const getNote = (id: string) => query(({ notes }) => notes.get(id));
 
 export const listNotes = (limit: number) => query(({ notes }) => notes.list({}, limit));
 
-export const deleteNote = (id: string) => commit(({ notes }) => notes.delete(id));
+export const deleteNote = (id: string) =>
+  commit(async ({ notes, typedExports }) => {
+    await notes.delete(id);
+    await typedExports.delete(id);
+  });

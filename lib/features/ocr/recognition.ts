@@ -1,9 +1,8 @@
-import { create } from 'zustand';
-
+import { newId } from '@/lib/device/ids';
 import { UserError } from '@/lib/errors';
 import { pageImagePaths } from '@/lib/features/documents/documents';
 import { loadPdfTools } from '@/lib/features/documents/loadPdfTools';
-import { readPdf } from '@/lib/features/documents/protection';
+import { readPdf } from '@/lib/features/documents/reading';
 import { openDraft } from '@/lib/features/scan/draftStore';
 import { finishPages } from '@/lib/features/scan/finishing';
 import { say } from '@/lib/i18n';
@@ -11,19 +10,23 @@ import type { Job } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';
 
-/** What the recogniser read last. It is kept in memory only, since it may come from a protected PDF. */
-export const useRecognition = create<{ result: { title: string; text: string } | null }>(() => ({
-  result: null,
-}));
+import { openNewText } from './unsavedText';
 
-async function recognise(title: string, jpeg: Uint8Array, job: Job): Promise<void> {
-  const { recogniseText } = await import('@/lib/device/ocr');
-  useRecognition.setState({ result: { title, text: await recogniseText(jpeg, job) } });
+async function recognise(jpeg: Uint8Array, job: Job): Promise<string> {
+  return (await import('@/lib/device/ocr')).recogniseText(jpeg, job);
 }
 
+/** The result takes the draft's id, and its place: the photo is about to go, so the text cannot be had again. */
 export async function readDraftText(job: Job): Promise<void> {
-  for await (const { jpeg } of finishPages(openDraft(), 'high', job))
-    await recognise(say('ocr.title'), jpeg, job);
+  const draft = openDraft();
+  for await (const { jpeg } of finishPages(draft, 'high', job)) {
+    const text = await recognise(jpeg, job);
+    const title = say('ocr.title');
+    await openNewText(
+      { id: draft.id, title, text, safeText: '', documentId: null, createdAt: Date.now() },
+      true,
+    );
+  }
 }
 
 export async function readPageText(
@@ -35,9 +38,20 @@ export async function readPageText(
   const jpeg =
     document.format === 'images'
       ? await readFile((await pageImagePaths(document.id))[index])
-      : await (await loadPdfTools()).pageJpeg(await readPdf(document, password), index);
+      : await (await loadPdfTools()).pageJpeg(await readPdf(document, password, job), index);
   if (!jpeg) throw new UserError(say('ocr.noPicture'));
-  await recognise(document.name, jpeg, job);
+  const text = await recognise(jpeg, job);
+  await openNewText(
+    {
+      id: newId(),
+      title: document.name,
+      text,
+      safeText: text,
+      documentId: document.id,
+      createdAt: Date.now(),
+    },
+    !document.isProtected,
+  );
 }
 
 /** For each page, whether OCR is worth offering. Decrypting an added PDF only to find out would be too slow. */

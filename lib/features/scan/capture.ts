@@ -2,9 +2,10 @@ import { graphics } from '@/lib/device/graphics';
 import { newId } from '@/lib/device/ids';
 import { decodeOnDevice } from '@/lib/device/photoDecoder';
 import type { PickedFile } from '@/lib/device/pickedFile';
-import { Cancelled, describeError, UserError } from '@/lib/errors';
+import { Cancelled, describeError, TransientError, UserError } from '@/lib/errors';
 import { useSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
+import { formatNames } from '@/lib/i18n/format';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { importPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
 import { checkpoint, type Job } from '@/lib/job';
@@ -44,40 +45,57 @@ export async function storeOriginal(draft: Draft, pageId: string, bytes: Uint8Ar
   return focalLength;
 }
 
-async function addPhoto(file: PickedFile): Promise<void> {
+const newPageId = (number: number) => `${number}-${newId()}`;
+
+async function addPhoto(file: PickedFile, pageId: string): Promise<void> {
   const draft = openDraft();
   if (roomLeft(draft) <= 0) throw new UserError(say('scan.noRoomFor', { name: file.name }));
   refuseOversizedFile(file.name, file.size);
-  const bytes = await file.read();
-  const pageId = `${draft.captures + 1}-${newId()}`;
   let focalLength: number | null;
   try {
+    const bytes = await file.read();
     await writeIfItFits(capturePath(draft, pageId), bytes);
     focalLength = await storeOriginal(draft, pageId, bytes, file.name);
   } catch (error) {
     await discardFiles([photoPath(draft, pageId), capturePath(draft, pageId)]);
-    throw error;
+    // A message about the file names it already.
+    if (error instanceof UserError && !(error instanceof TransientError)) throw error;
+    throw new UserError(say('scan.notAdded', { name: file.name, reason: describeError(error) }));
   }
   await changeDraft((current) => withNewPage(current, pageId, focalLength));
   await discardFiles([capturePath(draft, pageId)]);
 }
 
+/** Adds a photo from the camera to the open draft. It is the first thing written. */
+export const addCapture = (file: PickedFile) =>
+  addPhoto(file, newPageId(openDraft().captures + 1)).finally(file.release);
+
+export const describeMissing = (names: string[]) => say('scan.didNotArrive', { names: formatNames(names) });
+
 /**
- * Adds the photos to the open draft in order, and returns a message for each one that could not be added.
+ * Adds picked photos to the open draft in order, and returns a message for each one that could not be added.
  * Cancel keeps those that are already in.
  */
 export async function addPhotos(files: PickedFile[], job: Job = {}): Promise<string[]> {
+  const { captures } = openDraft();
+  const picked = files.map(({ name }, index) => ({ pageId: newPageId(captures + index + 1), name }));
   const problems = new Set<string>();
+  const note = (error: unknown) => void problems.add(describeError(error));
+  let tried = 0;
   try {
-    for (const [index, file] of files.entries()) {
-      if (files.length > 1) await checkpoint(job, index, files.length);
-      await addPhoto(file).catch((error: unknown) => problems.add(describeError(error)));
+    // If even this cannot be written, each photo will say so for itself.
+    await changeDraft(() => ({ picked, captures: captures + files.length })).catch(() => {});
+    for (; tried < files.length; tried++) {
+      if (files.length > 1) await checkpoint(job, tried, files.length);
+      await addPhoto(files[tried], picked[tried].pageId).catch(note);
     }
   } catch (error) {
     if (!(error instanceof Cancelled)) throw error;
+    problems.add(describeMissing(files.slice(tried).map(({ name }) => name)));
   } finally {
     await Promise.allSettled(files.map((file) => file.release()));
   }
+  await changeDraft(() => ({ picked: [] })).catch(() => {});
   return [...problems];
 }
 

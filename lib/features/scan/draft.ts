@@ -24,7 +24,7 @@ const pageSchema = z.object({
   side: z.enum(SIDES).nullable(),
   /** Absent until the detector has run; null if it found no page. */
   detection: z.object({ corners: quad, sure: z.boolean() }).nullish(),
-  /** Fresh until the user touches the crop. */
+  /** Fresh while the corners are the detector's to set, and edited once the user has set them. */
   stage: z.enum(['fresh', 'edited', 'confirmed']),
   /** Until the page has been through Enhance. */
   isNew: z.boolean(),
@@ -43,6 +43,10 @@ export const draftSchema = z.object({
   removedIds: z.array(z.string()),
   /** In front/back mode: the front is taken, and the back neither taken nor skipped. */
   awaitsBack: z.boolean(),
+  /** The photos of a pick that is being added, so that an interrupted import can name those that are missing. */
+  picked: z.array(z.object({ pageId: z.string(), name: z.string() })).default([]),
+  /** What was changed on the form that saves the draft. Never a password. */
+  typed: z.record(z.string(), z.union([z.string(), z.boolean(), z.null()])).default({}),
 });
 
 export type DraftPage = z.infer<typeof pageSchema>;
@@ -65,6 +69,8 @@ export function emptyDraft(id: string, purpose: Purpose): Draft {
     pages: [],
     removedIds: [],
     awaitsBack: false,
+    picked: [],
+    typed: {},
   };
 }
 
@@ -74,3 +80,11 @@ const CAPACITY: Record<Purpose, number> = { scan: MAX_PAGES, card: 2, text: 1 };
 export const roomLeft = (draft: Draft) => CAPACITY[draft.purpose] - draft.pages.length;
 
 export const nextToCrop = (draft: Draft) => draft.pages.find((page) => page.stage !== 'confirmed');
+
+/** The names of the picked photos that are not among `arrivedIds`. */
+export const missingFromPick = ({ picked }: Pick<Draft, 'picked'>, arrivedIds: string[]) =>
+  picked.filter(({ pageId }) => !arrivedIds.includes(pageId)).map(({ name }) => name);
+
+/** The page's flattened preview on disk, if it shows the crop that the page has now. */
+export const currentPreviewPath = ({ preview, crop }: DraftPage) =>
+  preview?.crop === JSON.stringify(crop) ? preview.path : null;

@@ -37,6 +37,14 @@ export async function listPhotoIds(draft: DraftName): Promise<string[]> {
   return [...new Set(await namesMatching(draft, PHOTO))].sort((a, b) => parseInt(a, 10) - parseInt(b, 10));
 }
 
+/** When the draft's last photo was taken or picked. One with no photo yet has the time of its manifest. */
+export async function lastCapturedAt(draft: DraftName): Promise<number> {
+  const { files } = library();
+  const names = await files.list(draftFolder(draft));
+  const photos = names.filter((name) => PHOTO.test(name)).sort((a, b) => parseInt(b, 10) - parseInt(a, 10));
+  return files.writtenAt(`${draftFolder(draft)}/${photos[0] ?? names.find((name) => MANIFEST.test(name))}`);
+}
+
 async function generationsNewestFirst(draft: DraftName): Promise<number[]> {
   return (await namesMatching(draft, MANIFEST)).map(Number).sort((a, b) => b - a);
 }

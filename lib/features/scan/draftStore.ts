@@ -3,8 +3,10 @@ import { create } from 'zustand';
 
 import { newId } from '@/lib/device/ids';
 import { Cancelled } from '@/lib/errors';
+import { say } from '@/lib/i18n';
 import { writeIfItFits } from '@/lib/storage/freeSpace';
 import { announceChange } from '@/lib/storage/library';
+import { StorageFull } from '@/lib/storage/storageFull';
 
 import { emptyDraft, type Draft, type DraftPage, type Purpose } from './draft';
 import { removeDraftFolder, writeManifest, type DraftName } from './draftFolder';
@@ -43,7 +45,10 @@ export function changeDraft(change: (draft: Draft) => Partial<Draft>): Promise<v
     const current = useDraftStore.getState().draft;
     const newest = current?.id === draft.id ? current : draft;
     if (newest === lastWritten || newest.captures === 0) return;
-    await writeManifest(newest);
+    await writeManifest(newest).catch((error: unknown) => {
+      // The change stands on screen, and the next write that succeeds stores it too.
+      throw error instanceof StorageFull ? new StorageFull(say('scan.changeNotStored')) : error;
+    });
     lastWritten = newest;
   });
 }

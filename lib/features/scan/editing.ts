@@ -1,14 +1,17 @@
 import { graphics } from '@/lib/device/graphics';
+import { TransientError } from '@/lib/errors';
 import { detectPage } from '@/lib/imaging/detect/detector';
-import type { Crop, Look } from '@/lib/imaging/edits';
+import type { Look, Rotation } from '@/lib/imaging/edits';
+import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
 import { discardFiles } from '@/lib/storage/library';
 
+import type { DraftPage } from './draft';
 import { photoPath } from './draftFolder';
 import { changeDraft, changePage, draftPage, openDraft } from './draftStore';
 import { withPhoto } from './photoSlot';
 import { flatPreview } from './previews';
 
-/** Runs the detector once for a page. Its corners become the crop only if the user has not touched it. */
+/** Runs the detector once for a page. Its corners become the crop unless the user has set their own. */
 export async function detectCorners(pageId: string): Promise<void> {
   if (draftPage(pageId).detection !== undefined) return;
   const detection = await withPhoto(photoPath(openDraft(), pageId), (photo) => detectPage(graphics, photo));
@@ -18,13 +21,34 @@ export async function detectCorners(pageId: string): Promise<void> {
   }));
 }
 
-export const editCrop = (pageId: string, changes: Partial<Crop>) =>
-  changePage(pageId, ({ crop, stage }) => ({
-    crop: { ...crop, ...changes },
-    stage: stage === 'fresh' ? 'edited' : stage,
-  }));
+/** The user's say in a crop. Null corners are left to the detector, whenever it answers. */
+export interface CropChoice {
+  corners: Quad | null;
+  rotation: Rotation;
+}
+
+export const cropChoiceOf = ({ crop: { corners, rotation }, stage }: DraftPage): CropChoice => ({
+  corners: stage === 'fresh' ? null : corners,
+  rotation,
+});
+
+export const editCrop = (pageId: string, changes: Partial<CropChoice>) =>
+  changePage(pageId, (page) => {
+    const { corners, rotation } = { ...cropChoiceOf(page), ...changes };
+    const unconfirmed = corners ? 'edited' : 'fresh';
+    return {
+      crop: { ...page.crop, rotation, corners: corners ?? page.detection?.corners ?? FULL_FRAME },
+      stage: page.stage === 'confirmed' ? page.stage : unconfirmed,
+    };
+  });
 
 export async function confirmCrop(pageId: string): Promise<void> {
+  // Confirm can come before the detector has answered. A page that it fails on is kept whole, as Crop shows it.
+  if (draftPage(pageId).stage === 'fresh') {
+    await detectCorners(pageId).catch((error: unknown) => {
+      if (error instanceof TransientError) throw error;
+    });
+  }
   await changePage(pageId, () => ({ stage: 'confirmed' }));
   // Flattening now, while the photo is in memory, saves decoding it again for Enhance and Pages.
   (await flatPreview(pageId)).dispose();

@@ -1,6 +1,7 @@
 import { graphics } from '@/lib/device/graphics';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
+import { DrawingLost } from '@/lib/imaging/graphics';
 import { renderPage } from '@/lib/imaging/page';
 import { checkpoint, type Job } from '@/lib/job';
 import { JPEG_QUALITY, type Quality } from '@/lib/pdf/options';
@@ -13,15 +14,14 @@ import { borrowPhoto } from './photoSlot';
 export async function* finishPages(draft: Draft, quality: Quality, job: Job) {
   for (const [index, page] of draft.pages.entries()) {
     await checkpoint(job, index, draft.pages.length);
-    const photo = await borrowPhoto(photoPath(draft, page.id)).catch(() => {
-      throw new UserError(say('pages.unreadable', { number: index + 1 }));
+    const photo = await borrowPhoto(photoPath(draft, page.id)).catch((error: unknown) => {
+      throw error instanceof DrawingLost
+        ? error
+        : new UserError(say('pages.unreadable', { number: index + 1 }));
     });
-    let rendered;
-    try {
-      rendered = renderPage(graphics, photo.image, page.crop, page.look, JPEG_QUALITY[quality]);
-    } finally {
-      photo.release();
-    }
+    const rendered = await graphics
+      .whileAllowed(() => renderPage(graphics, photo.image, page.crop, page.look, JPEG_QUALITY[quality]))
+      .finally(photo.release);
     yield { page, index, ...rendered };
   }
 }

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { graphics } from '@/lib/device/graphics';
-import { decodeImage } from '@/lib/imaging/photo';
+import { decodeWhenAllowed } from '@/lib/imaging/decode';
 import { readFile } from '@/lib/storage/library';
 
 // A decoded 12 MP photo is 48 MB, so only one is kept. Import, Crop and the previews share its one decode.
@@ -34,7 +34,7 @@ export function keepPhoto(path: string, image: SkImage | Promise<SkImage>): Slot
 
 /** The photo stays valid until `release`, even if another takes the slot meanwhile. */
 export async function borrowPhoto(path: string): Promise<{ image: SkImage; release(): void }> {
-  const decode = async () => decodeImage(graphics, await readFile(path));
+  const decode = async () => decodeWhenAllowed(graphics, await readFile(path));
   const slot = current?.path === path ? current : keepPhoto(path, decode());
   slot.holders++;
   try {
@@ -48,7 +48,7 @@ export async function borrowPhoto(path: string): Promise<{ image: SkImage; relea
 export async function withPhoto<T>(path: string, work: (photo: SkImage) => T): Promise<T> {
   const { image, release } = await borrowPhoto(path);
   try {
-    return work(image);
+    return await graphics.whileAllowed(() => work(image));
   } finally {
     release();
   }

@@ -12,7 +12,7 @@ import { decodeImage } from '@/lib/imaging/photo';
 import { checkpoint } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 
-import type { DraftPage } from './draft';
+import { currentPreviewPath, type DraftPage } from './draft';
 import { photoPath, previewPath } from './draftFolder';
 import { changePage, draftPage, openDraft, writeIntoDraft } from './draftStore';
 import { withPhoto } from './photoSlot';
@@ -20,8 +20,9 @@ import { withPhoto } from './photoSlot';
 const PREVIEW_EDGE = 1280;
 const PREVIEW_QUALITY = 90;
 
-async function keptPreview({ preview, crop }: DraftPage): Promise<SkImage | null> {
-  return preview?.crop === JSON.stringify(crop) ? decodeImage(graphics, await readFile(preview.path)) : null;
+async function keptPreview(page: DraftPage): Promise<SkImage | null> {
+  const path = currentPreviewPath(page);
+  return path ? decodeImage(graphics, await readFile(path)) : null;
 }
 
 async function keepPreview({ id, crop }: DraftPage, flat: SkImage): Promise<void> {

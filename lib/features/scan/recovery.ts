@@ -1,13 +1,13 @@
-import { UserError } from '@/lib/errors';
+import { TransientError, UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 import { checkpoint, type Job } from '@/lib/job';
-import { StorageFull } from '@/lib/storage/freeSpace';
 import { discardFiles, library, query } from '@/lib/storage/library';
 
-import { storeOriginal, withNewPage } from './capture';
-import { emptyDraft, type Draft } from './draft';
+import { describeMissing, storeOriginal, withNewPage } from './capture';
+import { currentPreviewPath, emptyDraft, missingFromPick, type Draft } from './draft';
 import {
   capturePath,
+  lastCapturedAt,
   listDrafts,
   listPhotoIds,
   photoPath,
@@ -19,6 +19,11 @@ import { changeDraft, useDraftStore } from './draftStore';
 
 export interface UnsavedDraft extends DraftName {
   pageCount: number;
+  /** Photos of a pick that an interruption kept from arriving. */
+  missingCount: number;
+  /** Of its first page. */
+  picturePath: string | null;
+  capturedAt: number;
 }
 
 async function survey(name: DraftName) {
@@ -28,19 +33,35 @@ async function survey(name: DraftName) {
 }
 
 const wasSaved = ({ id }: DraftName) =>
-  query(async ({ documents, cards }) => Boolean((await documents.get(id)) ?? (await cards.get(id))));
+  query(async ({ documents, cards, unsavedTexts }) =>
+    Boolean((await documents.get(id)) ?? (await cards.get(id)) ?? (await unsavedTexts.get(id))),
+  );
 
-/** The drafts that wait on disk. Those that were saved, or hold no photo, are cleared away. */
+function firstPicture(name: DraftName, manifest: Draft | null, photoIds: string[]): string | null {
+  const page = manifest?.pages.find(({ id }) => photoIds.includes(id));
+  const pageId = page?.id ?? photoIds.at(0);
+  return (page && currentPreviewPath(page)) ?? (pageId ? photoPath(name, pageId) : null);
+}
+
+/** The drafts that wait on disk, newest first. Those that were saved, or hold nothing, are cleared away. */
 export async function findUnsavedDrafts(): Promise<UnsavedDraft[]> {
   const unsaved: UnsavedDraft[] = [];
+  const isOpen = ({ id }: DraftName) => useDraftStore.getState().draft?.id === id;
   for (const name of await listDrafts()) {
-    const { photoIds } = await survey(name);
+    const { manifest, photoIds } = await survey(name);
+    const missingCount = manifest ? missingFromPick(manifest, photoIds).length : 0;
     const saved = await wasSaved(name);
-    if (useDraftStore.getState().draft?.id === name.id) continue;
-    if (saved || photoIds.length === 0) await removeDraftFolder(name).catch(() => {});
-    else unsaved.push({ ...name, pageCount: photoIds.length });
+    if (isOpen(name)) continue;
+    if (saved || photoIds.length + missingCount === 0) {
+      await removeDraftFolder(name).catch(() => {});
+      continue;
+    }
+    // A draft that is discarded meanwhile has no time, and is gone from the next listing.
+    const capturedAt = await lastCapturedAt(name).catch(() => 0);
+    const picturePath = firstPicture(name, manifest, photoIds);
+    unsaved.push({ ...name, pageCount: photoIds.length, missingCount, picturePath, capturedAt });
   }
-  return unsaved;
+  return unsaved.sort((a, b) => b.capturedAt - a.capturedAt);
 }
 
 /** Imports a photo that the manifest never heard of. A kill may have left its original half written. */
@@ -68,17 +89,27 @@ export async function resumeDraft(name: DraftName, job: Job = {}): Promise<strin
       draft = await adopt(draft, pageId);
     } catch (error) {
       // Only an unreadable photo is given up. Anything else, a full disk for one, may pass.
-      if (!(error instanceof UserError) || error instanceof StorageFull) throw error;
+      if (!(error instanceof UserError) || error instanceof TransientError) throw error;
       draft = { ...draft, removedIds: [...draft.removedIds, pageId] };
-      lost++;
+      // A picked photo that was cut short is named with the others that did not arrive.
+      if (!draft.picked.some((photo) => photo.pageId === pageId)) lost++;
     }
   }
 
+  const missing = missingFromPick(
+    draft,
+    draft.pages.map(({ id }) => id),
+  );
   useDraftStore.setState({ draft });
-  await changeDraft(() => ({}));
+  // A scan must open on a full disk too, since deleting its pages is a way to make room.
+  const wasStored = await changeDraft(() => ({ picked: [] })).then(
+    () => true,
+    () => false,
+  );
   const stalePhotos = draft.removedIds.map((id) => photoPath(draft, id));
-  await discardFiles([...photoIds.map((id) => capturePath(draft, id)), ...stalePhotos]);
+  if (wasStored) await discardFiles([...photoIds.map((id) => capturePath(draft, id)), ...stalePhotos]);
   return [
+    ...(missing.length > 0 ? [describeMissing(missing)] : []),
     ...(lost > 0 ? [say('scan.photosLost', { count: lost })] : []),
     ...(!manifest && strays.length > 1 ? [say('scan.editsLost')] : []),
   ];

@@ -3,7 +3,7 @@ import { newId } from '@/lib/device/ids';
 import { insertDocument } from '@/lib/features/documents/documents';
 import { documentFields, pdfOptions, type ExportChoices } from '@/lib/features/documents/exportChoices';
 import { loadPdfTools } from '@/lib/features/documents/loadPdfTools';
-import { storePdf } from '@/lib/features/documents/storePdf';
+import { splitForEncryption, storePdf } from '@/lib/features/documents/storePdf';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import { commit, readFile } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
@@ -17,13 +17,15 @@ import { finishPages } from './finishing';
 export async function saveScan(choices: ExportChoices, job: Job): Promise<Document> {
   const draft = openDraft();
   const fields = documentFields(choices);
+  const password = fields.isProtected ? choices.password : '';
+  const [making, encrypting] = splitForEncryption(job, password);
 
   const document = await withNewFiles(async (addFile) => {
     const rows: Page[] = [];
     let thumbnailPath: string | null = null;
 
     async function* jpegs() {
-      for await (const { page, index, jpeg, thumbnail } of finishPages(draft, choices.quality, job)) {
+      for await (const { page, index, jpeg, thumbnail } of finishPages(draft, choices.quality, making)) {
         if (!fields.isProtected) {
           thumbnailPath ??= await addFile('jpg', thumbnail);
           const originalPath = await addFile('jpg', await readFile(photoPath(draft, page.id)));
@@ -52,7 +54,8 @@ export async function saveScan(choices: ExportChoices, job: Job): Promise<Docume
 
     async function asPdf() {
       const { buildScanPdf, pdfFonts } = await loadPdfTools();
-      return storePdf(addFile, await buildScanPdf(jpegs(), pdfOptions(choices), pdfFonts), choices.password);
+      const pdf = await buildScanPdf(jpegs(), pdfOptions(choices), pdfFonts);
+      return storePdf(addFile, pdf, password, encrypting);
     }
 
     const file = await (choices.format === 'pdf' ? asPdf() : asImages());

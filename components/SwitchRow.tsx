@@ -10,8 +10,8 @@ import { LIGHT } from '@/lib/theme/colors';
 interface SwitchRowProps {
   label: string;
   detail: string;
-  icon: IconName;
-  accent: string;
+  icon?: IconName;
+  accent?: string;
   value: boolean;
   onChange(value: boolean): unknown;
 }
@@ -32,7 +32,7 @@ export function SwitchRow({ label, detail, icon, accent, value, onChange }: Swit
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <IconTile icon={icon} accent={accent} />
+      {icon && <IconTile icon={icon} accent={accent} />}
       <View style={styles.texts}>
         <Label preset="strong">{label}</Label>
         <Label preset="caption" color="secondaryText">
