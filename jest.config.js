@@ -52,7 +52,8 @@ module.exports = {
     {
       displayName: 'unit',
       testMatch: ['<rootDir>/__tests__/unit/**/*.test.ts'],
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      // OCR has only platform files.
+      moduleNameMapper: { '^@/(.*/ocr)$': '<rootDir>/$1.web', '^@/(.*)$': '<rootDir>/$1' },
       transform: { '\\.m?[jt]s$': '<rootDir>/__tests__/support/esbuildTransform.js' },
       transformIgnorePatterns: [`/node_modules/(?!${ES_PACKAGES})`],
     },

@@ -80,7 +80,7 @@ test('Undo takes back each change in turn, and Reset returns to the detected cor
   await expect(button(page, 'Undo')).toBeDisabled();
 });
 
-test('Recrop reopens the original with the last corners, and Back drops what was changed', async ({
+test('Recrop reopens the original with the last corners, and Back can drop what was changed', async ({
   page,
 }) => {
   const edited = [ON_DESK, ...PAPER.slice(1)];
@@ -91,7 +91,7 @@ test('Recrop reopens the original with the last corners, and Back drops what was
   await tap(page, 'Recrop page 1');
   await editorReady(page);
   await expectCorners(page, edited);
-  await tap(page, 'Full image', 'Rotate 90°', 'Back', 'Recrop page 1');
+  await tap(page, 'Full image', 'Rotate 90°', 'Back', 'Discard changes', 'Recrop page 1');
   await editorReady(page);
   await expectCorners(page, edited);
   await tap(page, 'Full image');

@@ -1,6 +1,7 @@
-import { filesIn, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
+import { filesIn, moveApp, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
 import { launchApp } from '@/__tests__/support/phone/app';
 import { ExpoCamera, NativeCamera } from '@/__tests__/support/phone/camera';
+import { ExponentImagePicker } from '@/__tests__/support/phone/pickers';
 
 const takePicture = jest.spyOn(NativeCamera.prototype, 'takePicture');
 const askPermission = jest.spyOn(ExpoCamera, 'requestCameraPermissionsAsync');
@@ -20,19 +21,12 @@ async function openCamera() {
   fireEvent.press((await screen.findAllByRole('button', { name: 'Scan' }))[0]);
   await screen.findByRole('heading', { name: 'Camera' });
 
-  const { AppState } = jest.requireActual('react-native');
-  const moveApp = (state) =>
-    act(async () => {
-      AppState.currentState = state;
-      AppState.addEventListener.mock.calls.forEach(([event, listen]) => event === 'change' && listen(state));
-    });
-
   return {
     screen,
     fireEvent,
     waitFor,
     button,
-    moveApp,
+    moveApp: (state) => act(() => moveApp(state)),
     ready: () => waitFor(() => expect(button('Take photo')).toBeEnabled()),
     async expectNoMoreProbes() {
       const before = probes();
@@ -74,6 +68,31 @@ it('lets go of the camera in the background, and lights the torch again on retur
   await moveApp('active');
   await ready();
   expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
+});
+
+it('answers the shutter on screen at once, while a slow probe still has the camera', async () => {
+  phone.captureMs = 2000;
+  const { screen, fireEvent, waitFor, button } = await openCamera();
+  await waitFor(() => expect(probes()).toBe(1));
+  fireEvent.press(button('Take photo'));
+  expect(screen.getByText('Hold still…')).toBeOnTheScreen();
+  expect([photos(), phone.ticks]).toEqual([0, 1]);
+  await screen.findByRole('heading', { name: 'Crop' });
+  expect(photos()).toBe(1);
+});
+
+it('puts the torch out under the gallery, and lights it again after', async () => {
+  let closePicker;
+  const closed = new Promise((resolve) => (closePicker = resolve));
+  jest.spyOn(ExponentImagePicker, 'launchImageLibraryAsync').mockReturnValueOnce(closed);
+  const { screen, fireEvent, waitFor, button } = await openCamera();
+  const isLit = () => screen.getByTestId('camera').props.enableTorch;
+  fireEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
+  await waitFor(() => expect(isLit()).toBe(true));
+  fireEvent.press(button('Gallery'));
+  expect(isLit()).toBe(false);
+  closePicker({ canceled: true, assets: null });
+  await waitFor(() => expect(isLit()).toBe(true));
 });
 
 it('takes no probes once the outline is off', async () => {

@@ -18,6 +18,12 @@ it('takes a silent probe, shrinks it, reads its turn and leaves no file', async 
   expect(filesIn('cache')).toEqual([]);
 });
 
+it('never reads a probe into JavaScript at full size', async () => {
+  await feedOf(async () => still()).grabFrame();
+  expect(phone.reads).toHaveLength(1);
+  expect(phone.reads[0]).toBeLessThan(phone.scene.length / 2);
+});
+
 it('deletes a probe that cannot be decoded', async () => {
   await expect(feedOf(async () => still(phone.scene.slice(0, 200))).grabFrame()).rejects.toThrow();
   expect(filesIn('cache')).toEqual([]);

@@ -1,5 +1,7 @@
 import { filesIn, leaveInCache, phone, resetPhone } from '@/__tests__/support/phone';
-import { launchApp } from '@/__tests__/support/phone/app';
+import { launchApp, recreateActivity } from '@/__tests__/support/phone/app';
+import { collectGarbage } from '@/__tests__/support/phone/sqlite';
+import { startAsUser } from '@/__tests__/support/phone/user';
 
 beforeEach(resetPhone);
 
@@ -17,4 +19,18 @@ it('clears the copies that a killed run left behind', async () => {
   const { screen, waitFor } = launchApp();
   await screen.findByText('No documents yet');
   await waitFor(() => expect(filesIn('cache').filter((path) => path.startsWith('Camera'))).toEqual([]));
+});
+
+it('keeps its database, and the photos being picked, when the activity is recreated', async () => {
+  const user = startAsUser();
+  await user.see('No documents yet');
+  leaveInCache('ImagePicker', '.jpg', phone.scene);
+  await recreateActivity();
+  await user.screen.findByText('No documents yet');
+  collectGarbage();
+
+  await user.tap('Settings');
+  await user.press('switch', 'Torch on');
+  expect(await user.screen.findByRole('switch', { name: 'Torch on', checked: true })).toBeOnTheScreen();
+  expect(filesIn('cache').filter((path) => path.startsWith('ImagePicker'))).toHaveLength(1);
 });

@@ -6,6 +6,8 @@ import Database from 'better-sqlite3';
  */
 export function memoryDevice({ database = undefined, files = [] } = {}) {
   const sqlite = new Database(database ?? ':memory:');
+  let clock = 0;
+  const times = new Map();
   const device = {
     files: new Map(files),
     freeBytes: 1e10,
@@ -35,7 +37,7 @@ export function memoryDevice({ database = undefined, files = [] } = {}) {
         if (device.writes.push(args[0]) - 1 !== device.fault?.at) return write(...args);
         tear?.(...args);
         isDead = device.fault.kind === 'kill';
-        throw new Error('Injected fault');
+        throw device.fault.error ?? new Error('Injected fault');
       });
     const within = (folder) => [...device.files.keys()].filter((path) => path.startsWith(`${folder}/`));
 
@@ -48,7 +50,10 @@ export function memoryDevice({ database = undefined, files = [] } = {}) {
       files: {
         read: reading((path) => device.files.get(path).slice()),
         write: writing(
-          (path, bytes) => void device.files.set(path, new Uint8Array(bytes)),
+          (path, bytes) => {
+            device.files.set(path, new Uint8Array(bytes));
+            times.set(path, ++clock);
+          },
           (path, bytes) => device.files.set(path, bytes.slice(0, bytes.length / 2)),
         ),
         // A folder goes one file at a time, so a fault can leave any part of it.
@@ -57,6 +62,7 @@ export function memoryDevice({ database = undefined, files = [] } = {}) {
           (path) => within(path).forEach((each, index) => index % 2 && device.files.delete(each)),
         ),
         exists: reading((path) => device.files.has(path)),
+        writtenAt: reading((path) => times.get(path) ?? 0),
         list: reading((folder) => [
           ...new Set(within(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
         ]),

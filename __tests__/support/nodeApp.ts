@@ -5,7 +5,10 @@ import { join } from 'node:path';
 import '@/__tests__/support/nodeDevice';
 
 import { graphics } from '@/lib/device/graphics';
+import { compressDocument } from '@/lib/features/documents/compression';
 import { defaultChoices } from '@/lib/features/documents/exportChoices';
+import { protectDocument } from '@/lib/features/documents/protection';
+import { openForRewriting } from '@/lib/features/documents/reading';
 import { launch } from '@/lib/features/launch';
 import { addPhotos } from '@/lib/features/scan/capture';
 import { closeDraft, openDraft, startDraft } from '@/lib/features/scan/draftStore';
@@ -50,6 +53,12 @@ export async function draftOf(pageCount, purpose = 'scan') {
   for (const { id } of openDraft().pages) await confirmCrop(id);
   return openDraft();
 }
+
+export const protect = async (document, password, copies = [], job = {}) =>
+  protectDocument(await openForRewriting(document), password, copies, job);
+
+export const compress = async (document, level, target) =>
+  compressDocument(await openForRewriting(document), level, target, {});
 
 export async function scanOf(pageCount, changes = {}) {
   await draftOf(pageCount);

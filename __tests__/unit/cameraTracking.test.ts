@@ -9,7 +9,7 @@ const PAGE = [
   { x: 0.5, y: 0.875 },
   { x: 0.125, y: 0.875 },
 ];
-const PACE = { restMs: 100, slowMs: 2000 };
+const PACE = { restMs: 100, briskMs: 500, slowMs: 2000 };
 
 const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -66,10 +66,20 @@ test('three slow looks in a row end the polling', async () => {
 
 test('slow looks with quick ones between them do not', async () => {
   const { grabFrame, onTooSlow } = track({ grabMs: (look) => (look % 3 ? PACE.slowMs + 1 : 50) });
-  await jest.advanceTimersByTimeAsync(60_000);
+  await jest.advanceTimersByTimeAsync(120_000);
   expect(grabFrame.mock.calls.length).toBeGreaterThan(20);
   expect(onTooSlow).not.toHaveBeenCalled();
 });
+
+test.each([1000, 1900])(
+  'a camera that takes %i ms is left free for the shutter most of the time',
+  async (ms) => {
+    const { grabFrame, onTooSlow } = track({ grabMs: () => ms });
+    await jest.advanceTimersByTimeAsync(120_000);
+    expect((grabFrame.mock.calls.length * ms) / 120_000).toBeLessThan(0.41);
+    expect(onTooSlow).not.toHaveBeenCalled();
+  },
+);
 
 test('a camera that keeps failing is left alone', async () => {
   const { grabFrame, onTooSlow } = track({

@@ -92,6 +92,19 @@ export function storedFiles(page) {
   });
 }
 
+/** The text of the one draft's manifest, or '' while it is being replaced. */
+export async function storedManifest(page) {
+  const paths = await storedFiles(page).catch(() => []);
+  const [path, ...others] = paths.filter((each) => each.endsWith('.json'));
+  if (!path || others.length > 0) return '';
+  const reading = page.evaluate(async (names) => {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
+    return (await (await folder.getFileHandle(names.at(-1))).getFile()).text();
+  }, path.split('/'));
+  return reading.catch(() => '');
+}
+
 export const typedFile = (name, content) => ({
   name,
   mimeType: 'application/octet-stream',

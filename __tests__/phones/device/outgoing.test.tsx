@@ -44,7 +44,7 @@ describe('sharing', () => {
   it('opens no sheet and leaves no copy when a file cannot be written', async () => {
     const onOpen = jest.fn();
     phone.freeBytes = 2;
-    await expect(shareFiles([...pages(2), pdf], onOpen)).rejects.toThrow('No space');
+    await expect(shareFiles([...pages(2), pdf], onOpen)).rejects.toThrow('Not enough storage');
     expect(onOpen).not.toHaveBeenCalled();
     expect(filesIn('cache')).toEqual([]);
   });
@@ -80,7 +80,7 @@ describe('saving to the device', () => {
 
   it('leaves no half-written PDF on a full disk', async () => {
     phone.freeBytes = 2;
-    await expect(savePdfToDevice(pdf)).rejects.toThrow('No space');
+    await expect(savePdfToDevice(pdf)).rejects.toThrow('Not enough storage');
     expect([...filesIn('saved'), ...filesIn('cache')]).toEqual([]);
   });
 

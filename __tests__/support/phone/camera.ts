@@ -5,7 +5,7 @@ import { decode, ImageRef } from './images';
 import { isIos, nativeError, permission, phone } from './phone';
 
 const never = () => new Promise<never>(() => {});
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+const after = (ms = 0) => new Promise((resolve) => setTimeout(resolve, ms));
 
 export const ExpoCamera = {
   Picture: ImageRef,
@@ -19,7 +19,7 @@ export class NativeCamera extends Component<{ onCameraReady(): void }> {
   private capturing = false;
 
   async componentDidMount() {
-    await nextTurn();
+    await after();
     this.ready = permission('camera', { ask: false }).granted;
     if (this.ready) this.props.onCameraReady();
   }
@@ -39,7 +39,7 @@ export class NativeCamera extends Component<{ onCameraReady(): void }> {
     if (!isIos && (!this.ready || (pictureRef && skipProcessing))) return never();
     const bytes = phone.scene;
     this.capturing = true;
-    await nextTurn();
+    await after(phone.captureMs);
     this.capturing = false;
     const picture = new ImageRef(decode(bytes));
     if (pictureRef) return picture;

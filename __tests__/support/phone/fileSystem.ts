@@ -6,6 +6,20 @@ import { isIos, nativeError, phone } from './phone';
 
 const statOf = (path: string) => fs.statSync(path, { throwIfNoEntry: false });
 
+/** What an app can count on having free of Android's Java heap. */
+const JAVA_HEAP_BYTES = 48 * 2 ** 20;
+
+function throughJavaHeap(bytes: Uint8Array, copies = 1): Uint8Array {
+  if (!isIos && copies * bytes.length > JAVA_HEAP_BYTES)
+    throw nativeError('ERR_UNEXPECTED', 'OutOfMemoryError');
+  return bytes;
+}
+
+function intoJavaScript(bytes: Uint8Array, copies: number): Uint8Array {
+  phone.reads.push(bytes.length);
+  return throughJavaHeap(bytes, copies);
+}
+
 class Entry {
   constructor(protected location: string) {}
 
@@ -62,18 +76,36 @@ class FileSystemFile extends Entry {
   get size() {
     return statOf(this.path)?.size ?? null;
   }
+  get lastModified() {
+    return statOf(this.path)?.mtimeMs ?? null;
+  }
+  open() {
+    if (isContentUri(this.location)) throw nativeError('ERR_UNABLE_TO_READ_HANDLE', 'Illegal seek');
+    const descriptor = fs.openSync(this.path, 'r');
+    return {
+      size: this.size,
+      readBytes(length: number) {
+        const piece = new Uint8Array(Math.min(length, fs.fstatSync(descriptor).size));
+        return intoJavaScript(piece.subarray(0, fs.readSync(descriptor, piece)), 1);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
   create(options = {}) {
     this.prepare(options);
     fs.writeFileSync(this.path, '');
   }
-  write(content: string | Uint8Array) {
+  write(content: string | Uint8Array, { append = false } = {}) {
     if (typeof content === 'string') return writePath(this.path, new TextEncoder().encode(content));
+    if (isContentUri(this.location)) throughJavaHeap(content);
+    if (append) return fs.appendFileSync(this.path, content);
     // Android hands bytes to FileChannel.write once, and ignores how many it took.
     const isSilent = !isIos && !isContentUri(this.location);
     writePath(this.path, isSilent ? content.subarray(0, phone.freeBytes) : content);
   }
   bytesSync() {
-    return readPath(this.path).bytes;
+    // Kotlin gathers the stream in a buffer that doubles, and then copies that.
+    return intoJavaScript(readPath(this.path).bytes, 2);
   }
   async bytes() {
     return this.bytesSync();

@@ -1,7 +1,9 @@
+import { resetAppState } from './appState';
 import { formatDisk } from './disk';
 import { newPhone, phone } from './phone';
 import { closeDatabases } from './sqlite';
 
+export { moveApp } from './appState';
 export { filesIn, FOLDERS, leaveInCache, readFrom } from './disk';
 export { isIos, phone, samplePhoto } from './phone';
 
@@ -9,5 +11,6 @@ export { isIos, phone, samplePhoto } from './phone';
 export function resetPhone(): void {
   closeDatabases();
   formatDisk();
+  resetAppState();
   Object.assign(phone, newPhone());
 }

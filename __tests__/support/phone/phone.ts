@@ -28,6 +28,12 @@ export const newPhone = () => ({
   recognisedLines: [] as string[] | Promise<string[]>,
   /** A longer write fails half done. */
   freeBytes: 8e9,
+  /** How long the camera takes over a still. */
+  captureMs: 0,
+  /** How many submissions from now on the GPU drops. On iOS it also drops all while the app is away. */
+  droppedDrawings: 0,
+  /** Runs before each picture is drawn. */
+  onDraw: (_size: { width: number; height: number }) => {},
 
   // What the app has done. A test reads these.
   asked: new Set<'camera' | 'savingPhotos'>(),
@@ -35,6 +41,9 @@ export const newPhone = () => ({
   gallery: [] as NamedBytes[],
   clipboard: '',
   ticks: 0,
+  awakeFor: new Set<string>(),
+  /** The size of each file, or piece of one, that was read into JavaScript. */
+  reads: [] as number[],
   picturesDrawn: 0,
   settingsOpened: 0,
 });

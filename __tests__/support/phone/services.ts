@@ -36,3 +36,8 @@ export const ExpoClipboard = {
 
 const countTick = async () => void phone.ticks++;
 export const ExpoHaptics = { selectionAsync: countTick, performHapticsAsync: countTick };
+
+export const ExpoKeepAwake = {
+  activate: async (tag: string) => void phone.awakeFor.add(tag),
+  deactivate: async (tag: string) => void phone.awakeFor.delete(tag),
+};

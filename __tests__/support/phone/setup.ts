@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import * as assetRegistry from '@react-native/assets-registry/registry';
 import { Linking, NativeModules } from 'react-native';
 
+import { AppState } from './appState';
 import { ExpoCamera, NativeCamera } from './camera';
 import { formatDisk, removeDisk } from './disk';
 import { FileSystem } from './fileSystem';
@@ -14,6 +15,7 @@ import * as pickers from './pickers';
 import { ExpoTextExtractor, TextRecognition } from './recognisers';
 import * as services from './services';
 import { ActionSheetManager, ExpoMediaLibraryNext, ExpoSharing, RNShare, ShareModule } from './sharing';
+import { nativeSkia } from './skia';
 import { closeDatabases, ExpoSQLite } from './sqlite';
 
 // jest-expo's registry holds one made-up asset.
@@ -57,14 +59,19 @@ Object.assign(NativeModules, {
 jest.mocked(Linking.openSettings).mockImplementation(async () => void phone.settingsOpened++);
 keep({ 'react-native/Libraries/Linking/Linking': { __esModule: true, default: Linking } });
 
+keep({ 'react-native/Libraries/AppState/AppState': { __esModule: true, default: AppState } });
+
 jest.doMock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () => ({
   __esModule: true,
   default: NativePdfView,
 }));
 jest.doMock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => {} } }));
-jest.doMock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+// Under their own names, so that a test can count the views that make room for the keyboard.
+jest.doMock('react-native-keyboard-controller', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+  KeyboardAwareScrollView: 'KeyboardAwareScrollView',
+}));
 jest.doMock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -84,16 +91,7 @@ jest.doMock('expo-constants', () => {
   };
 });
 
-jest.doMock('@shopify/react-native-skia', () => {
-  const skia = jest.requireActual('@shopify/react-native-skia/lib/module/mock').Mock(globalThis.CanvasKit);
-  const { Data } = skia.Skia;
-  const fromBytes = Data.fromBytes.bind(Data);
-  // On phones this reads the whole buffer, whatever part of it the array covers.
-  Data.fromBytes = (bytes: Uint8Array) => fromBytes(new Uint8Array(bytes.buffer));
-  // The views draw nothing here, but the pictures meant for them are really recorded.
-  globalThis.SkiaViewApi = { setJsiProperty: (_view, _name, picture) => picture && phone.picturesDrawn++ };
-  return skia;
-});
+jest.doMock('@shopify/react-native-skia', nativeSkia);
 
 globalThis.fetch = async (url) => {
   throw new Error(`A release build has no network, and the app asked for ${url}`);

@@ -4,14 +4,24 @@ import { dirname, join } from 'node:path';
 import type BetterSqlite from 'better-sqlite3';
 
 import { FOLDERS } from './disk';
-import { nativeError } from './phone';
+import { isIos, nativeError } from './phone';
 
 declare const Sqlite: typeof BetterSqlite;
 
 const connections: BetterSqlite.Database[] = [];
 
 /** Ends every connection as a killed app would: an open transaction is lost. */
-export const closeDatabases = () => connections.splice(0).forEach((connection) => connection.close());
+export function closeDatabases(): void {
+  connections.splice(0).forEach((connection) => connection.close());
+  opens = 0;
+}
+
+let opens = 0;
+
+/** On Android every open of a path shares one native connection, and collecting any one object closes it. */
+export function collectGarbage(): void {
+  if (!isIos && opens > 1) connections.forEach((connection) => connection.close());
+}
 
 async function call<Result>(work: () => Result): Promise<Result> {
   try {
@@ -54,6 +64,7 @@ class NativeDatabase {
     // better-sqlite3 turns these on by itself, and expo-sqlite does not.
     this.connection.pragma('foreign_keys = OFF');
     connections.push(this.connection);
+    opens++;
   }
   initAsync = async () => {};
   isInTransactionAsync = async () => this.connection.inTransaction;

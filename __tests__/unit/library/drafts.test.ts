@@ -1,11 +1,11 @@
 import { memoryDevice } from '@/__tests__/support/memoryDevice';
 import { choices, draftOf, photo, pickedFile, restart } from '@/__tests__/support/nodeApp';
 import { graphics } from '@/lib/device/graphics';
-import { addPhotos, setAwaitsBack, setCaptureMode } from '@/lib/features/scan/capture';
+import { addCapture, addPhotos, setAwaitsBack, setCaptureMode } from '@/lib/features/scan/capture';
 import { MAX_PAGES } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
-import { draftPage, openDraft, startDraft } from '@/lib/features/scan/draftStore';
-import { detectCorners, editCrop, removePage } from '@/lib/features/scan/editing';
+import { closeDraft, draftPage, openDraft, startDraft } from '@/lib/features/scan/draftStore';
+import { confirmCrop, cropChoiceOf, detectCorners, editCrop, removePage } from '@/lib/features/scan/editing';
 import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
 import { saveScan } from '@/lib/features/scan/saveScan';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
@@ -23,7 +23,7 @@ async function resumeAfterRestart() {
 
 test('a capture is the first thing written, and its raw bytes do not stay', async () => {
   startDraft('scan');
-  await addPhotos([photo()]);
+  await addCapture(photo());
   expect(device.writes[0]).toMatch(/\.capture$/);
   expect([...device.files.keys()].filter((path) => path.endsWith('.capture'))).toEqual([]);
 });
@@ -57,6 +57,69 @@ test('the detector sets the corners of an untouched page, and never those of an 
   await Promise.all([detectCorners(edited), editCrop(edited, { corners: FULL_FRAME })]);
   expect(draftPage(untouched).crop.corners).toEqual(draftPage(edited).detection.corners);
   expect(draftPage(edited).crop.corners).toEqual(FULL_FRAME);
+});
+
+test('only moving the corners, or Full image, overrides a detector that has not answered yet', async () => {
+  startDraft('scan');
+  await addPhotos([photo(), photo(), photo(), photo(), photo()]);
+  const [waited, confirmed, rotated, undone, whole] = pageIds();
+  await detectCorners(waited);
+  await editCrop(rotated, { rotation: 90 });
+  const before = cropChoiceOf(draftPage(undone));
+  await editCrop(undone, { corners: FULL_FRAME });
+  await editCrop(undone, before);
+  await editCrop(whole, { corners: FULL_FRAME });
+  for (const id of pageIds()) await confirmCrop(id);
+
+  const { corners } = draftPage(waited).detection;
+  expect([confirmed, rotated, undone, whole].map((id) => draftPage(id).crop)).toMatchObject([
+    { corners },
+    { corners, rotation: 90 },
+    { corners },
+    { corners: FULL_FRAME },
+  ]);
+});
+
+test('unsaved scans are listed newest first, each with its own first page', async () => {
+  const drafts = [];
+  for (const pageCount of [1, 3, 2, 1]) drafts.unshift(await draftOf(pageCount));
+  await closeDraft();
+  // The order on disk says nothing, and looking at an old scan does not make it new.
+  device.files = new Map([...device.files].sort());
+  await resumeDraft(drafts[3]);
+  await closeDraft();
+  expect(await findUnsavedDrafts()).toMatchObject(
+    drafts.map(({ id, pages }) => ({ id, pageCount: pages.length, picturePath: pages[0].preview.path })),
+  );
+});
+
+test('after a kill at any write of a pick, each photo is either a page or named as missing, once', async () => {
+  const pick = () => addPhotos([photo(0), photo(1), photo(2)]);
+  startDraft('scan');
+  await pick();
+  // Before the first write there is nothing to know of the pick.
+  for (const at of [...device.writes.keys()].slice(1)) {
+    device = await restart(memoryDevice());
+    startDraft('scan');
+    device.fault = { kind: 'kill', at };
+    await pick();
+    const messages = await resumeAfterRestart();
+    const arrived = pageIds().map((id) => `photo ${parseInt(id, 10) - 1}.jpg`);
+    expect([...arrived, ...(messages.join().match(/photo \d\.jpg/g) ?? [])]).toEqual(
+      [0, 1, 2].map((index) => photo(index).name),
+    );
+    expect(messages.filter((message) => !message.includes('did not arrive'))).toEqual([]);
+    if (arrived.length > 0) expect(await resumeAfterRestart()).toEqual([]);
+  }
+});
+
+test('Cancel during a pick names the photos that it kept out', async () => {
+  const stop = new AbortController();
+  startDraft('scan');
+  const job = { signal: stop.signal, onProgress: (done) => done === 1 && stop.abort() };
+  expect(await addPhotos([photo(0), photo(1), photo(2)], job)).toEqual([
+    expect.stringContaining('did not arrive: “photo 1.jpg”, “photo 2.jpg”'),
+  ]);
 });
 
 test('a draft with a damaged manifest is rebuilt from its photos, in order', async () => {
@@ -107,4 +170,30 @@ test('saving holds one decoded photo at a time', async () => {
   await saveScan(choices(), {});
   watch.mockRestore();
   expect([most, alive.size]).toEqual([1, 0]);
+});
+
+describe.each([
+  new DOMException('The operation failed because it would exceed the quota.', 'QuotaExceededError'),
+  new Error('database or disk is full'),
+])('when space runs out in the middle of a write (%s)', (error) => {
+  test('Save says so, and the scan saves later', async () => {
+    await draftOf(1);
+    const isInDatabase = !(error instanceof DOMException);
+    Object.assign(device, { writes: [], fault: { at: isInDatabase ? 5 : 1, error } });
+    await expect(saveScan(choices(), {})).rejects.toThrow(/^Not enough storage/);
+    expect([...device.files.keys()].filter((path) => !path.startsWith('drafts'))).toEqual([]);
+    expect((await saveScan(choices(), {})).pageCount).toBe(1);
+  });
+
+  test('a pick names the photo that did not fit, and an edit says that it is not stored', async () => {
+    startDraft('scan');
+    device.fault = { at: 1, error };
+    expect(await addPhotos([photo(0), photo(1)])).toEqual([
+      expect.stringMatching(/^“photo 0.jpg” was not added. Not enough storage/),
+    ]);
+    Object.assign(device, { writes: [], fault: { at: 0, error } });
+    await expect(editCrop(pageIds()[0], { rotation: 90 })).rejects.toThrow(
+      /^Not enough storage.*not stored yet/,
+    );
+  });
 });

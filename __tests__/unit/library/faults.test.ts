@@ -1,10 +1,8 @@
 import { memoryDevice } from '@/__tests__/support/memoryDevice';
-import { choices, draftOf, photo, restart, scanOf } from '@/__tests__/support/nodeApp';
-import { compressDocument } from '@/lib/features/documents/compression';
+import { choices, compress, draftOf, protect, photo, restart, scanOf } from '@/__tests__/support/nodeApp';
 import { deleteDocument, moveDocument } from '@/lib/features/documents/documents';
-import { protectDocument, readPdf } from '@/lib/features/documents/protection';
 import { createFolder, deleteFolder } from '@/lib/features/organise/folders';
-import { addPhotos } from '@/lib/features/scan/capture';
+import { addCapture, addPhotos } from '@/lib/features/scan/capture';
 import { photoPath } from '@/lib/features/scan/draftFolder';
 import { openDraft } from '@/lib/features/scan/draftStore';
 import { editLook, movePage, removePage } from '@/lib/features/scan/editing';
@@ -51,20 +49,23 @@ async function filedScan() {
   return { outer, document: await scanOf(1, { folderId: inner.id }) };
 }
 
+async function scanWithCopy() {
+  const document = await scanOf(1);
+  return { document, copy: await compress(document, 'low', 'copy') };
+}
+
 const OPERATIONS = {
-  capture: [() => draftOf(1), () => addPhotos([photo(1)])],
+  capture: [() => draftOf(1), () => addCapture(photo(1))],
+  'add from the gallery': [() => draftOf(1), () => addPhotos([photo(1)])],
   'edit a page': [() => draftOf(2), ({ pages }) => editLook(pages[0].id, { filter: 'light' })],
   'reorder pages': [() => draftOf(2), ({ pages }) => movePage(pages[1].id, 0)],
   'delete a page': [() => draftOf(2), ({ pages }) => removePage(pages[0].id)],
   save: [() => draftOf(2), () => saveScan(choices(), {})],
   'save with a password': [() => draftOf(1), () => saveScan(choices({ password: 'abcd' }), {})],
   'save a card': [() => draftOf(2, 'card'), () => saveCard({ name: 'ID', type: 'id' }, {})],
-  'compress and replace': [
-    filedScan,
-    async ({ document }) =>
-      compressDocument({ document, pdf: await readPdf(document) }, 'low', 'replace', {}),
-  ],
-  protect: [filedScan, ({ document }) => protectDocument(document, 'abcd', {})],
+  'compress and replace': [filedScan, async ({ document }) => compress(document, 'low', 'replace')],
+  protect: [filedScan, ({ document }) => protect(document, 'abcd')],
+  'protect with a copy': [scanWithCopy, ({ document, copy }) => protect(document, 'abcd', [copy])],
   move: [filedScan, ({ document, outer }) => moveDocument(document, outer.id)],
   delete: [filedScan, ({ document }) => deleteDocument(document.id)],
   'delete a folder': [filedScan, ({ outer }) => deleteFolder(outer)],
@@ -95,9 +96,11 @@ test.each(Object.keys(OPERATIONS))(
     for (const at of writes.keys()) {
       for (const kind of ['failure', 'kill']) {
         const { hasThrown, state } = await run({ kind, at });
-        // What the user was told must be true. Capture reports through its list of problems instead.
+        // What the user was told must be true. A photo that is on disk is kept even after an error.
         const allowed =
-          kind === 'failure' && name !== 'capture' ? [hasThrown ? before : after] : [before, after];
+          kind === 'failure' && !/capture|gallery/.test(name)
+            ? [hasThrown ? before : after]
+            : [before, after];
         expect(allowed.map((each) => ({ kind, write: writes[at], ...each }))).toContainEqual({
           kind,
           write: writes[at],

@@ -1,12 +1,8 @@
-// The fixture is a library as the first release stored it. It never changes: every later release must open all of it.
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { memoryDevice } from '@/__tests__/support/memoryDevice';
 import { choices, restart } from '@/__tests__/support/nodeApp';
 import { readPageSizes, readText } from '@/__tests__/support/pdfReaders';
+import { deviceInFormat } from '@/__tests__/support/storedLibrary';
 import { browseDocuments } from '@/lib/features/documents/browsing';
-import { readPdf } from '@/lib/features/documents/protection';
+import { readPdf } from '@/lib/features/documents/reading';
 import { listNotes } from '@/lib/features/notes/notes';
 import { listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';
@@ -20,20 +16,13 @@ import { documentAsPdf, pdfOfImages } from '@/lib/features/sharing/outgoing';
 import { cardSides, listCards } from '@/lib/features/wallet/cards';
 import { query, readFile } from '@/lib/storage/library';
 
-const FIXTURE = join(__dirname, '../../fixtures/format-1');
-const files = readdirSync(join(FIXTURE, 'files'), { recursive: true })
-  .filter((path) => statSync(join(FIXTURE, 'files', path)).isFile())
-  .map((path) => [path, new Uint8Array(readFileSync(join(FIXTURE, 'files', path)))]);
-
 let device;
-beforeEach(async () => {
-  device = await restart(memoryDevice({ database: readFileSync(join(FIXTURE, 'flatleaf.db')), files }));
-});
+beforeEach(async () => (device = await restart(deviceInFormat(1))));
 
 const find = async (search) => (await browseDocuments({ folderId: null, categoryId: null, search }, 9))[0];
 
 test('opening it keeps every file, and its settings', () => {
-  expect(device.files.size).toBe(files.length);
+  expect(device.files.size).toBe(deviceInFormat(1).files.size);
   expect(useSettings.getState()).toMatchObject({
     defaultPageSize: 'Letter',
     torchDefault: true,
@@ -59,6 +48,28 @@ test('the protected PDF, the images, the card and the note open', async () => {
   expect(card).toMatchObject({ name: 'Driving', type: 'licence' });
   expect(readPageSizes(await pdfOfImages(card.name, cardSides(card), 'A4', {}).read())).toHaveLength(2);
   expect(await listNotes(9)).toMatchObject([{ title: 'Shopping', body: 'Tea\nRice' }]);
+});
+
+test('compressed copies are linked to their originals, and namesakes are not', async () => {
+  const old = deviceInFormat(1);
+  const [scan] = old.query("SELECT * FROM document WHERE name LIKE 'Lease%'");
+  const rows = {
+    copy: { name: `${scan.name} (2)` },
+    copyOfCopy: { name: `${scan.name} (2) (2)` },
+    added: { name: 'Bill', kind: 'import' },
+    namesake: { name: 'Bill (2)', kind: 'import' },
+    addedCopy: { name: 'Bill (3)', kind: 'import', quality: 'low' },
+  };
+  for (const [id, changes] of Object.entries(rows)) {
+    const row = Object.values({ ...scan, quality: 'high', ...changes, id });
+    await old.start().sql.runAsync(`INSERT INTO document VALUES (${row.map(() => '?')})`, row);
+  }
+  await restart(old);
+  expect(old.query('SELECT id, originalId FROM document WHERE originalId NOT NULL ORDER BY id')).toEqual([
+    { id: 'addedCopy', originalId: 'added' },
+    { id: 'copy', originalId: scan.id },
+    { id: 'copyOfCopy', originalId: scan.id },
+  ]);
 });
 
 test('the Shared list opens', async () => {

@@ -1,9 +1,7 @@
 import { memoryDevice } from '@/__tests__/support/memoryDevice';
-import { choices, draftOf, restart, scanOf } from '@/__tests__/support/nodeApp';
+import { choices, compress, draftOf, protect, restart, scanOf } from '@/__tests__/support/nodeApp';
 import { browseDocuments } from '@/lib/features/documents/browsing';
-import { compressDocument } from '@/lib/features/documents/compression';
 import { deleteDocument, moveDocument, renameDocument } from '@/lib/features/documents/documents';
-import { protectDocument, readPdf } from '@/lib/features/documents/protection';
 import { saveCategory } from '@/lib/features/organise/categories';
 import { createFolder, deleteFolder, moveFolder } from '@/lib/features/organise/folders';
 import { saveScan } from '@/lib/features/scan/saveScan';
@@ -75,13 +73,13 @@ test('loose shared text is kept until its entry is removed', async () => {
 
 test('a compressed copy owns its files', async () => {
   const document = await scanOf(1);
-  const copy = await compressDocument({ document, pdf: await readPdf(document) }, 'low', 'copy', {});
+  const copy = await compress(document, 'low', 'copy');
   await deleteDocument(document.id);
   expect([...device.files.keys()].sort()).toEqual([copy.filePath, copy.thumbnailPath].sort());
 });
 
 test('after Protect, neither the password nor the header is anywhere in storage', async () => {
-  await protectDocument(await scanOf(2, { header: 'Secret header' }), 'sesame-1234', {});
+  await protect(await scanOf(2, { header: 'Secret header' }), 'sesame-1234');
   expect(device.files.size).toBe(1);
   expect(Buffer.concat([device.dump(), ...device.files.values()]).toString('latin1')).not.toMatch(
     /Secret header|sesame/,
@@ -120,4 +118,8 @@ test('migrations run once each, a failed one changes nothing, and a newer format
   await migrate(sql, steps);
   expect(empty.query('SELECT x FROM a')).toEqual([{ x: 1 }]);
   await expect(migrate(sql, steps.slice(0, 1))).rejects.toThrow('newer version');
+});
+
+test('a scan saves although the category chosen for it has been deleted since', async () => {
+  expect(await scanOf(1, { categoryId: 'gone' })).toMatchObject({ categoryId: null });
 });

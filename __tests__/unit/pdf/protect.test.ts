@@ -1,3 +1,5 @@
+import { PDFDocument, PDFName } from 'pdf-lib';
+
 import {
   checkStructure,
   describeEncryption,
@@ -57,3 +59,17 @@ test('an added PDF is told apart as locked, open, damaged or too large', async (
   await expect(inspectPdf(plain.slice(0, 9000), 'cut.pdf')).rejects.toThrow('cut.pdf');
   expect(() => refuseOversizedPdf('big.pdf', 100 * 2 ** 20 + 1)).toThrow('100 MB');
 });
+
+test.each([65_535, 65_536, 65_537, 131_072, 131_088])(
+  'a stream of %i bytes is whole after it is encrypted in slices',
+  async (length) => {
+    const data = Uint8Array.from({ length }, (_, index) => (index * 31) % 251);
+    const document = await PDFDocument.load(plain);
+    const stream = document.context.register(document.context.stream(data, { Filter: 'DCTDecode' }));
+    document.catalog.set(PDFName.of('Sample'), stream);
+    const pdf = await protectPdf(await document.save(), 'abcd');
+    expect(
+      Buffer.from(rewriteWithQpdf(pdf, '--password=abcd', '--decrypt')).includes(Buffer.from(data)),
+    ).toBe(true);
+  },
+);
