@@ -12,7 +12,11 @@ const appRuntime = {
   allowTypeImports: true,
   message: 'This code also runs in Node: pass Skia and device services in.',
 };
-const rawText = { name: 'react-native', importNames: ['Text'], message: 'Use @/components/Label.' };
+const rawText = {
+  name: 'react-native',
+  importNames: ['Text'],
+  message: 'Use @/components/ui/content/Label.',
+};
 const restrict = (files, patterns, paths = []) => ({
   files,
   rules: {
@@ -34,7 +38,7 @@ module.exports = defineConfig([
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrict(['components/**/*.{ts,tsx}'], [layersAbove('components')], [rawText]),
-  restrict(['components/Label.tsx'], [layersAbove('components')]),
+  restrict(['components/ui/content/Label.tsx'], [layersAbove('components')]),
   restrict(['hooks/**/*.ts'], [layersAbove('hooks')]),
   restrict(['lib/**/*.ts'], [layersAbove()]),
   restrict(['lib/features/**/*.ts'], [layersAbove('lib/features')]),

@@ -1,2 +1,2 @@
-import '@/lib/device/polyfills';
+import './lib/device/runtime/polyfills';
 import 'expo-router/entry';

@@ -111,7 +111,7 @@ test('checks 3 and 4: page 3 dragged to the front is first, and the header tops 
 });
 
 test('check 10: a page is scanned and saved in flight mode', async ({ page, context }) => {
-  await page.waitForResponse(/pdfTools/).then((response) => response.finished());
+  await page.waitForResponse(/pdfAndHtml/).then((response) => response.finished());
   await context.setOffline(true);
   await tap(page, 'Scan', 'Take photo');
   await confirmCrop(page);

@@ -2,8 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { detectPage } from '@/lib/imaging/detect/detector';
-import { disposing } from '@/lib/imaging/disposal';
-import { openPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
+import { disposing } from '@/lib/imaging/drawing/disposal';
+import { openPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { runCommand } from '@/scripts/support/command';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 

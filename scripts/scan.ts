@@ -5,14 +5,14 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { detectPage } from '@/lib/imaging/detect/detector';
-import { disposing } from '@/lib/imaging/disposal';
+import { disposing } from '@/lib/imaging/drawing/disposal';
 import { FILTERS } from '@/lib/imaging/edits';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { openPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
-import { openPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
+import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
 import { JPEG_QUALITY, PAGE_SIZES, QUALITIES } from '@/lib/pdf/options';
 import { headerRule, passwordRule } from '@/lib/pdf/rules';
-import { buildScanPdf } from '@/lib/pdf/scanPdf';
 import { runCommand } from '@/scripts/support/command';
 import { nodeFonts } from '@/scripts/support/nodeFonts';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -88,6 +88,7 @@ runCommand(async () => {
     header: request.header || null,
   };
   let pdf = await buildScanPdf(scanPages(request), options, nodeFonts);
-  if (request.password) pdf = await (await import('@/lib/pdf/protect')).protectPdf(pdf, request.password);
+  if (request.password)
+    pdf = await (await import('@/lib/pdf/edit/protect')).protectPdf(pdf, request.password);
   await writeOutput(request.out, pdf);
 });

@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { buildTextPdf } from '@/lib/pdf/textPdf';
+import { buildTextPdf } from '@/lib/pdf/text/textPdf';
 import { contentOf } from '@/lib/text/content';
 import { readImportedFile } from '@/lib/text/importFile';
 import { refuseUnsupportedText } from '@/lib/text/importRules';

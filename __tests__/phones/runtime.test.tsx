@@ -11,7 +11,7 @@ it("runs on a phone's globals, not Node's", () => {
 });
 
 it('loads code on demand and draws real pixels', async () => {
-  const { graphics } = await import('@/lib/device/graphics');
+  const { graphics } = await import('@/lib/device/graphics/graphics');
   const { skia } = graphics;
   const drawn = graphics.render({ width: 1, height: 1 }, (canvas) => canvas.drawColor(skia.Color('#1D4ED8')));
   const pixel = drawn.readPixels(0, 0, { width: 1, height: 1, colorType: 4, alphaType: 3 });

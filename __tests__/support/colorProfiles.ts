@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import { joinWithoutMetadata, splitJpeg } from '@/lib/imaging/jpegSegments';
+import { joinWithoutMetadata, splitJpeg } from '@/lib/imaging/import/jpegSegments';
 
 /** The XYZ of red, green and blue under D50, as each standard gives them. */
 export const PRIMARIES = {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import '@/__tests__/support/nodeDevice';
 
-import { graphics } from '@/lib/device/graphics';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { compressDocument } from '@/lib/features/documents/compression';
 import { defaultChoices } from '@/lib/features/documents/exportChoices';
 import { protectDocument } from '@/lib/features/documents/protection';
@@ -14,7 +14,7 @@ import { addPhotos } from '@/lib/features/scan/capture';
 import { closeDraft, openDraft, startDraft } from '@/lib/features/scan/draftStore';
 import { confirmCrop } from '@/lib/features/scan/editing';
 import { saveScan } from '@/lib/features/scan/saveScan';
-import { reencodeJpeg } from '@/lib/imaging/jpeg';
+import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 const photos = [];

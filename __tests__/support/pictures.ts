@@ -1,11 +1,11 @@
 // Small pictures made from a function of x and y, and ways to look at the pixels that come back.
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { decodeImage } from '@/lib/imaging/decode';
-import { disposing } from '@/lib/imaging/disposal';
+import { disposing } from '@/lib/imaging/drawing/disposal';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { imageFromPixels, readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
 import type { Size } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
-import { imageFromPixels, readPixels, type Pixels } from '@/lib/imaging/pixels';
+import { decodeImage } from '@/lib/imaging/import/decode';
 
 /** `colourOf` gives a grey level, or red, green, blue and perhaps alpha. */
 export function paintPicture(

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { buildScanPdf } from '@/lib/pdf/scanPdf';
-import { buildTextPdf } from '@/lib/pdf/textPdf';
+import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
+import { buildTextPdf } from '@/lib/pdf/text/textPdf';
 import { contentOf } from '@/lib/text/content';
 import { readImportedFile } from '@/lib/text/importFile';
 import { nodeFonts } from '@/scripts/support/nodeFonts';

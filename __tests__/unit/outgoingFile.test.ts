@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { safeFileName, textFile } from '@/lib/device/outgoingFile';
+import { safeFileName, textFile } from '@/lib/device/outgoing/outgoingFile';
 
 describe('safeFileName', () => {
   it.each([

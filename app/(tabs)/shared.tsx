@@ -1,1 +1,1 @@
-export { SharedScreen as default } from '@/components/shared/SharedScreen';
+export { SharedScreen as default } from '@/components/sharing/SharedScreen';

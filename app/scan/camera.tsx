@@ -1,1 +1,1 @@
-export { CameraScreen as default } from '@/components/camera/CameraScreen';
+export { CameraScreen as default } from '@/components/scan/camera/CameraScreen';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { CropScreen } from '@/components/crop/CropScreen';
+import { CropScreen } from '@/components/scan/crop/CropScreen';
 import type { Origin } from '@/components/scan/scanFlow';
 
 export default function CropRoute() {

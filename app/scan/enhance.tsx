@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EnhanceScreen } from '@/components/enhance/EnhanceScreen';
+import { EnhanceScreen } from '@/components/scan/enhance/EnhanceScreen';
 import type { Origin } from '@/components/scan/scanFlow';
 
 export default function EnhanceRoute() {

@@ -1,1 +1,1 @@
-export { PagesScreen as default } from '@/components/pages/PagesScreen';
+export { PagesScreen as default } from '@/components/scan/pages/PagesScreen';

@@ -1,6 +1,6 @@
-import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Row';
-import type { Action } from '@/components/Tappable';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Row } from '@/components/ui/content/Row';
+import type { Action } from '@/components/ui/controls/Tappable';
 import { say } from '@/lib/i18n';
 import { formatDate, formatDetails, formatPageCount, formatSize } from '@/lib/i18n/format';
 import type { Category, Document } from '@/lib/storage/records';

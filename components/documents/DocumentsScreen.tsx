@@ -2,12 +2,12 @@ import { router, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chips } from '@/components/Chips';
-import { EmptyState } from '@/components/EmptyState';
-import { ItemList } from '@/components/ItemList';
 import { FolderRow } from '@/components/organise/FolderRow';
-import { TabFrame } from '@/components/TabFrame';
-import { TextField } from '@/components/TextField';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { Chips } from '@/components/ui/controls/Chips';
+import { TextField } from '@/components/ui/controls/TextField';
+import { ItemList } from '@/components/ui/frames/ItemList';
+import { TabFrame } from '@/components/ui/frames/TabFrame';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSystemBack } from '@/hooks/useSystemBack';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { Label } from '@/components/Label';
-import { Tappable } from '@/components/Tappable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Label } from '@/components/ui/content/Label';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Tappable } from '@/components/ui/controls/Tappable';
 import { usePalette } from '@/hooks/usePalette';
 import { browseFolder } from '@/lib/features/documents/browsing';
 import { say } from '@/lib/i18n';

@@ -1,7 +1,7 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { showMenu } from '@/components/overlays/choose';
 import { useTools } from '@/components/tools/tools';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { showMenu } from '@/components/ui/overlays/choose';
 import { useBrowsing } from '@/lib/features/documents/browsing';
 import { say } from '@/lib/i18n';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StoredImage } from '@/components/StoredImage';
+import { StoredImage } from '@/components/ui/content/StoredImage';
 import { usePalette } from '@/hooks/usePalette';
 
 interface RowPictureProps {

@@ -1,5 +1,5 @@
-import { Button } from '@/components/Button';
 import { beginCapture } from '@/components/scan/scanFlow';
+import { Button } from '@/components/ui/controls/Button';
 import { say } from '@/lib/i18n';
 
 export function ScanButton() {

@@ -1,7 +1,7 @@
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Row';
-import type { Action } from '@/components/Tappable';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Row } from '@/components/ui/content/Row';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import type { Action } from '@/components/ui/controls/Tappable';
 import { say } from '@/lib/i18n';
 import { ACCENTS } from '@/lib/theme/colors';
 

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 
-import { Button } from '@/components/Button';
-import { ask } from '@/components/overlays/ask';
-import { Dialog } from '@/components/overlays/Dialog';
-import { present } from '@/components/overlays/present';
 import { resume } from '@/components/scan/scanFlow';
-import type { Action } from '@/components/Tappable';
+import { Button } from '@/components/ui/controls/Button';
+import type { Action } from '@/components/ui/controls/Tappable';
+import { ask } from '@/components/ui/overlays/ask';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { present } from '@/components/ui/overlays/present';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { attempt } from '@/lib/features/feedback/notices';
 import { discardDraft } from '@/lib/features/scan/draftStore';

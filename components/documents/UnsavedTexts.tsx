@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { confirmRisk } from '@/components/overlays/ask';
+import { confirmRisk } from '@/components/ui/overlays/ask';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { excerptOf } from '@/lib/features/names';
 import { discardText, listUnsavedTexts, reopenText } from '@/lib/features/ocr/unsavedText';

@@ -1,5 +1,5 @@
-import { askText } from '@/components/overlays/askText';
-import { PASSWORD_INPUT } from '@/components/TextField';
+import { PASSWORD_INPUT } from '@/components/ui/controls/TextField';
+import { askText } from '@/components/ui/overlays/askText';
 import { Cancelled } from '@/lib/errors';
 import { checkPassword } from '@/lib/features/documents/reading';
 import { runTask } from '@/lib/features/feedback/tasks';

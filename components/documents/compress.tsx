@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ChipsField } from '@/components/Chips';
-import { Label } from '@/components/Label';
-import { present } from '@/components/overlays/present';
-import { Sheet } from '@/components/overlays/Sheet';
-import { useSizeEstimate } from '@/hooks/useSizeEstimate';
+import { Banner } from '@/components/ui/content/Banner';
+import { Card } from '@/components/ui/content/Card';
+import { Label } from '@/components/ui/content/Label';
+import { Button } from '@/components/ui/controls/Button';
+import { ChipsField } from '@/components/ui/controls/Chips';
+import { present } from '@/components/ui/overlays/present';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { Cancelled, describeError } from '@/lib/errors';
 import {
   COMPRESS_TARGETS,
@@ -25,6 +24,7 @@ import { COMPRESSION_DPI } from '@/lib/pdf/rules';
 import type { Document } from '@/lib/storage/records';
 
 import { askPassword } from './askPassword';
+import { useSizeEstimate } from './useSizeEstimate';
 
 const LEVEL_CHOICES = QUALITIES.map((value) => ({ value, label: say(`compress.level.${value}`) }));
 const TARGET_CHOICES = COMPRESS_TARGETS.map((value) => ({ value, label: say(`compress.target.${value}`) }));

@@ -1,9 +1,9 @@
-import type { NamedAction } from '@/components/ActionBar';
 import { chooseCategory, chooseFolder } from '@/components/organise/choosers';
-import { confirmRisk } from '@/components/overlays/ask';
-import { askName } from '@/components/overlays/askText';
-import { showMenu } from '@/components/overlays/choose';
-import { saveImagesToDevice, savePdfToDevice } from '@/lib/device/saveToDevice';
+import type { NamedAction } from '@/components/ui/controls/ActionBar';
+import { confirmRisk } from '@/components/ui/overlays/ask';
+import { askName } from '@/components/ui/overlays/askText';
+import { showMenu } from '@/components/ui/overlays/choose';
+import { saveImagesToDevice, savePdfToDevice } from '@/lib/device/outgoing/saveToDevice';
 import {
   changeDocument,
   deleteDocument,

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { FormText } from '@/components/FormText';
-import { Dialog } from '@/components/overlays/Dialog';
-import { present, type Close } from '@/components/overlays/present';
-import { SwitchRow } from '@/components/SwitchRow';
-import { PASSWORD_INPUT } from '@/components/TextField';
+import { Banner } from '@/components/ui/content/Banner';
+import { Card } from '@/components/ui/content/Card';
+import { Button } from '@/components/ui/controls/Button';
+import { FormText } from '@/components/ui/controls/FormText';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { PASSWORD_INPUT } from '@/components/ui/controls/TextField';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { present, type Close } from '@/components/ui/overlays/present';
 import { newPasswordRule } from '@/lib/features/documents/exportChoices';
 import {
   findReadableElsewhere,

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ChipsField } from '@/components/Chips';
-import { FormText } from '@/components/FormText';
-import { confirmRisk } from '@/components/overlays/ask';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScrollBody } from '@/components/ScrollBody';
-import { PASSWORD_INPUT } from '@/components/TextField';
+import { Banner } from '@/components/ui/content/Banner';
+import { Button } from '@/components/ui/controls/Button';
+import { ChipsField } from '@/components/ui/controls/Chips';
+import { FormText } from '@/components/ui/controls/FormText';
+import { PASSWORD_INPUT } from '@/components/ui/controls/TextField';
+import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
+import { ScrollBody } from '@/components/ui/frames/ScrollBody';
+import { confirmRisk } from '@/components/ui/overlays/ask';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { browseFolder } from '@/lib/features/documents/browsing';
 import { exportRule, whyUnprotected, type ExportChoices } from '@/lib/features/documents/exportChoices';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Label } from '@/components/Label';
 import { chooseCategory, chooseFolder } from '@/components/organise/choosers';
-import { Tappable, type Action } from '@/components/Tappable';
+import { Card } from '@/components/ui/content/Card';
+import { Icon } from '@/components/ui/content/Icon';
+import { Label } from '@/components/ui/content/Label';
+import { Tappable, type Action } from '@/components/ui/controls/Tappable';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';

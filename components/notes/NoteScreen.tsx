@@ -1,21 +1,22 @@
 import { useCallback } from 'react';
 
-import { ActionBar } from '@/components/ActionBar';
-import { Button } from '@/components/Button';
-import { EditorFrame } from '@/components/EditorFrame';
 import { exportText } from '@/components/export/TextExportScreen';
-import { confirmRisk } from '@/components/overlays/ask';
-import { goBack } from '@/components/ScreenFrame';
-import { TextField } from '@/components/TextField';
+import { ActionBar } from '@/components/ui/controls/ActionBar';
+import { Button } from '@/components/ui/controls/Button';
+import { TextField } from '@/components/ui/controls/TextField';
+import { EditorFrame } from '@/components/ui/frames/EditorFrame';
+import { goBack } from '@/components/ui/frames/ScreenFrame';
+import { confirmRisk } from '@/components/ui/overlays/ask';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLibraryData } from '@/hooks/useLibraryData';
-import { useNoteText } from '@/hooks/useNoteText';
 import { describeError } from '@/lib/errors';
 import { notify } from '@/lib/features/feedback/notices';
 import { deleteNote, getNote, noteTitle, type NoteText } from '@/lib/features/notes/notes';
 import { shareNote } from '@/lib/features/sharing/sharing';
 import { say } from '@/lib/i18n';
 import { ACCENTS } from '@/lib/theme/colors';
+
+import { useNoteText } from './useNoteText';
 
 const BLANK: NoteText = { title: '', body: '' };
 

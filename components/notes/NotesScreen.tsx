@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { IconTile } from '@/components/IconTile';
-import { ItemList } from '@/components/ItemList';
-import { Row } from '@/components/Row';
-import { ScreenFrame } from '@/components/ScreenFrame';
 import { TOOLS } from '@/components/tools/tools';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Row } from '@/components/ui/content/Row';
+import { Button } from '@/components/ui/controls/Button';
+import { ItemList } from '@/components/ui/frames/ItemList';
+import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { usePagedList } from '@/hooks/usePagedList';
-import { newId } from '@/lib/device/ids';
+import { newId } from '@/lib/device/runtime/ids';
 import { excerptOf } from '@/lib/features/names';
 import { listNotes, noteTitle } from '@/lib/features/notes/notes';
 import { say } from '@/lib/i18n';

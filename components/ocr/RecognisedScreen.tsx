@@ -1,15 +1,15 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { ActionBar } from '@/components/ActionBar';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { EditorFrame } from '@/components/EditorFrame';
 import { exportText } from '@/components/export/TextExportScreen';
-import { ask } from '@/components/overlays/ask';
-import { TextField } from '@/components/TextField';
+import { Banner } from '@/components/ui/content/Banner';
+import { ActionBar } from '@/components/ui/controls/ActionBar';
+import { Button } from '@/components/ui/controls/Button';
+import { TextField } from '@/components/ui/controls/TextField';
+import { EditorFrame } from '@/components/ui/frames/EditorFrame';
+import { ask } from '@/components/ui/overlays/ask';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { copyText } from '@/lib/device/clipboard';
+import { copyText } from '@/lib/device/outgoing/clipboard';
 import { attempt, notify } from '@/lib/features/feedback/notices';
 import { addNote } from '@/lib/features/notes/notes';
 import {

@@ -1,9 +1,9 @@
-import { IconTile } from '@/components/IconTile';
-import { confirmRisk } from '@/components/overlays/ask';
-import { askName } from '@/components/overlays/askText';
-import { showMenu } from '@/components/overlays/choose';
-import { Row } from '@/components/Row';
-import type { Action } from '@/components/Tappable';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Row } from '@/components/ui/content/Row';
+import type { Action } from '@/components/ui/controls/Tappable';
+import { confirmRisk } from '@/components/ui/overlays/ask';
+import { askName } from '@/components/ui/overlays/askText';
+import { showMenu } from '@/components/ui/overlays/choose';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import {

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { IconTile } from '@/components/IconTile';
-import { confirmRisk } from '@/components/overlays/ask';
-import { Row } from '@/components/Row';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Section } from '@/components/Section';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Row } from '@/components/ui/content/Row';
+import { Section } from '@/components/ui/content/Section';
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
+import { ScrollBody } from '@/components/ui/frames/ScrollBody';
+import { confirmRisk } from '@/components/ui/overlays/ask';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { deleteCategory, listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { ChipsField } from '@/components/Chips';
-import { TextDialog } from '@/components/overlays/askText';
-import { present, type Close } from '@/components/overlays/present';
+import { ChipsField } from '@/components/ui/controls/Chips';
+import { TextDialog } from '@/components/ui/overlays/askText';
+import { present, type Close } from '@/components/ui/overlays/present';
 import { saveCategory } from '@/lib/features/organise/categories';
 import { say } from '@/lib/i18n';
 import type { Category } from '@/lib/storage/records';

@@ -1,4 +1,4 @@
-import { choose } from '@/components/overlays/choose';
+import { choose } from '@/components/ui/overlays/choose';
 import { listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';
 import { folderAndBelow, nestFolders } from '@/lib/features/organise/folderTree';

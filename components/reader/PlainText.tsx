@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Label } from '@/components/Label';
+import { Label } from '@/components/ui/content/Label';
 import { piecesOf } from '@/lib/text/pieces';
 import { GUTTER } from '@/lib/theme/metrics';
 

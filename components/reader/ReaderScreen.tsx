@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 
-import { ButtonRow } from '@/components/ButtonRow';
-import { EmptyState } from '@/components/EmptyState';
 import { exportText } from '@/components/export/TextExportScreen';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { ButtonRow } from '@/components/ui/controls/ButtonRow';
+import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { saveFileAsNote, useReading } from '@/lib/features/text/reading';

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 
-import { ScreenFrame, type ScreenFrameProps } from '@/components/ScreenFrame';
-import type { Action } from '@/components/Tappable';
+import type { Action } from '@/components/ui/controls/Tappable';
+import { ScreenFrame, type ScreenFrameProps } from '@/components/ui/frames/ScreenFrame';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { attempt } from '@/lib/features/feedback/notices';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { ask } from '@/components/overlays/ask';
-import type { PickedFile } from '@/lib/device/pickedFile';
+import { ask } from '@/components/ui/overlays/ask';
+import type { PickedFile } from '@/lib/device/files/pickedFile';
 import { useBrowsing } from '@/lib/features/documents/browsing';
 import { reportProblems } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';

@@ -1,18 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
-import { ChipsField } from '@/components/Chips';
 import { PAGE_SIZE_CHOICES, QUALITY_CHOICES } from '@/components/export/choices';
-import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Section } from '@/components/Section';
+import { Banner } from '@/components/ui/content/Banner';
+import { Card } from '@/components/ui/content/Card';
+import { Section } from '@/components/ui/content/Section';
+import { ChipsField } from '@/components/ui/controls/Chips';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
+import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
+import { ScrollBody } from '@/components/ui/frames/ScrollBody';
 import { changeSettings, useSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { ACCENTS } from '@/lib/theme/colors';
 import { GUTTER } from '@/lib/theme/metrics';
-
-import { SwitchRow } from '@/components/SwitchRow';
 
 export function SettingsScreen() {
   const settings = useSettings();

@@ -5,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { EmptyState } from '@/components/EmptyState';
-import { ICON_FONT } from '@/components/Icon';
-import { OverlayHost } from '@/components/overlays/OverlayHost';
-import { SystemThemed } from '@/components/Themed';
-import { useLaunch } from '@/hooks/useLaunch';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { ICON_FONT } from '@/components/ui/content/Icon';
+import { SystemThemed } from '@/components/ui/frames/Themed';
+import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { WIDEST_SCREEN } from '@/lib/theme/metrics';
 import { FONTS } from '@/lib/theme/type';
 
 import { Failure, ScreenFailure } from './Failure';
+import { useLaunch } from './useLaunch';
 
 void SplashScreen.preventAutoHideAsync();
 

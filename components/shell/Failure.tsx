@@ -1,9 +1,9 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScrollBody } from '@/components/ScrollBody';
-import type { Action } from '@/components/Tappable';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import type { Action } from '@/components/ui/controls/Tappable';
+import { ScrollBody } from '@/components/ui/frames/ScrollBody';
 import { describeError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 

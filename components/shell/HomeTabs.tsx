@@ -2,9 +2,9 @@ import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/Icon';
-import { Label } from '@/components/Label';
-import { Tappable } from '@/components/Tappable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Label } from '@/components/ui/content/Label';
+import { Tappable } from '@/components/ui/controls/Tappable';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 

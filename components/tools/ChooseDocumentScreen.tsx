@@ -1,9 +1,9 @@
 import { compress } from '@/components/documents/compress';
 import { DocumentRow } from '@/components/documents/DocumentRow';
 import { protect } from '@/components/documents/protect';
-import { EmptyState } from '@/components/EmptyState';
-import { ItemList } from '@/components/ItemList';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { ItemList } from '@/components/ui/frames/ItemList';
+import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { usePagedList } from '@/hooks/usePagedList';
 import { listPdfs, listUnprotectedPdfs } from '@/lib/features/documents/browsing';
 import { say } from '@/lib/i18n';

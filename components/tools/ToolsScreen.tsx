@@ -1,8 +1,8 @@
-import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Row';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Section } from '@/components/Section';
-import { TabFrame } from '@/components/TabFrame';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Row } from '@/components/ui/content/Row';
+import { Section } from '@/components/ui/content/Section';
+import { ScrollBody } from '@/components/ui/frames/ScrollBody';
+import { TabFrame } from '@/components/ui/frames/TabFrame';
 import { say } from '@/lib/i18n';
 
 import { useTools } from './tools';

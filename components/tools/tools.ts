@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import type { NamedAction } from '@/components/ActionBar';
 import { beginCapture, beginWithPhotos } from '@/components/scan/scanFlow';
-import type { PickedFile, PickedKind } from '@/lib/device/pickedFile';
-import { pickFile } from '@/lib/device/pickers';
+import type { NamedAction } from '@/components/ui/controls/ActionBar';
+import type { PickedFile, PickedKind } from '@/lib/device/files/pickedFile';
+import { pickFile } from '@/lib/device/files/pickers';
 import { addPdf } from '@/lib/features/documents/addPdf';
 import { browseFolder, useBrowsing } from '@/lib/features/documents/browsing';
 import { notify } from '@/lib/features/feedback/notices';

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { StoredImage } from '@/components/StoredImage';
+import { StoredImage } from '@/components/ui/content/StoredImage';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { usePalette } from '@/hooks/usePalette';
 import { pageImagePaths } from '@/lib/features/documents/documents';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ScrollBody } from '@/components/ScrollBody';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { Button } from '@/components/ui/controls/Button';
+import { ScrollBody } from '@/components/ui/frames/ScrollBody';
 import { useFileUri } from '@/hooks/useFileUri';
 import { changeDocument } from '@/lib/features/documents/documents';
 import { attempt } from '@/lib/features/feedback/notices';

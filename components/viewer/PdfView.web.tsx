@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type CSSProperties } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
-import { openWithPdfJs } from '@/lib/device/pdfjs';
+import { openWithPdfJs } from '@/lib/device/pdf/pdfjs';
 import { say } from '@/lib/i18n';
 
 import { PdfSheet } from './PdfSheet';

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { ActionBar } from '@/components/ActionBar';
-import { Button } from '@/components/Button';
 import { askPassword } from '@/components/documents/askPassword';
 import { compress } from '@/components/documents/compress';
 import { documentActions, share } from '@/components/documents/documentActions';
 import { protect } from '@/components/documents/protect';
-import { Gone } from '@/components/Gone';
-import { IconButton } from '@/components/IconButton';
-import { choose, showMenu } from '@/components/overlays/choose';
-import { goBack, ScreenFrame } from '@/components/ScreenFrame';
+import { ActionBar } from '@/components/ui/controls/ActionBar';
+import { Button } from '@/components/ui/controls/Button';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { Gone } from '@/components/ui/frames/Gone';
+import { goBack, ScreenFrame } from '@/components/ui/frames/ScreenFrame';
+import { choose, showMenu } from '@/components/ui/overlays/choose';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { getDocument } from '@/lib/features/documents/documents';
 import { runTask } from '@/lib/features/feedback/tasks';

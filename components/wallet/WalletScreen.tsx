@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { IconTile } from '@/components/IconTile';
-import { Label } from '@/components/Label';
 import { beginCapture } from '@/components/scan/scanFlow';
-import { ScrollBody } from '@/components/ScrollBody';
-import { TabFrame } from '@/components/TabFrame';
-import { Tappable } from '@/components/Tappable';
+import { Card } from '@/components/ui/content/Card';
+import { EmptyState } from '@/components/ui/content/EmptyState';
+import { IconTile } from '@/components/ui/content/IconTile';
+import { Label } from '@/components/ui/content/Label';
+import { Button } from '@/components/ui/controls/Button';
+import { Tappable } from '@/components/ui/controls/Tappable';
+import { ScrollBody } from '@/components/ui/frames/ScrollBody';
+import { TabFrame } from '@/components/ui/frames/TabFrame';
 import { useLibraryData } from '@/hooks/useLibraryData';
 import { listCards } from '@/lib/features/wallet/cards';
 import { say } from '@/lib/i18n';

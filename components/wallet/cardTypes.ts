@@ -1,4 +1,4 @@
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/ui/content/Icon';
 import { say } from '@/lib/i18n';
 import type { WalletCard } from '@/lib/storage/records';
 

@@ -1,5 +1,5 @@
 import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
-import { reencodeJpeg } from '@/lib/imaging/jpeg';
+import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 /** A scan of the sample photos at a very high quality, with pages added until it passes `bytes`. */

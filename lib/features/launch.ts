@@ -1,10 +1,10 @@
-import { clearCacheCopies } from '@/lib/device/cache';
-import { fetchAhead } from '@/lib/device/fetchAhead';
+import { clearCacheCopies } from '@/lib/device/files/cache';
+import { fetchAhead } from '@/lib/device/runtime/fetchAhead';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import type { Storage } from '@/lib/storage/deviceStorage';
 import { openLibrary } from '@/lib/storage/library';
 import { sweepLeftovers } from '@/lib/storage/sweep';
 
-import { loadPdfTools } from './documents/loadPdfTools';
 import { loadSettings } from './settings/settings';
 
 export async function launch(storage: Storage): Promise<void> {
@@ -12,5 +12,5 @@ export async function launch(storage: Storage): Promise<void> {
   await loadSettings();
   // The first screen does not wait for tidying, and whatever fails is tried again at the next launch.
   void Promise.allSettled([sweepLeftovers(), clearCacheCopies()]);
-  fetchAhead(loadPdfTools);
+  fetchAhead(loadPdfAndHtml);
 }

@@ -1,12 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import { imageLayer, inStudio, settle, shrunk } from '@/lib/imaging/drawing/layer';
+import { flatLayer, MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
+
 import type { Crop, Look } from './edits';
 import { lookLayer } from './filters/applyLook';
-import { flatLayer, MAX_PAGE_EDGE } from './flatten';
 import { shrinkToEdge } from './geometry';
-import type { Graphics } from './graphics';
-import { encodeJpeg } from './jpeg';
-import { imageLayer, inStudio, settle, shrunk } from './layer';
 
 const THUMBNAIL_EDGE = 256;
 const THUMBNAIL_QUALITY = 80;

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { readWhole, writeWhole } from '@/lib/device/wholeFiles';
+import { readWhole, writeWhole } from '@/lib/device/files/wholeFiles';
 
 import type { FileStore } from './fileStore';
 

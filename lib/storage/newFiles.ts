@@ -1,4 +1,4 @@
-import { newId } from '@/lib/device/ids';
+import { newId } from '@/lib/device/runtime/ids';
 
 import { MIN_FREE_BYTES, requireFreeSpace, writeIfItFits } from './freeSpace';
 import { discardFiles, library } from './library';

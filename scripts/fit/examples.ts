@@ -1,9 +1,9 @@
-import { findCandidates, outlineOf, QUAD_FEATURES } from '@/lib/imaging/detect/candidates';
+import { findCandidates, outlineOf, QUAD_FEATURES } from '@/lib/imaging/detect/candidates/candidates';
 import type { Maps } from '@/lib/imaging/detect/maps';
 import { overlap } from '@/lib/imaging/detect/overlap';
-import type { Described } from '@/lib/imaging/detect/scorer';
+import type { Described } from '@/lib/imaging/detect/score/scorer';
+import { SIDE_FEATURES } from '@/lib/imaging/detect/score/sideFeatures';
 import { FULL_EFFORT } from '@/lib/imaging/detect/search';
-import { SIDE_FEATURES } from '@/lib/imaging/detect/sideFeatures';
 import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
 
 /** One picture's candidates, and how well each overlaps the truth. The first is the whole frame. */

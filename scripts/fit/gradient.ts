@@ -1,4 +1,4 @@
-import { scoreCandidates, type Layer, type Weights } from '@/lib/imaging/detect/scorer';
+import { scoreCandidates, type Layer, type Weights } from '@/lib/imaging/detect/score/scorer';
 
 import type { Example } from './examples';
 

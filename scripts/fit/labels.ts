@@ -4,9 +4,9 @@ import { dirname, join } from 'node:path';
 import type { SkImage } from '@shopify/react-native-skia';
 import { z } from 'zod';
 
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { FULL_FRAME, mapQuad, type Quad } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
-import { decodeImage } from '@/lib/imaging/photo';
+import { decodeImage } from '@/lib/imaging/import/photo';
 
 export interface Label {
   path: string;

@@ -3,12 +3,12 @@ import { basename, join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 
 import { readMaps, type Maps } from '@/lib/imaging/detect/maps';
-import { disposing } from '@/lib/imaging/disposal';
+import { disposing } from '@/lib/imaging/drawing/disposal';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import type { Quad } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
 
 import { openLabelled, type Label } from './labels';
-import { cook } from './recipes';
+import { cook } from './madeUpPictures';
 
 /** What the shaders saw in one picture, and the labelled photos that it was made from. */
 export interface Seen {

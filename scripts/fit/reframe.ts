@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { clipTo, polygonArea } from '@/lib/imaging/detect/overlap';
+import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import {
   FULL_FRAME,
   mapQuad,
@@ -10,7 +11,6 @@ import {
   type Quad,
   type Size,
 } from '@/lib/imaging/geometry';
-import { sizeOf } from '@/lib/imaging/pixels';
 import type { Pen } from '@/scripts/scenes/pen';
 import type { Random } from '@/scripts/scenes/random';
 

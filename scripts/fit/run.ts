@@ -6,8 +6,8 @@ import { format, resolveConfig } from 'prettier';
 import { z } from 'zod';
 
 import { detectPage } from '@/lib/imaging/detect/detector';
-import type { Weights } from '@/lib/imaging/detect/scorer';
-import { disposing } from '@/lib/imaging/disposal';
+import type { Weights } from '@/lib/imaging/detect/score/scorer';
+import { disposing } from '@/lib/imaging/drawing/disposal';
 import { runCommand } from '@/scripts/support/command';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 

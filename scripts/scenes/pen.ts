@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import type { SkCanvas, SkPaint, SkPath, SkTypeface } from '@shopify/react-native-skia';
 
+import type { SkiaApi } from '@/lib/imaging/drawing/graphics';
 import type { Point } from '@/lib/imaging/geometry';
-import type { SkiaApi } from '@/lib/imaging/graphics';
 
 const FONT_FILES = {
   regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',

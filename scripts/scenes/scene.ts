@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { toFractions, type Quad, type Size } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
 
 import { aimCamera, type Camera } from './camera';
 import { drawDesk, type Desk } from './desk';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import type { FontSource, Weight } from '@/lib/pdf/fontSource';
+import type { FontSource, Weight } from '@/lib/pdf/text/fontSource';
 
 const INTER: Record<Weight, string> = {
   regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',

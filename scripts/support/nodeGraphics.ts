@@ -1,7 +1,7 @@
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import startCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 
-import { createGraphics, type Graphics } from '@/lib/imaging/graphics';
+import { createGraphics, type Graphics } from '@/lib/imaging/drawing/graphics';
 
 /** The app's Skia on a CPU surface, for scripts and tests. */
 export async function loadGraphics(): Promise<Graphics> {

@@ -1,7 +1,7 @@
 import { cpSync, rmSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 
-import { VENDOR_URLS } from '@/lib/device/vendorUrls';
+import { VENDOR_URLS } from '@/lib/device/runtime/vendorUrls';
 
 const PACKAGES = join(__dirname, '../../node_modules');
 

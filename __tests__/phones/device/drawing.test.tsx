@@ -1,12 +1,12 @@
 import { PRIMARIES, withProfile } from '@/__tests__/support/colorProfiles';
 import { isIos, moveApp, phone, resetPhone } from '@/__tests__/support/phone';
 import { colourNear, decodePixels, paintPicture, takePixels } from '@/__tests__/support/pictures';
-import { graphics } from '@/lib/device/graphics';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { DrawingLost } from '@/lib/imaging/drawing/graphics';
+import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
-import { DrawingLost } from '@/lib/imaging/graphics';
-import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
-import { importPhoto } from '@/lib/imaging/photo';
 
 beforeEach(resetPhone);
 

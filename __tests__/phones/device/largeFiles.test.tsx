@@ -1,8 +1,8 @@
 import { createHash, randomFillSync } from 'node:crypto';
 
 import { filesIn, phone, readFrom, resetPhone } from '@/__tests__/support/phone';
-import { pickFile, pickPhotos } from '@/lib/device/pickers';
-import { savePdfToDevice } from '@/lib/device/saveToDevice';
+import { pickFile, pickPhotos } from '@/lib/device/files/pickers';
+import { savePdfToDevice } from '@/lib/device/outgoing/saveToDevice';
 import { deviceFiles } from '@/lib/storage/deviceFiles';
 
 beforeEach(resetPhone);

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { filesIn, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
-import { recogniseText } from '@/lib/device/ocr';
+import { recogniseText } from '@/lib/device/ocr/ocr';
 import { Cancelled } from '@/lib/errors';
 
 const { bytes } = samplePhoto(1);

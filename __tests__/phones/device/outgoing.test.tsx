@@ -1,7 +1,7 @@
 import { filesIn, phone, readFrom, resetPhone } from '@/__tests__/support/phone';
-import { GalleryDenied } from '@/lib/device/pickedFile';
-import { saveImagesToDevice, savePdfToDevice } from '@/lib/device/saveToDevice';
-import { shareFiles, shareText } from '@/lib/device/share';
+import { GalleryDenied } from '@/lib/device/files/pickedFile';
+import { saveImagesToDevice, savePdfToDevice } from '@/lib/device/outgoing/saveToDevice';
+import { shareFiles, shareText } from '@/lib/device/outgoing/share';
 
 const outgoing = (name: string, mimeType: string, ...bytes: number[]) => ({
   name,

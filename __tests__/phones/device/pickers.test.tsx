@@ -1,7 +1,7 @@
 import { filesIn, isIos, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
-import { clearCacheCopies } from '@/lib/device/cache';
-import { GalleryDenied } from '@/lib/device/pickedFile';
-import { pickFile, pickPhotos } from '@/lib/device/pickers';
+import { clearCacheCopies } from '@/lib/device/files/cache';
+import { GalleryDenied } from '@/lib/device/files/pickedFile';
+import { pickFile, pickPhotos } from '@/lib/device/files/pickers';
 
 const file = (name: string, ...bytes: number[]) => ({ name, bytes: Uint8Array.from(bytes) });
 

@@ -4,13 +4,13 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
 
 import { filesIn, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
-import { openAppSettings } from '@/lib/device/appSettings';
-import { clearCacheCopies } from '@/lib/device/cache';
-import { copyText } from '@/lib/device/clipboard';
-import { tick } from '@/lib/device/haptics';
-import { pdfFonts } from '@/lib/device/pdfFonts';
-import { fileAtUri, pickPhotos } from '@/lib/device/pickers';
-import { shareFiles } from '@/lib/device/share';
+import { clearCacheCopies } from '@/lib/device/files/cache';
+import { fileAtUri, pickPhotos } from '@/lib/device/files/pickers';
+import { copyText } from '@/lib/device/outgoing/clipboard';
+import { shareFiles } from '@/lib/device/outgoing/share';
+import { pdfFonts } from '@/lib/device/pdf/pdfFonts';
+import { openAppSettings } from '@/lib/device/system/appSettings';
+import { tick } from '@/lib/device/system/haptics';
 import { deviceFiles } from '@/lib/storage/deviceFiles';
 
 async function capture() {

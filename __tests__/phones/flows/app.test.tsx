@@ -154,7 +154,7 @@ it('moves a handle by screen reader, asks before Back drops a photo, and turns I
 
 it('offers a way back from a screen that throws', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.doMock('@/components/SwitchRow', () => ({
+  jest.doMock('@/components/ui/controls/SwitchRow', () => ({
     SwitchRow() {
       throw new Error('Broken row');
     },
@@ -164,6 +164,6 @@ it('offers a way back from a screen that throws', async () => {
   await user.see('This screen ran into a problem');
   await user.tap('Back to Documents');
   expect(await user.see('No documents yet')).toBeOnTheScreen();
-  jest.dontMock('@/components/SwitchRow');
+  jest.dontMock('@/components/ui/controls/SwitchRow');
   logged.mockRestore();
 });

@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { isIos } from '@/__tests__/support/phone';
-import { useFieldInView } from '@/hooks/useFieldInView';
+import { useFieldInView } from '@/components/ui/frames/useFieldInView';
 
 (isIos ? it : it.skip)('scrolls a dialog only as far as the keyboard has hidden its field', () => {
   const { ref, innerViewRef, onLayout } = renderHook(useFieldInView).result.current;

@@ -26,7 +26,7 @@ afterEach(killApp);
 export function launchApp(): typeof TestingLibrary {
   killApp();
   jest.resetModules();
-  jest.requireActual('@/lib/device/polyfills');
+  jest.requireActual('@/lib/device/runtime/polyfills');
   const reanimated = jest.requireActual('react-native-reanimated');
   reanimated.setUpTests();
   // It warns of what Jest lacks, such as a gravity sensor.

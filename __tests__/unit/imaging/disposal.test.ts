@@ -1,11 +1,11 @@
 import { paintPicture } from '@/__tests__/support/pictures';
+import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { FILTERS } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
-import { flatten } from '@/lib/imaging/flatten';
+import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
-import { reencodeJpeg } from '@/lib/imaging/jpeg';
+import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
-import { importPhoto } from '@/lib/imaging/photo';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 /** Collects every Skia object that is handed out from now on. */

@@ -8,13 +8,13 @@ import {
   paintPicture,
   takePixels,
 } from '@/__tests__/support/pictures';
-import { decodeImage } from '@/lib/imaging/decode';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { FILTERS, type Filter } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
 import { toneMatrix } from '@/lib/imaging/filters/tone';
-import { flatten } from '@/lib/imaging/flatten';
+import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
+import { decodeImage } from '@/lib/imaging/import/decode';
 import { renderPage, renderThumbnail } from '@/lib/imaging/page';
 import { seededRandom } from '@/scripts/scenes/random';
 import { drawScene } from '@/scripts/scenes/scene';

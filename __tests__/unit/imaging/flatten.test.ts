@@ -7,13 +7,13 @@ import {
   paintPicture,
   takePixels,
 } from '@/__tests__/support/pictures';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { encodeJpeg, reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import { readPixels } from '@/lib/imaging/drawing/pixels';
 import type { Crop } from '@/lib/imaging/edits';
-import { flatten } from '@/lib/imaging/flatten';
+import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME, mapQuad } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
-import { encodeJpeg, reencodeJpeg } from '@/lib/imaging/jpeg';
 import { renderPage } from '@/lib/imaging/page';
-import { readPixels } from '@/lib/imaging/pixels';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 

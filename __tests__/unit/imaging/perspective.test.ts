@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { ROTATIONS, type Crop } from '@/lib/imaging/edits';
-import { flattenedSize } from '@/lib/imaging/flatten';
+import { flattenedSize } from '@/lib/imaging/flatten/flatten';
+import { photoToPage, trueAspect } from '@/lib/imaging/flatten/perspective';
 import {
   distance,
   FULL_FRAME,
@@ -12,7 +13,6 @@ import {
   type Point,
   type Quad,
 } from '@/lib/imaging/geometry';
-import { photoToPage, trueAspect } from '@/lib/imaging/perspective';
 import { median } from '@/scripts/bench/timing';
 import { aimCamera } from '@/scripts/scenes/camera';
 import { PAPER_SIZES } from '@/scripts/scenes/paper';

@@ -9,8 +9,8 @@ import {
   takePixels,
 } from '@/__tests__/support/pictures';
 import { UserError } from '@/lib/errors';
-import type { Graphics } from '@/lib/imaging/graphics';
-import { importPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { importPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 const [JPEG, PNG, WEBP] = [3, 4, 6];

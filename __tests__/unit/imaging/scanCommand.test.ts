@@ -10,7 +10,7 @@ import {
   readPageSizes,
   readText,
 } from '@/__tests__/support/pdfReaders';
-import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 

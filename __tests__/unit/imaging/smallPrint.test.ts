@@ -4,13 +4,13 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { createWorker, OEM, type Worker } from 'tesseract.js';
 
 import { colourAt, renderPage as renderPdfPage, type RenderedPage } from '@/__tests__/support/pdfReaders';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import type { Crop } from '@/lib/imaging/edits';
-import type { Graphics } from '@/lib/imaging/graphics';
-import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
-import { importPhoto } from '@/lib/imaging/photo';
+import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
-import { buildScanPdf } from '@/lib/pdf/scanPdf';
 import { seededRandom } from '@/scripts/scenes/random';
 import { drawScene } from '@/scripts/scenes/scene';
 import { nodeFonts } from '@/scripts/support/nodeFonts';

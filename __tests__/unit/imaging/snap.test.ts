@@ -1,4 +1,4 @@
-import { snapSide } from '@/lib/imaging/detect/snap';
+import { snapSide } from '@/lib/imaging/detect/refine/snap';
 import { mapQuad } from '@/lib/imaging/geometry';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';

@@ -1,6 +1,6 @@
 import { memoryDevice } from '@/__tests__/support/memoryDevice';
 import { choices, draftOf, photo, pickedFile, restart } from '@/__tests__/support/nodeApp';
-import { graphics } from '@/lib/device/graphics';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { addCapture, addPhotos, setAwaitsBack, setCaptureMode } from '@/lib/features/scan/capture';
 import { MAX_PAGES } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
@@ -8,8 +8,8 @@ import { closeDraft, draftPage, openDraft, startDraft } from '@/lib/features/sca
 import { confirmCrop, cropChoiceOf, detectCorners, editCrop, removePage } from '@/lib/features/scan/editing';
 import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
 import { saveScan } from '@/lib/features/scan/saveScan';
+import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
-import { reencodeJpeg } from '@/lib/imaging/jpeg';
 
 let device;
 beforeEach(async () => (device = await restart(memoryDevice())));

@@ -11,8 +11,8 @@ import {
 import { opensWith, readPageSizes } from '@/__tests__/support/pdfReaders';
 import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
 import { signatureVerdicts, signed } from '@/__tests__/support/signedPdf';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { Cancelled } from '@/lib/errors';
-import { graphics } from '@/lib/device/graphics';
 import { addPdf } from '@/lib/features/documents/addPdf';
 import { deleteDocument, getDocument, renameDocument } from '@/lib/features/documents/documents';
 import { findReadableElsewhere } from '@/lib/features/documents/protection';
@@ -21,10 +21,10 @@ import { changeOpenText, listUnsavedTexts } from '@/lib/features/ocr/unsavedText
 import { draftForm } from '@/lib/features/scan/draftForm';
 import { saveScan } from '@/lib/features/scan/saveScan';
 import { prepareExport, saveTextPdf, useTextExport } from '@/lib/features/text/textExport';
-import { DrawingLost } from '@/lib/imaging/graphics';
+import { DrawingLost } from '@/lib/imaging/drawing/graphics';
 import { library } from '@/lib/storage/library';
 
-jest.mock('@/lib/device/ocr', () => ({ recogniseText: async () => 'Secret words' }));
+jest.mock('@/lib/device/ocr/ocr', () => ({ recogniseText: async () => 'Secret words' }));
 
 let device;
 beforeEach(async () => (device = await restart(memoryDevice())));

@@ -2,9 +2,9 @@ import { checkStructure, readImages, readText, rewriteWithQpdf } from '@/__tests
 import { decodePixels, meanDifference, paintPicture } from '@/__tests__/support/pictures';
 import { pdfOfFile, sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
 import { Cancelled } from '@/lib/errors';
-import { encodeJpeg, reencodeJpeg } from '@/lib/imaging/jpeg';
-import { compressPdf, estimateCompressedSize } from '@/lib/pdf/compress';
-import { pageJpeg } from '@/lib/pdf/inspect';
+import { encodeJpeg, reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import { compressPdf, estimateCompressedSize } from '@/lib/pdf/edit/compress';
+import { pageJpeg } from '@/lib/pdf/edit/inspect';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
 import { seededRandom } from '@/scripts/scenes/random';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';

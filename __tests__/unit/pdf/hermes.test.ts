@@ -8,7 +8,7 @@ import {
 } from '@/__tests__/support/pdfReaders';
 import { sampleJpeg } from '@/__tests__/support/samplePdfs';
 import corners from '@/assets/samples/corners.json';
-import { photoToPage } from '@/lib/imaging/perspective';
+import { photoToPage } from '@/lib/imaging/flatten/perspective';
 import { safeHtml } from '@/lib/text/safeHtml';
 import { bundleForHermes, canRunHermes, runOnHermes } from '@/scripts/support/hermes/run';
 import { nodeFonts } from '@/scripts/support/nodeFonts';

@@ -9,8 +9,8 @@ import {
   rewriteWithQpdf,
 } from '@/__tests__/support/pdfReaders';
 import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
-import { inspectPdf } from '@/lib/pdf/inspect';
-import { protectPdf, unlockPdf } from '@/lib/pdf/protect';
+import { inspectPdf } from '@/lib/pdf/edit/inspect';
+import { protectPdf, unlockPdf } from '@/lib/pdf/edit/protect';
 import { passwordRule, refuseOversizedPdf, WrongPassword } from '@/lib/pdf/rules';
 
 let plain;

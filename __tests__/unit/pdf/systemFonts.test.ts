@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { countInk, readImages, readText, renderPage } from '@/__tests__/support/pdfReaders';
-import { createSystemFonts } from '@/lib/pdf/systemFonts';
-import { buildTextPdf } from '@/lib/pdf/textPdf';
+import { createSystemFonts } from '@/lib/pdf/text/systemFonts';
+import { buildTextPdf } from '@/lib/pdf/text/textPdf';
 import { nodeFonts } from '@/scripts/support/nodeFonts';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 

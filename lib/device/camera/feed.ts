@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { PickedFile } from '@/lib/device/pickedFile';
+import type { PickedFile } from '@/lib/device/files/pickedFile';
 import type { Rotation } from '@/lib/imaging/edits';
 import type { Size } from '@/lib/imaging/geometry';
 

@@ -1,12 +1,12 @@
 import type { CameraCapturedPicture, CameraPictureOptions } from 'expo-camera';
 
-import { graphics } from '@/lib/device/graphics';
-import { shrinkAtUri } from '@/lib/device/photoDecoder';
-import { fileAtUri } from '@/lib/device/pickers';
+import { shrinkAtUri } from '@/lib/device/files/photoDecoder';
+import { fileAtUri } from '@/lib/device/files/pickers';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
-import { decodeImage } from '@/lib/imaging/decode';
-import { sizeOf } from '@/lib/imaging/pixels';
+import { sizeOf } from '@/lib/imaging/drawing/pixels';
+import { decodeImage } from '@/lib/imaging/import/decode';
 
 import { createCaptureQueue } from './captureQueue';
 import { FRAME_EDGE, type CameraFeed } from './feed';

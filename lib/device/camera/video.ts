@@ -1,9 +1,9 @@
-import { graphics } from '@/lib/device/graphics';
-import { fileAtUri } from '@/lib/device/pickers';
+import { fileAtUri } from '@/lib/device/files/pickers';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
+import { imageFromPixels } from '@/lib/imaging/drawing/pixels';
 import { shrinkToEdge, type Size } from '@/lib/imaging/geometry';
-import { imageFromPixels } from '@/lib/imaging/pixels';
 
 import { FRAME_EDGE, type CameraFeed, type CameraProblem } from './feed';
 

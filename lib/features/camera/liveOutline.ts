@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { CameraFeed } from '@/lib/device/camera/feed';
-import { graphics } from '@/lib/device/graphics';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { notify } from '@/lib/features/feedback/notices';
 import { changeSettings, useSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';

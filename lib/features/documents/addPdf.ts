@@ -1,8 +1,9 @@
-import { graphics } from '@/lib/device/graphics';
-import { newId } from '@/lib/device/ids';
-import type { PickedFile } from '@/lib/device/pickedFile';
+import type { PickedFile } from '@/lib/device/files/pickedFile';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { newId } from '@/lib/device/runtime/ids';
 import { nameFromFile } from '@/lib/features/names';
-import { reencodeJpeg } from '@/lib/imaging/jpeg';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
+import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
 import { refuseOversizedPdf } from '@/lib/pdf/rules';
@@ -11,13 +12,12 @@ import { withNewFiles } from '@/lib/storage/newFiles';
 import type { Document } from '@/lib/storage/records';
 
 import { insertDocument } from './documents';
-import { loadPdfTools } from './loadPdfTools';
 import { storePdf } from './storePdf';
 
 const THUMBNAIL_EDGE = 256;
 
 async function thumbnailOf(pdf: Uint8Array): Promise<Uint8Array | null> {
-  const jpeg = await (await loadPdfTools()).pageJpeg(pdf, 0);
+  const jpeg = await (await loadPdfAndHtml()).pageJpeg(pdf, 0);
   return (
     jpeg && graphics.whileAllowed(() => reencodeJpeg(graphics, jpeg, THUMBNAIL_EDGE, JPEG_QUALITY.high).jpeg)
   );
@@ -27,7 +27,7 @@ async function thumbnailOf(pdf: Uint8Array): Promise<Uint8Array | null> {
 export async function addPdf(file: PickedFile, folderId: string | null, job: Job): Promise<Document> {
   refuseOversizedPdf(file.name, file.size);
   const pdf = await file.read();
-  const { pageCount, isProtected } = await (await loadPdfTools()).inspectPdf(pdf, file.name);
+  const { pageCount, isProtected } = await (await loadPdfAndHtml()).inspectPdf(pdf, file.name);
   // A picture that will not decode is no reason to refuse the PDF: the list shows an icon instead.
   const thumbnail = isProtected ? null : await thumbnailOf(pdf).catch(() => null);
 

@@ -1,4 +1,5 @@
-import { graphics } from '@/lib/device/graphics';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import type { Quality } from '@/lib/pdf/options';
 import { commit, library } from '@/lib/storage/library';
@@ -6,7 +7,6 @@ import { withNewFiles } from '@/lib/storage/newFiles';
 import type { Document } from '@/lib/storage/records';
 
 import { insertCopy } from './documents';
-import { loadPdfTools } from './loadPdfTools';
 import type { OpenedPdf } from './reading';
 import { splitForEncryption, storePdf } from './storePdf';
 
@@ -14,7 +14,7 @@ export const COMPRESS_TARGETS = ['copy', 'replace'] as const;
 export type CompressTarget = (typeof COMPRESS_TARGETS)[number];
 
 export async function estimateSize({ document, pdf }: OpenedPdf, level: Quality, job: Job): Promise<number> {
-  const estimate = await (await loadPdfTools()).estimateCompressedSize(graphics, pdf, level, job);
+  const estimate = await (await loadPdfAndHtml()).estimateCompressedSize(graphics, pdf, level, job);
   return estimate < pdf.length ? Math.min(estimate, document.sizeBytes) : document.sizeBytes;
 }
 
@@ -26,7 +26,7 @@ export async function compressDocument(
   job: Job,
 ): Promise<Document | null> {
   const [making, encrypting] = splitForEncryption(job, password);
-  const smaller = await (await loadPdfTools()).compressPdf(graphics, pdf, level, making);
+  const smaller = await (await loadPdfAndHtml()).compressPdf(graphics, pdf, level, making);
   if (!smaller) return null;
 
   return withNewFiles(async (addFile) => {

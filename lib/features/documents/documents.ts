@@ -1,4 +1,4 @@
-import { newId } from '@/lib/device/ids';
+import { newId } from '@/lib/device/runtime/ids';
 import { checked, documentNameRule, foldForSearch, NAME_LIMITS, uniqueName } from '@/lib/features/names';
 import { commit, query } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';

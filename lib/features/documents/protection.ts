@@ -1,4 +1,4 @@
-import { clearCacheCopies } from '@/lib/device/cache';
+import { clearCacheCopies } from '@/lib/device/files/cache';
 import { deleteText } from '@/lib/features/ocr/unsavedText';
 import { partOf, stopIfCancelled, type Job } from '@/lib/job';
 import { commit, library, query, readFile, type ReleaseFiles } from '@/lib/storage/library';

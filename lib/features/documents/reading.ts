@@ -1,8 +1,7 @@
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import type { Job } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';
-
-import { loadPdfTools } from './loadPdfTools';
 
 /** A document with its PDF read into memory, decrypted if `password` is set. */
 export interface OpenedPdf {
@@ -16,7 +15,7 @@ export interface OpenedPdf {
 /** A document's PDF, decrypted in memory if it is protected. */
 export async function readPdf(document: Document, password = '', job: Job = {}): Promise<Uint8Array> {
   const stored = await readFile(document.filePath);
-  return document.isProtected ? (await loadPdfTools()).unlockPdf(stored, password, job) : stored;
+  return document.isProtected ? (await loadPdfAndHtml()).unlockPdf(stored, password, job) : stored;
 }
 
 export async function openForRewriting(
@@ -26,10 +25,10 @@ export async function openForRewriting(
 ): Promise<OpenedPdf> {
   const pdf = await readPdf(document, password, job);
   // The app signs nothing, so only a PDF from outside needs parsing to find out.
-  const isSigned = document.kind === 'import' && (await (await loadPdfTools()).isSigned(pdf));
+  const isSigned = document.kind === 'import' && (await (await loadPdfAndHtml()).isSigned(pdf));
   return { document, pdf, password, isSigned };
 }
 
 export async function checkPassword(document: Document, password: string): Promise<string> {
-  return (await loadPdfTools()).acceptedPassword(await readFile(document.filePath), password);
+  return (await loadPdfAndHtml()).acceptedPassword(await readFile(document.filePath), password);
 }

@@ -1,10 +1,9 @@
 import { UserError } from '@/lib/errors';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { say } from '@/lib/i18n';
 import { partOf, type Job } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 import type { AddFile } from '@/lib/storage/newFiles';
-
-import { loadPdfTools } from './loadPdfTools';
 
 /** Eight bytes to a step and no callback, as Hermes has no JIT. Each array starts its own buffer. */
 function isSame(a: Uint8Array, b: Uint8Array): boolean {
@@ -19,7 +18,7 @@ function isSame(a: Uint8Array, b: Uint8Array): boolean {
 
 /** Writes a PDF, encrypted if there is a password. */
 export async function storePdf(addFile: AddFile, pdf: Uint8Array, password = '', job: Job = {}) {
-  const bytes = password ? await (await loadPdfTools()).protectPdf(pdf, password, job) : pdf;
+  const bytes = password ? await (await loadPdfAndHtml()).protectPdf(pdf, password, job) : pdf;
   const filePath = await addFile('pdf', bytes);
   // Every readable copy is about to be deleted, so this one has to be whole.
   if (password && !isSame(bytes, await readFile(filePath))) throw new UserError(say('pdf.protectFailed'));

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { keepAwake } from '@/lib/device/keepAwake';
+import { keepAwake } from '@/lib/device/system/keepAwake';
 import { Cancelled } from '@/lib/errors';
 import type { Job } from '@/lib/job';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { newId } from '@/lib/device/ids';
+import { newId } from '@/lib/device/runtime/ids';
 import { checked, clipName } from '@/lib/features/names';
 import { say } from '@/lib/i18n';
 import { commit, query } from '@/lib/storage/library';

@@ -1,8 +1,8 @@
-import { newId } from '@/lib/device/ids';
+import { newId } from '@/lib/device/runtime/ids';
 import { UserError } from '@/lib/errors';
 import { pageImagePaths } from '@/lib/features/documents/documents';
-import { loadPdfTools } from '@/lib/features/documents/loadPdfTools';
 import { readPdf } from '@/lib/features/documents/reading';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { openDraft } from '@/lib/features/scan/draftStore';
 import { finishPages } from '@/lib/features/scan/finishing';
 import { say } from '@/lib/i18n';
@@ -13,7 +13,7 @@ import type { Document } from '@/lib/storage/records';
 import { openNewText } from './unsavedText';
 
 async function recognise(jpeg: Uint8Array, job: Job): Promise<string> {
-  return (await import('@/lib/device/ocr')).recogniseText(jpeg, job);
+  return (await import('@/lib/device/ocr/ocr')).recogniseText(jpeg, job);
 }
 
 /** The result takes the draft's id, and its place: the photo is about to go, so the text cannot be had again. */
@@ -38,7 +38,7 @@ export async function readPageText(
   const jpeg =
     document.format === 'images'
       ? await readFile((await pageImagePaths(document.id))[index])
-      : await (await loadPdfTools()).pageJpeg(await readPdf(document, password, job), index);
+      : await (await loadPdfAndHtml()).pageJpeg(await readPdf(document, password, job), index);
   if (!jpeg) throw new UserError(say('ocr.noPicture'));
   const text = await recognise(jpeg, job);
   await openNewText(
@@ -63,7 +63,7 @@ export async function readablePages({
 }: Pick<Document, 'kind' | 'filePath' | 'pageCount' | 'isProtected'>): Promise<boolean[]> {
   if (kind !== 'import' || isProtected)
     return Array<boolean>(pageCount).fill(kind === 'scan' || kind === 'import');
-  const { pagesWithJpeg } = await loadPdfTools();
+  const { pagesWithJpeg } = await loadPdfAndHtml();
   // The viewer itself says so if the file is missing or damaged.
   return readFile(filePath)
     .then(pagesWithJpeg)

@@ -1,4 +1,4 @@
-import { newId } from '@/lib/device/ids';
+import { newId } from '@/lib/device/runtime/ids';
 import { UserError } from '@/lib/errors';
 import { useBrowsing } from '@/lib/features/documents/browsing';
 import { checked, NAME_LIMITS, nameKey, nameRule } from '@/lib/features/names';

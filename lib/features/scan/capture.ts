@@ -1,13 +1,13 @@
-import { graphics } from '@/lib/device/graphics';
-import { newId } from '@/lib/device/ids';
-import { decodeOnDevice } from '@/lib/device/photoDecoder';
-import type { PickedFile } from '@/lib/device/pickedFile';
+import { decodeOnDevice } from '@/lib/device/files/photoDecoder';
+import type { PickedFile } from '@/lib/device/files/pickedFile';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { newId } from '@/lib/device/runtime/ids';
 import { Cancelled, describeError, TransientError, UserError } from '@/lib/errors';
 import { useSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { formatNames } from '@/lib/i18n/format';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
-import { importPhoto, refuseOversizedFile } from '@/lib/imaging/photo';
+import { importPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { checkpoint, type Job } from '@/lib/job';
 import { writeIfItFits } from '@/lib/storage/freeSpace';
 import { discardFiles } from '@/lib/storage/library';

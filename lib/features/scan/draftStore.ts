@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { newId } from '@/lib/device/ids';
+import { newId } from '@/lib/device/runtime/ids';
 import { Cancelled } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 import { writeIfItFits } from '@/lib/storage/freeSpace';

@@ -1,4 +1,4 @@
-import { graphics } from '@/lib/device/graphics';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { TransientError } from '@/lib/errors';
 import { detectPage } from '@/lib/imaging/detect/detector';
 import type { Look, Rotation } from '@/lib/imaging/edits';

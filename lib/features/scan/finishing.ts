@@ -1,7 +1,7 @@
-import { graphics } from '@/lib/device/graphics';
+import { graphics } from '@/lib/device/graphics/graphics';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
-import { DrawingLost } from '@/lib/imaging/graphics';
+import { DrawingLost } from '@/lib/imaging/drawing/graphics';
 import { renderPage } from '@/lib/imaging/page';
 import { checkpoint, type Job } from '@/lib/job';
 import { JPEG_QUALITY, type Quality } from '@/lib/pdf/options';

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { GalleryDenied, type PickedFile } from '@/lib/device/pickedFile';
-import { pickPhotos } from '@/lib/device/pickers';
+import { GalleryDenied, type PickedFile } from '@/lib/device/files/pickedFile';
+import { pickPhotos } from '@/lib/device/files/pickers';
 
 /** The photo picker needs no permission, so a refusal is known only once the system has given one. */
 export const useGallery = create(() => ({ isDenied: false }));

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { graphics } from '@/lib/device/graphics';
-import { decodeWhenAllowed } from '@/lib/imaging/decode';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { decodeWhenAllowed } from '@/lib/imaging/import/decode';
 import { readFile } from '@/lib/storage/library';
 
 // A decoded 12 MP photo is 48 MB, so only one is kept. Import, Crop and the previews share its one decode.

@@ -2,13 +2,13 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import type { SkImage } from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
 
-import { graphics } from '@/lib/device/graphics';
-import { newId } from '@/lib/device/ids';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { newId } from '@/lib/device/runtime/ids';
+import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import type { Crop, Look } from '@/lib/imaging/edits';
-import { flatten } from '@/lib/imaging/flatten';
-import { encodeJpeg } from '@/lib/imaging/jpeg';
+import { flatten } from '@/lib/imaging/flatten/flatten';
+import { decodeImage } from '@/lib/imaging/import/photo';
 import { renderThumbnail } from '@/lib/imaging/page';
-import { decodeImage } from '@/lib/imaging/photo';
 import { checkpoint } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 

@@ -1,9 +1,9 @@
-import { clearCacheCopies } from '@/lib/device/cache';
-import { newId } from '@/lib/device/ids';
+import { clearCacheCopies } from '@/lib/device/files/cache';
+import { newId } from '@/lib/device/runtime/ids';
 import { insertDocument } from '@/lib/features/documents/documents';
 import { documentFields, pdfOptions, type ExportChoices } from '@/lib/features/documents/exportChoices';
-import { loadPdfTools } from '@/lib/features/documents/loadPdfTools';
 import { splitForEncryption, storePdf } from '@/lib/features/documents/storePdf';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import { commit, readFile } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
@@ -53,7 +53,7 @@ export async function saveScan(choices: ExportChoices, job: Job): Promise<Docume
     }
 
     async function asPdf() {
-      const { buildScanPdf, pdfFonts } = await loadPdfTools();
+      const { buildScanPdf, pdfFonts } = await loadPdfAndHtml();
       const pdf = await buildScanPdf(jpegs(), pdfOptions(choices), pdfFonts);
       return storePdf(addFile, pdf, password, encrypting);
     }

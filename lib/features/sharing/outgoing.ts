@@ -1,6 +1,6 @@
-import type { OutgoingFile } from '@/lib/device/outgoingFile';
+import type { OutgoingFile } from '@/lib/device/outgoing/outgoingFile';
 import { pageImagePaths } from '@/lib/features/documents/documents';
-import { loadPdfTools } from '@/lib/features/documents/loadPdfTools';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { checkpoint, type Job } from '@/lib/job';
 import type { PageSize } from '@/lib/pdf/options';
 import { readFile } from '@/lib/storage/library';
@@ -30,7 +30,7 @@ export function pdfOfImages(name: string, paths: string[], pageSize: PageSize, j
     for (const image of imageFiles(name, paths, job)) yield await image.read();
   }
   return pdfFile(name, async () => {
-    const { buildScanPdf, pdfFonts } = await loadPdfTools();
+    const { buildScanPdf, pdfFonts } = await loadPdfAndHtml();
     return buildScanPdf(jpegs(), { title: name, pageSize, header: null }, pdfFonts);
   });
 }

@@ -1,6 +1,6 @@
-import { newId } from '@/lib/device/ids';
-import type { OutgoingFile } from '@/lib/device/outgoingFile';
-import { shareFiles, shareText } from '@/lib/device/share';
+import type { OutgoingFile } from '@/lib/device/outgoing/outgoingFile';
+import { shareFiles, shareText } from '@/lib/device/outgoing/share';
+import { newId } from '@/lib/device/runtime/ids';
 import { noteTitle, type NoteText } from '@/lib/features/notes/notes';
 import { useSettings } from '@/lib/features/settings/settings';
 import { cardSides } from '@/lib/features/wallet/cards';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import { graphics } from '@/lib/device/graphics';
-import { newId } from '@/lib/device/ids';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { newId } from '@/lib/device/runtime/ids';
 import { insertDocument } from '@/lib/features/documents/documents';
 import {
   documentFields,
@@ -9,10 +9,10 @@ import {
   withoutPassword,
   type ExportChoices,
 } from '@/lib/features/documents/exportChoices';
-import { loadPdfTools } from '@/lib/features/documents/loadPdfTools';
 import { splitForEncryption, storePdf } from '@/lib/features/documents/storePdf';
 import type { FormKeeper } from '@/lib/features/formKeeper';
 import { deleteText } from '@/lib/features/ocr/unsavedText';
+import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import { commit, commitQuietly, query } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
@@ -52,7 +52,7 @@ export function saveTextPdf(
   job: Job,
 ): Promise<Document> {
   return withNewFiles(async (addFile) => {
-    const { buildTextPdf, contentOf, pdfFonts } = await loadPdfTools();
+    const { buildTextPdf, contentOf, pdfFonts } = await loadPdfAndHtml();
     const [making, encrypting] = splitForEncryption(job, choices.password);
     const blocks = await contentOf(text, making);
     const { pdf, pageCount } = await graphics.whileAllowed(() =>

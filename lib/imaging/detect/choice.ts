@@ -1,6 +1,6 @@
+import { outlineOf, type Candidates } from '@/lib/imaging/detect/candidates/candidates';
 import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
 
-import { outlineOf, type Candidates } from './candidates';
 import { overlap } from './overlap';
 
 export interface Choice {

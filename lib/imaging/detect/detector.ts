@@ -1,13 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Graphics } from '@/lib/imaging/graphics';
-import { sizeOf } from '@/lib/imaging/pixels';
+import { refineOutline } from '@/lib/imaging/detect/refine/refine';
+import { readStrips } from '@/lib/imaging/detect/refine/strips';
+import type { Weights } from '@/lib/imaging/detect/score/scorer';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { sizeOf } from '@/lib/imaging/drawing/pixels';
 
 import { readMaps } from './maps';
-import { refineOutline } from './refine';
-import type { Weights } from './scorer';
 import { conclude, FULL_EFFORT, LIVE_EFFORT, searchMaps, type Detection } from './search';
-import { readStrips } from './strips';
 
 export type { Detection } from './search';
 

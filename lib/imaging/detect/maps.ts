@@ -1,9 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { inStudio, scaleToEdge, shrunk } from '@/lib/imaging/drawing/layer';
+import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import type { Size } from '@/lib/imaging/geometry';
-import type { Graphics } from '@/lib/imaging/graphics';
-import { inStudio, scaleToEdge, shrunk } from '@/lib/imaging/layer';
-import { sizeOf } from '@/lib/imaging/pixels';
 
 import { readPanels, renderPanels } from './passes';
 

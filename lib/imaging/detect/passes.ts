@@ -1,8 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { imageLayer, shaderLayer, type Studio } from '@/lib/imaging/drawing/layer';
+import { readPixels } from '@/lib/imaging/drawing/pixels';
 import type { Size } from '@/lib/imaging/geometry';
-import { imageLayer, shaderLayer, type Studio } from '@/lib/imaging/layer';
-import { readPixels } from '@/lib/imaging/pixels';
 
 /** A shader over one image, which it knows as `source`, and its uniforms. */
 export interface Panel {

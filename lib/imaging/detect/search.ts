@@ -1,11 +1,11 @@
+import { findCandidates, type Effort } from '@/lib/imaging/detect/candidates/candidates';
+import { scoreCandidates, type Weights } from '@/lib/imaging/detect/score/scorer';
+import fitted from '@/lib/imaging/detect/score/weights.json';
 import { quadArea, type Quad } from '@/lib/imaging/geometry';
 
-import { findCandidates, type Effort } from './candidates';
 import { choose, type Choice } from './choice';
 import { toCrop } from './framing';
 import type { Maps } from './maps';
-import { scoreCandidates, type Weights } from './scorer';
-import fitted from './weights.json';
 
 export interface Detection {
   /** Fractions of the photo, inside it, convex, and clockwise from the top left. */

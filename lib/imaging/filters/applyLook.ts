@@ -1,9 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { drawLayer, imageLayer, inStudio, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
 import type { Filter, Look } from '@/lib/imaging/edits';
-import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten';
-import type { Graphics } from '@/lib/imaging/graphics';
-import { drawLayer, imageLayer, inStudio, type Layer, type Studio } from '@/lib/imaging/layer';
+import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
 
 import { autoBoost } from './autoBoost';
 import { color } from './color';

@@ -1,4 +1,4 @@
-import type { Layer, Studio } from '@/lib/imaging/layer';
+import type { Layer, Studio } from '@/lib/imaging/drawing/layer';
 
 import { colorBetween, percentile, samplePage, type Sample } from './levels';
 import { LUMA, lumaOf } from './tone';

@@ -1,4 +1,4 @@
-import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/imaging/layer';
+import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
 
 import { findPaper } from './paper';
 

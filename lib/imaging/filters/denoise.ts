@@ -1,5 +1,5 @@
-import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten';
-import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/imaging/layer';
+import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
+import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
 
 /** In pixels of an A4 page at 300 dpi: it takes out specks up to 2 px wide, and 8 pt print has strokes of 3. */
 const REACH = 2;

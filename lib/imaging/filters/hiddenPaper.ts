@@ -1,4 +1,4 @@
-import type { Pixels } from '@/lib/imaging/pixels';
+import type { Pixels } from '@/lib/imaging/drawing/pixels';
 
 import { floodPaper } from './floodPaper';
 import { colorBetween, type Sample } from './levels';

@@ -1,5 +1,5 @@
-import { readPixels, type Pixels } from '@/lib/imaging/pixels';
-import { scaleToEdge, settle, type Layer, type Studio } from '@/lib/imaging/layer';
+import { scaleToEdge, settle, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
+import { readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
 
 import { LUMA } from './tone';
 

@@ -1,4 +1,11 @@
-import { imageLayer, settle, shaderLayer, shrunk, type Layer, type Studio } from '@/lib/imaging/layer';
+import {
+  imageLayer,
+  settle,
+  shaderLayer,
+  shrunk,
+  type Layer,
+  type Studio,
+} from '@/lib/imaging/drawing/layer';
 
 import { findPaper, PAPER_SHARE } from './paper';
 import { LUMA, SKSL_LUMA } from './tone';

@@ -6,11 +6,11 @@ import {
   warpedLayer,
   type Layer,
   type Studio,
-} from '@/lib/imaging/layer';
-import { imageFromPixels, readPixels } from '@/lib/imaging/pixels';
+} from '@/lib/imaging/drawing/layer';
+import { imageFromPixels, readPixels } from '@/lib/imaging/drawing/pixels';
 
-import { colorBetween, samplePage, withLuma } from './levels';
 import { hiddenPaper } from './hiddenPaper';
+import { colorBetween, samplePage, withLuma } from './levels';
 import { levelsMatrix, SKSL_LUMA } from './tone';
 import { hasLightWriting, measureInk, type InkLevels } from './writing';
 

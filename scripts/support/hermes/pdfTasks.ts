@@ -3,12 +3,12 @@ import { serve, type Files } from './serve';
 
 import type { Crop } from '@/lib/imaging/edits';
 import type { Size } from '@/lib/imaging/geometry';
-import { photoToPage, trueAspect } from '@/lib/imaging/perspective';
-import type { FontSource } from '@/lib/pdf/fontSource';
+import { photoToPage, trueAspect } from '@/lib/imaging/flatten/perspective';
+import type { FontSource } from '@/lib/pdf/text/fontSource';
 import type { PdfOptions } from '@/lib/pdf/options';
-import { protectPdf, unlockPdf } from '@/lib/pdf/protect';
-import { buildScanPdf } from '@/lib/pdf/scanPdf';
-import { buildTextPdf } from '@/lib/pdf/textPdf';
+import { protectPdf, unlockPdf } from '@/lib/pdf/edit/protect';
+import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
+import { buildTextPdf } from '@/lib/pdf/text/textPdf';
 import { contentOf } from '@/lib/text/content';
 import { readImportedFile } from '@/lib/text/importFile';
 import { safeHtml } from '@/lib/text/safeHtml';

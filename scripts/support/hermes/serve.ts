@@ -1,6 +1,6 @@
 // Runs inside the VM. An entry imports this first, as the app's entry imports its polyfills first.
 import './hostGlobals';
-import '@/lib/device/polyfills';
+import '@/lib/device/runtime/polyfills';
 
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+
+import { abandonNewPage, acceptNewPage, returnTo, type Origin } from '@/components/scan/scanFlow';
+import { ScanFrame } from '@/components/scan/ScanFrame';
+import { ActionBar } from '@/components/ui/controls/ActionBar';
+import { Button } from '@/components/ui/controls/Button';
+import { AlwaysDark } from '@/components/ui/frames/Themed';
+import { ask } from '@/components/ui/overlays/ask';
+import { useDraft } from '@/hooks/useDraft';
+import type { Draft, DraftPage } from '@/lib/features/scan/draft';
+import { photoPath } from '@/lib/features/scan/draftFolder';
+import { editCrop } from '@/lib/features/scan/editing';
+import { say } from '@/lib/i18n';
+import { isSameCrop, ROTATIONS } from '@/lib/imaging/edits';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+
+import { CropEditor } from './CropEditor';
+import { useCropHistory } from './useCropHistory';
+import { useCropPhoto } from './useCropPhoto';
+
+interface PageCropProps {
+  draft: Draft;
+  page: DraftPage;
+  from?: Origin;
+}
+
+function placeInDraft({ pages }: Draft, page: DraftPage): string | undefined {
+  if (page.side) return say(`common.side.${page.side}`);
+  if (pages.length > 1) return say('common.pageOf', { number: pages.indexOf(page) + 1, count: pages.length });
+}
+
+const askAboutChanges = () =>
+  ask({
+    title: say('crop.changedTitle'),
+    message: say('crop.changedMessage'),
+    answers: [
+      { value: 'keep', label: say('crop.keepChanges') },
+      { value: 'discard', label: say('crop.discardChanges'), kind: 'danger' },
+    ],
+  });
+
+function PageCrop({ draft, page, from }: PageCropProps) {
+  const [cropOnArrival] = useState(page.crop);
+  const photo = useCropPhoto(photoPath(draft, page.id));
+  const { edit, undo, canUndo } = useCropHistory(page.id);
+  const nextRotation = ROTATIONS[(page.crop.rotation / 90 + 1) % 4];
+
+  async function back() {
+    if (!from) return abandonNewPage(page.id);
+    if (!isSameCrop(page.crop, cropOnArrival)) {
+      const answer = await askAboutChanges();
+      if (!answer) return;
+      if (answer === 'discard') await editCrop(page.id, cropOnArrival);
+    }
+    returnTo(from, page.id);
+  }
+
+  const footer = (
+    <>
+      <ActionBar
+        actions={[
+          { label: say('crop.undo'), icon: 'undo', onPress: undo, disabled: !canUndo },
+          {
+            label: say('crop.reset'),
+            icon: 'auto-fix',
+            onPress: () => edit({ corners: null }),
+          },
+          { label: say('crop.fullImage'), icon: 'fullscreen', onPress: () => edit({ corners: FULL_FRAME }) },
+          {
+            label: say('crop.rotate'),
+            icon: 'rotate-right',
+            onPress: () => edit({ rotation: nextRotation }),
+          },
+        ]}
+      />
+      <Button
+        label={say('crop.confirm')}
+        icon="check"
+        onPress={() => (from ? returnTo(from, page.id) : acceptNewPage(page.id))}
+      />
+    </>
+  );
+
+  return (
+    <ScanFrame
+      title={say('crop.title')}
+      subtitle={placeInDraft(draft, page)}
+      icon="crop"
+      onBack={back}
+      footer={photo !== null && footer}
+    >
+      <CropEditor page={page} photo={photo} onEdit={edit} />
+    </ScanFrame>
+  );
+}
+
+interface CropScreenProps {
+  pageId: string;
+  /** Absent for a photo that was just taken or picked. */
+  from?: Origin;
+}
+
+export function CropScreen({ pageId, from }: CropScreenProps) {
+  const draft = useDraft();
+  const page = draft?.pages.find(({ id }) => id === pageId);
+  return (
+    <AlwaysDark>
+      {draft && page && <PageCrop key={pageId} draft={draft} page={page} from={from} />}
+    </AlwaysDark>
+  );
+}

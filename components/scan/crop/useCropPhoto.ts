@@ -1,0 +1,55 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+
+import { afterUiThread } from '@/components/scan/liveImage/uiThread';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { borrowPhoto } from '@/lib/features/scan/photoSlot';
+import { drawLayer, imageLayer, inStudio } from '@/lib/imaging/drawing/layer';
+import { sizeOf } from '@/lib/imaging/drawing/pixels';
+import { shrinkToEdge } from '@/lib/imaging/geometry';
+
+/** The stage of a large phone, in pixels. */
+const SCREEN_EDGE = 1400;
+const PREVIEW_EDGE = 320;
+
+export interface CropPhoto {
+  full: SkImage;
+  screen: SkImage;
+  small: SkImage;
+}
+
+function smallerCopy(image: SkImage, maxEdge: number): SkImage {
+  const size = shrinkToEdge(sizeOf(image), maxEdge);
+  return inStudio(graphics, (studio) =>
+    graphics.toMemory(drawLayer(graphics, imageLayer(studio, image, size))),
+  );
+}
+
+/** The photo at the sizes that Crop draws: undefined while it loads, and null if it cannot be read. */
+export function useCropPhoto(path: string): CropPhoto | null | undefined {
+  const [photo, setPhoto] = useState<CropPhoto | null>();
+
+  useEffect(() => {
+    let wanted = true;
+    const copies: SkImage[] = [];
+    const loan = borrowPhoto(path);
+    loan
+      .then(({ image: full }) => {
+        if (!wanted) return;
+        copies.push(smallerCopy(full, SCREEN_EDGE));
+        copies.push(smallerCopy(copies[0], PREVIEW_EDGE));
+        setPhoto({ full, screen: copies[0], small: copies[1] });
+      })
+      .catch(() => setPhoto(null));
+
+    return () => {
+      wanted = false;
+      afterUiThread(() => {
+        copies.forEach((copy) => copy.dispose());
+        loan.then(({ release }) => release()).catch(() => {});
+      });
+    };
+  }, [path]);
+
+  return photo;
+}

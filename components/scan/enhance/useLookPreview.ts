@@ -1,0 +1,59 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+
+import { afterUiThread } from '@/components/scan/liveImage/uiThread';
+import { graphics } from '@/lib/device/graphics/graphics';
+import { reportError } from '@/lib/features/feedback/notices';
+import type { DraftPage } from '@/lib/features/scan/draft';
+import { flatPreview, thumbnailsOf } from '@/lib/features/scan/previews';
+import { FILTERS } from '@/lib/imaging/edits';
+import { applyLook } from '@/lib/imaging/filters/applyLook';
+
+const STRIP_EDGE = 200;
+
+function useDisposal(image: SkImage | undefined): void {
+  useEffect(() => () => afterUiThread(() => image?.dispose()), [image]);
+}
+
+/** Runs pixel work after the screen has answered the tap, and drops it if the inputs change first. */
+function soon(work: () => void): () => void {
+  const timer = setTimeout(() => {
+    try {
+      work();
+    } catch (error) {
+      reportError(error);
+    }
+  }, 30);
+  return () => clearTimeout(timer);
+}
+
+/** The page in its filter, before the sliders, and a thumbnail of it in each filter. */
+export function useLookPreview({ id, look: { filter, brightness, contrast } }: DraftPage) {
+  const [flat, setFlat] = useState<SkImage>();
+  const [filtered, setFiltered] = useState<SkImage>();
+  const [thumbnails, setThumbnails] = useState<string[]>([]);
+  const isShown = filtered !== undefined;
+  useDisposal(flat);
+  useDisposal(filtered);
+
+  useEffect(() => {
+    let wanted = true;
+    flatPreview(id).then((image) => (wanted ? setFlat(image) : image.dispose()), reportError);
+    return () => {
+      wanted = false;
+    };
+  }, [id]);
+
+  useEffect(
+    () => flat && soon(() => setFiltered(applyLook(graphics, flat, { filter, brightness: 0, contrast: 0 }))),
+    [flat, filter],
+  );
+
+  useEffect(() => {
+    if (!flat || !isShown) return;
+    const looks = FILTERS.map((each) => ({ filter: each, brightness, contrast }));
+    return soon(() => setThumbnails(thumbnailsOf(flat, STRIP_EDGE, looks)));
+  }, [flat, isShown, brightness, contrast]);
+
+  return { filtered, thumbnails };
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/content/Icon';
+import { Label } from '@/components/ui/content/Label';
+
+import { Tappable, type Action } from './Tappable';
+
+export interface NamedAction {
+  label: string;
+  icon: IconName;
+  onPress: Action;
+  disabled?: boolean;
+}
+
+interface ActionBarProps {
+  /** False entries are left out. */
+  actions: (NamedAction | false)[];
+}
+
+/** A screen's lesser actions: icons over short labels, wrapping when the text is large. */
+export function ActionBar({ actions }: ActionBarProps) {
+  return (
+    <View style={styles.bar}>
+      {actions
+        .filter((action) => action !== false)
+        .map(({ icon, ...action }) => (
+          <Tappable key={action.label} style={styles.action} {...action}>
+            <Icon name={icon} />
+            <Label preset="smallControl">{action.label}</Label>
+          </Tappable>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 },
+  action: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, padding: 4 },
+});

@@ -1,0 +1,47 @@
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/content/Banner';
+import { IconButton } from '@/components/ui/controls/IconButton';
+import { dismissNotice, useNotice } from '@/lib/features/feedback/notices';
+import { say } from '@/lib/i18n';
+import { GUTTER } from '@/lib/theme/metrics';
+
+const SUCCESS_MS = 5000;
+/** A notice younger than this was raised on the way out, and is meant for the next screen. */
+const HANDOVER_MS = 1500;
+
+function dismissIfSeen(): void {
+  const { notice } = useNotice.getState();
+  if (notice && Date.now() - notice.at > HANDOVER_MS) dismissNotice();
+}
+
+export function NoticeSlot() {
+  const isFocused = useIsFocused();
+  const notice = useNotice((state) => (isFocused ? state.notice : null));
+  useFocusEffect(useCallback(() => dismissIfSeen, []));
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
+    if (notice?.tone !== 'success') return;
+    const timer = setTimeout(dismissNotice, SUCCESS_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  return (
+    <View style={styles.slot}>
+      <Banner
+        tone={notice.tone}
+        text={notice.text}
+        action={<IconButton icon="close" label={say('common.dismiss')} onPress={dismissNotice} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { paddingHorizontal: GUTTER, paddingTop: 12 },
+});

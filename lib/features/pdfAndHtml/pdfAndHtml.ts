@@ -1,0 +1,10 @@
+export { pdfFonts } from '@/lib/device/pdf/pdfFonts';
+export { compressPdf, estimateCompressedSize } from '@/lib/pdf/edit/compress';
+export { inspectPdf, pageJpeg, pagesWithJpeg } from '@/lib/pdf/edit/inspect';
+export { acceptedPassword, protectPdf, unlockPdf } from '@/lib/pdf/edit/protect';
+export { buildScanPdf } from '@/lib/pdf/build/scanPdf';
+export { isSigned } from '@/lib/pdf/edit/signatures';
+export { buildTextPdf } from '@/lib/pdf/text/textPdf';
+export { contentOf, plainTextOf } from '@/lib/text/content';
+export { readImportedFile } from '@/lib/text/importFile';
+export { safeHtml } from '@/lib/text/safeHtml';

@@ -1,0 +1,63 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import {
+  drawLayer,
+  inStudio,
+  shrunk,
+  warpedLayer,
+  type Layer,
+  type Studio,
+} from '@/lib/imaging/drawing/layer';
+import { sizeOf } from '@/lib/imaging/drawing/pixels';
+import type { Crop } from '@/lib/imaging/edits';
+import { distance, type Size } from '@/lib/imaging/geometry';
+
+import { pageCorners, photoToPage, trueAspect } from './perspective';
+
+/** A4 at 300 dpi. */
+export const MAX_PAGE_EDGE = 3508;
+/** Previews shrink further, and are averaged down first: on the CPU, Skia uses no mipmaps under perspective. */
+const MOST_SHRINKING_IN_ONE_STEP = 2.5;
+
+/** The longer of the page's two widths in the photo, and the longer of its two heights. */
+function extentInPhoto(photo: Size, crop: Crop): Size {
+  const [a, b, c, d] = pageCorners(photo, crop);
+  return {
+    width: Math.max(distance(a, b), distance(d, c)),
+    height: Math.max(distance(a, d), distance(b, c)),
+  };
+}
+
+/** In true proportions, with a long edge no longer than the page's longest side in the photo. */
+export function flattenedSize(photo: Size, crop: Crop, maxEdge = MAX_PAGE_EDGE): Size {
+  const extent = extentInPhoto(photo, crop);
+  const longEdge = Math.min(maxEdge, Math.max(extent.width, extent.height));
+  const aspect = trueAspect(photo, crop);
+  return {
+    width: Math.max(1, Math.round(longEdge * Math.min(1, aspect))),
+    height: Math.max(1, Math.round(longEdge / Math.max(1, aspect))),
+  };
+}
+
+export function flatLayer(studio: Studio, photo: SkImage, crop: Crop, maxEdge?: number): Layer {
+  const photoSize = sizeOf(photo);
+  const size = flattenedSize(photoSize, crop, maxEdge);
+  const extent = extentInPhoto(photoSize, crop);
+  const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
+  if (shrinking < MOST_SHRINKING_IN_ONE_STEP)
+    return warpedLayer(studio, photo, size, photoToPage(photoSize, crop, size), shrinking);
+  const smaller = shrunk(
+    studio,
+    photo,
+    (Math.max(photoSize.width, photoSize.height) * Math.SQRT2) / shrinking,
+  );
+  return warpedLayer(studio, smaller, size, photoToPage(sizeOf(smaller), crop, size), 1);
+}
+
+/** The page seen straight on, ready for the screen. The caller disposes it. */
+export function flatten(graphics: Graphics, photo: SkImage, crop: Crop, maxEdge?: number): SkImage {
+  return inStudio(graphics, (studio) =>
+    graphics.toMemory(drawLayer(graphics, flatLayer(studio, photo, crop, maxEdge))),
+  );
+}

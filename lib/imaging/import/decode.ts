@@ -1,0 +1,73 @@
+import type { SkCanvas, SkImage, SurfaceOptions } from '@shopify/react-native-skia';
+
+import { disposing } from '@/lib/imaging/drawing/disposal';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { drawLayer, imageLayer, inStudio, shaderLayer, type Studio } from '@/lib/imaging/drawing/layer';
+import { sizeOf } from '@/lib/imaging/drawing/pixels';
+import { shrinkToEdge } from '@/lib/imaging/geometry';
+
+import { isJpegWithoutProfile } from './jpegSegments';
+
+const OPAQUE = 1;
+const RGBA_8888 = 4;
+const BGRA_8888 = 6;
+
+// The two spaces share their white and their transfer curve, and differ only in their primaries.
+const P3_TO_SRGB = `
+uniform shader picture;
+
+half4 main(float2 at) {
+  float3 p3 = picture.eval(at).rgb;
+  p3 = mix(p3 / 12.92, pow((p3 + 0.055) / 1.055, float3(2.4)), step(0.04045, p3));
+  float3 rgb = saturate(float3(
+    1.22494 * p3.r - 0.22494 * p3.g,
+    1.04206 * p3.g - 0.04206 * p3.r,
+    1.09827 * p3.b - 0.01964 * p3.r - 0.07863 * p3.g));
+  return half4(mix(rgb * 12.92, 1.055 * pow(rgb, float3(1.0 / 2.4)) - 0.055, step(0.0031308, rgb)), 1.0);
+}`;
+
+/** Only the header is read here: Skia decodes the pixels again for every draw that misses its cache. */
+function openEncoded({ skia }: Graphics, bytes: Uint8Array): SkImage {
+  // On phones Skia reads the whole underlying buffer, whatever the view.
+  const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+  const image = disposing((keep) => skia.Image.MakeImageFromEncoded(keep(skia.Data.fromBytes(whole))));
+  if (!image) throw new Error('Skia could not decode an image');
+  return image;
+}
+
+function drawOnWhite(studio: Studio, image: SkImage, maxEdge: number, options?: SurfaceOptions): SkImage {
+  const { graphics, keep } = studio;
+  const { size, shader } = imageLayer(studio, image, shrinkToEdge(sizeOf(image), maxEdge));
+  const paint = keep(graphics.skia.Paint());
+  paint.setShader(shader);
+  const draw = (canvas: SkCanvas) => {
+    canvas.clear(graphics.skia.Color('white'));
+    canvas.drawPaint(paint);
+  };
+  return graphics.render(size, draw, options);
+}
+
+/** Display P3 is the one surface on which a phone's Skia obeys a picture's profile, whatever that is. */
+function drawThroughP3(studio: Studio, image: SkImage, maxEdge: number): SkImage {
+  const inP3 = studio.keep(drawOnWhite(studio, image, maxEdge, { colorSpace: 'display-p3' }));
+  return drawLayer(studio.graphics, shaderLayer(studio, P3_TO_SRGB, [imageLayer(studio, inP3)]));
+}
+
+/** Upright, opaque pixels in main memory, with a long edge of at most `maxEdge`. The caller disposes them. */
+export function decodeImage(graphics: Graphics, bytes: Uint8Array, maxEdge = Infinity): SkImage {
+  const encoded = openEncoded(graphics, bytes);
+  const { width, height, alphaType, colorType } = encoded.getImageInfo();
+  const isPlain = alphaType === OPAQUE && (colorType === RGBA_8888 || colorType === BGRA_8888);
+  const needsConverting = !graphics.managesColor && !isJpegWithoutProfile(bytes);
+  if (isPlain && !needsConverting && Math.max(width, height) <= maxEdge) return graphics.toMemory(encoded);
+  const draw = needsConverting ? drawThroughP3 : drawOnWhite;
+  try {
+    return inStudio(graphics, (studio) => graphics.toMemory(draw(studio, encoded, maxEdge)));
+  } finally {
+    encoded.dispose();
+  }
+}
+
+/** For a picture that must not fail because the app happens to be in the background. */
+export const decodeWhenAllowed = (graphics: Graphics, bytes: Uint8Array, maxEdge?: number) =>
+  graphics.whileAllowed(() => decodeImage(graphics, bytes, maxEdge));

@@ -1,0 +1,86 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import { TransientError, UserError } from '@/lib/errors';
+import { say } from '@/lib/i18n';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
+
+import { decodeWhenAllowed } from './decode';
+import { joinWithoutMetadata, splitJpeg } from './jpegSegments';
+import { isCutShort, isPlatformFormat, readFocalLength, readHeader } from './photoFile';
+
+export { decodeImage } from './decode';
+export { refuseOversizedFile } from './photoFile';
+
+/** The largest texture that every phone's GPU takes. */
+const MAX_PHOTO_EDGE = 4096;
+const STORED_QUALITY = 95;
+
+/** Returns bytes that Skia can read, with a long edge of at most `maxEdge`. */
+export type PlatformDecoder = (bytes: Uint8Array, maxEdge: number) => Promise<Uint8Array>;
+
+export interface OpenedPhoto {
+  /** Upright and opaque. The caller disposes it. */
+  image: SkImage;
+  focalLength: number | null;
+  /** The file without its metadata, if it was a JPEG that needed no other change. */
+  jpeg: Uint8Array | null;
+}
+
+export interface ImportedPhoto extends OpenedPhoto {
+  jpeg: Uint8Array;
+}
+
+async function readPixelsOf(
+  graphics: Graphics,
+  bytes: Uint8Array,
+  name: string,
+  maxEdge: number,
+  platformDecoder?: PlatformDecoder,
+): Promise<Pick<OpenedPhoto, 'image' | 'jpeg'>> {
+  const header = readHeader(bytes, name);
+  const segments = header.type === 'jpg' ? splitJpeg(bytes) : undefined;
+  if (segments === null || isCutShort(bytes, header)) throw new UserError(say('photo.cutShort', { name }));
+  const needsPlatform = isPlatformFormat(header);
+  const isLarge = Math.max(header.width, header.height) > maxEdge;
+  try {
+    if (platformDecoder && (needsPlatform || isLarge)) {
+      return await readPixelsOf(graphics, await platformDecoder(bytes, maxEdge), name, maxEdge);
+    }
+    const jpeg = segments && !isLarge ? joinWithoutMetadata(segments, header.orientation) : null;
+    return { image: await decodeWhenAllowed(graphics, jpeg ?? bytes, maxEdge), jpeg };
+  } catch (cause) {
+    if (cause instanceof TransientError) throw cause;
+    const format = header.type?.toUpperCase() ?? '';
+    const message = needsPlatform ? say('photo.noDecoder', { name, format }) : say('photo.damaged', { name });
+    throw new UserError(message, { cause });
+  }
+}
+
+/** Decodes a picked or captured file. A file that cannot be read gives a UserError that names it. */
+export async function openPhoto(
+  graphics: Graphics,
+  bytes: Uint8Array,
+  name: string,
+  maxEdge: number,
+  platformDecoder?: PlatformDecoder,
+): Promise<OpenedPhoto> {
+  const pixels = await readPixelsOf(graphics, bytes, name, maxEdge, platformDecoder);
+  return { ...pixels, focalLength: await readFocalLength(bytes) };
+}
+
+/** Opens a file, and gives the JPEG to store as the page's original. */
+export async function importPhoto(
+  graphics: Graphics,
+  bytes: Uint8Array,
+  name: string,
+  platformDecoder?: PlatformDecoder,
+): Promise<ImportedPhoto> {
+  const photo = await openPhoto(graphics, bytes, name, MAX_PHOTO_EDGE, platformDecoder);
+  try {
+    return { ...photo, jpeg: photo.jpeg ?? encodeJpeg(photo.image, STORED_QUALITY) };
+  } catch (error) {
+    photo.image.dispose();
+    throw error;
+  }
+}
