@@ -28,7 +28,7 @@ export function useKeptForm<Values extends TypedFields>(
       subscribe({
         formState: { values: true },
         callback: ({ values }) =>
-          void attempt(() => onArrival.keeper.keep(changedFrom(onArrival.defaults, values))),
+          void attempt(() => onArrival.keeper.store(changedFrom(onArrival.defaults, values))),
       }),
     [subscribe, onArrival],
   );

@@ -18,7 +18,7 @@ runCommand(async () => {
   for (const file of files) {
     const { image } = await openPhoto(graphics, await readFile(file), file, MAX_PHOTO_EDGE);
     const start = performance.now();
-    const found = disposing((keep) => detectPage(graphics, keep(image)));
+    const found = disposing((disposeLater) => detectPage(graphics, disposeLater(image)));
     const ms = Number((performance.now() - start).toFixed(1));
     const corners = found?.corners.map(({ x, y }) => [x, y].map((value) => Number(value.toFixed(5)))) ?? null;
     lines.push(JSON.stringify({ file, corners, sure: found?.sure ?? false, ms }));

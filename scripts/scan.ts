@@ -70,8 +70,8 @@ async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
   const look = { filter: request.filter, brightness: 0, contrast: 0 };
   for (const path of request.photos) {
     const { image, focalLength } = await openPhoto(graphics, await readFile(path), path, MAX_PHOTO_EDGE);
-    yield disposing((keep) => {
-      keep(image);
+    yield disposing((disposeLater) => {
+      disposeLater(image);
       const found = request['full-image'] ? null : detectPage(graphics, image);
       const crop = { corners: found?.corners ?? FULL_FRAME, rotation: 0, focalLength } as const;
       return renderPage(graphics, image, crop, look, JPEG_QUALITY[request.quality]).jpeg;

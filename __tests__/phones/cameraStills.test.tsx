@@ -10,11 +10,11 @@ afterEach(() => jest.useRealTimers());
 const still = (bytes = phone.scene, exif = {}) => ({ uri: leaveInCache('Camera', '.jpg', bytes), exif });
 const feedOf = (takePicture) => stillsFeed(takePicture, () => USUAL_GRIP);
 
-it('takes a silent probe, shrinks it, reads its turn and leaves no file', async () => {
+it('takes a silent probe, shrinks it, reads its rotation and leaves no file', async () => {
   const takePicture = jest.fn(async () => still(phone.scene, { Orientation: 8 }));
-  const { image, turn } = await feedOf(takePicture).grabFrame();
+  const { image, rotation } = await feedOf(takePicture).grabFrame();
   expect(takePicture).toHaveBeenCalledWith(expect.objectContaining({ shutterSound: false }));
-  expect([image.width(), image.height(), turn]).toEqual([0.75 * FRAME_EDGE, FRAME_EDGE, 180]);
+  expect([image.width(), image.height(), rotation]).toEqual([0.75 * FRAME_EDGE, FRAME_EDGE, 180]);
   expect(filesIn('cache')).toEqual([]);
 });
 

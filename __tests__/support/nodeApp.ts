@@ -11,7 +11,7 @@ import { protectDocument } from '@/lib/features/documents/protection';
 import { openForRewriting } from '@/lib/features/documents/reading';
 import { launch } from '@/lib/features/launch';
 import { addPhotos } from '@/lib/features/scan/capture';
-import { closeDraft, openDraft, startDraft } from '@/lib/features/scan/draftStore';
+import { closeDraft, currentDraft, startDraft } from '@/lib/features/scan/draftStore';
 import { confirmCrop } from '@/lib/features/scan/editing';
 import { saveScan } from '@/lib/features/scan/saveScan';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
@@ -50,8 +50,8 @@ export async function restart(device) {
 export async function draftOf(pageCount, purpose = 'scan') {
   startDraft(purpose);
   expect(await addPhotos(Array.from({ length: pageCount }, (_, index) => photo(index)))).toEqual([]);
-  for (const { id } of openDraft().pages) await confirmCrop(id);
-  return openDraft();
+  for (const { id } of currentDraft().pages) await confirmCrop(id);
+  return currentDraft();
 }
 
 export const protect = async (document, password, copies = [], job = {}) =>

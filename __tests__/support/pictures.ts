@@ -22,7 +22,8 @@ export function paintPicture(
 }
 
 /** Disposes the image. */
-export const takePixels = (image: SkImage): Pixels => disposing((keep) => readPixels(keep(image)));
+export const takePixels = (image: SkImage): Pixels =>
+  disposing((disposeLater) => readPixels(disposeLater(image)));
 
 export const decodePixels = (graphics: Graphics, bytes: Uint8Array) =>
   takePixels(decodeImage(graphics, bytes));

@@ -9,7 +9,13 @@ import { readDraftText } from '@/lib/features/ocr/recognition';
 import { addCapture, addPhotos } from '@/lib/features/scan/capture';
 import { MAX_PAGES, nextToCrop, roomLeft, type Purpose } from '@/lib/features/scan/draft';
 import type { DraftName } from '@/lib/features/scan/draftFolder';
-import { closeDraft, discardDraft, openDraft, retireDraft, startDraft } from '@/lib/features/scan/draftStore';
+import {
+  closeDraft,
+  discardDraft,
+  currentDraft,
+  retireDraft,
+  startDraft,
+} from '@/lib/features/scan/draftStore';
 import { confirmCrop, removePage } from '@/lib/features/scan/editing';
 import { pickFromGallery } from '@/lib/features/scan/gallery';
 import { resumeDraft } from '@/lib/features/scan/recovery';
@@ -28,7 +34,7 @@ export const showCrop = (page: string, from?: Origin) =>
 export const showEnhance = (page: string, from?: Origin) =>
   router.replace({ pathname: '/scan/enhance', params: { page, from } });
 
-const reviewRoute = () => (openDraft().purpose === 'card' ? '/scan/card' : '/scan/pages');
+const reviewRoute = () => (currentDraft().purpose === 'card' ? '/scan/card' : '/scan/pages');
 
 export const showReview = () => router.replace(reviewRoute());
 
@@ -49,13 +55,13 @@ export async function beginWithPhotos(): Promise<void> {
   if (files.length === 0) return;
   startDraft('scan', useBrowsing.getState().folderId);
   await addFiles(files);
-  const first = nextToCrop(openDraft());
+  const first = nextToCrop(currentDraft());
   if (first) router.push({ pathname: '/scan/crop', params: { page: first.id } });
   else await closeDraft();
 }
 
 function cropWhatCameIn(): void {
-  const first = nextToCrop(openDraft());
+  const first = nextToCrop(currentDraft());
   if (first) showCrop(first.id);
 }
 
@@ -69,13 +75,13 @@ export async function takeIn(files: PickedFile[]): Promise<void> {
 }
 
 export async function takeInFromGallery(): Promise<void> {
-  const files = await pickFromGallery(roomLeft(openDraft()));
+  const files = await pickFromGallery(roomLeft(currentDraft()));
   if (files.length > 0) await takeIn(files);
 }
 
 export async function resume(name: DraftName): Promise<void> {
   reportProblems(await runTask(say('scan.resuming'), (job) => resumeDraft(name, job)));
-  const draft = openDraft();
+  const draft = currentDraft();
   const page = nextToCrop(draft) ?? (draft.purpose === 'text' ? draft.pages[0] : undefined);
   if (page) router.push({ pathname: '/scan/crop', params: { page: page.id } });
   else router.push(draft.pages.length > 0 ? reviewRoute() : '/scan/camera');
@@ -83,7 +89,7 @@ export async function resume(name: DraftName): Promise<void> {
 
 /** Done in batch mode, or the last side of a pair. */
 export async function finishCapture(): Promise<void> {
-  const draft = openDraft();
+  const draft = currentDraft();
   if (draft.purpose === 'card') return showReview();
   if (draft.purpose === 'scan')
     return showEnhance((draft.pages.find((page) => page.isNew) ?? draft.pages[0]).id);
@@ -95,7 +101,7 @@ export async function finishCapture(): Promise<void> {
 /** Confirm on a photo that was just taken or picked. */
 export async function acceptNewPage(pageId: string): Promise<void> {
   await confirmCrop(pageId);
-  const draft = openDraft();
+  const draft = currentDraft();
   const next = nextToCrop(draft);
   if (next) showCrop(next.id);
   else if (draft.mode === 'batch' || (draft.awaitsBack && roomLeft(draft) > 0)) showCamera();
@@ -126,13 +132,13 @@ export async function abandonNewPage(pageId: string): Promise<void> {
   if (answer === 'keep') return keepForLater();
   if (answer !== 'discard') return;
   await removePage(pageId);
-  const next = nextToCrop(openDraft());
+  const next = nextToCrop(currentDraft());
   if (next) showCrop(next.id);
   else showCamera();
 }
 
 export async function leaveScan(): Promise<void> {
-  const draft = openDraft();
+  const draft = currentDraft();
   if (draft.pages.length === 0) return discard(draft);
   const answer = await ask({
     title: say('scan.leaveTitle'),
@@ -143,4 +149,4 @@ export async function leaveScan(): Promise<void> {
   if (answer === 'discard') await discard(draft);
 }
 
-export const leaveCamera = () => (openDraft().pages.length > 0 ? showReview() : leaveScan());
+export const leaveCamera = () => (currentDraft().pages.length > 0 ? showReview() : leaveScan());

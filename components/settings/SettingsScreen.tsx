@@ -8,13 +8,13 @@ import { ChipsField } from '@/components/ui/controls/Chips';
 import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { ScrollBody } from '@/components/ui/frames/ScrollBody';
-import { changeSettings, useSettings } from '@/lib/features/settings/settings';
+import { changeSettings, useStoredSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { ACCENTS } from '@/lib/theme/colors';
 import { GUTTER } from '@/lib/theme/metrics';
 
 export function SettingsScreen() {
-  const settings = useSettings();
+  const settings = useStoredSettings();
   return (
     <ScreenFrame title={say('common.settings')} subtitle={say('settings.subtitle')} icon="cog-outline">
       <ScrollBody>

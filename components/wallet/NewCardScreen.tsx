@@ -21,12 +21,12 @@ import { setAwaitsBack } from '@/lib/features/scan/capture';
 import { draftForm } from '@/lib/features/scan/draftForm';
 import { cardRule, saveCard, type CardChoices } from '@/lib/features/wallet/cards';
 import { say } from '@/lib/i18n';
-import { CARD_TYPES, SIDES } from '@/lib/storage/records';
+import { WALLET_CARD_KINDS, SIDES } from '@/lib/storage/records';
 import { ACCENTS } from '@/lib/theme/colors';
 
 import { BANK_CARD_RATIO, describeCardType } from './cardTypes';
 
-const TYPE_CHOICES = CARD_TYPES.map((value) => ({ value, ...describeCardType(value) }));
+const TYPE_CHOICES = WALLET_CARD_KINDS.map((value) => ({ value, ...describeCardType(value) }));
 
 async function save(choices: CardChoices) {
   await runTask(say('common.saving'), (job) => saveCard(choices, job));

@@ -3,5 +3,5 @@ import type { TypedFields } from '@/lib/storage/records';
 /** Where a form's typing is kept until it is saved. */
 export interface FormKeeper {
   recall(): TypedFields;
-  keep(fields: TypedFields): Promise<void>;
+  store(fields: TypedFields): Promise<void>;
 }

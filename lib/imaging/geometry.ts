@@ -39,26 +39,31 @@ export function distance(a: Point, b: Point): number {
 }
 
 /** Twice the area of the triangle: positive when a, b, c run clockwise on screen. */
-export function turn(a: Point, b: Point, c: Point): number {
+export function crossProduct(a: Point, b: Point, c: Point): number {
   'worklet';
   return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
 }
 
 export function quadArea([a, b, c, d]: Quad): number {
   'worklet';
-  return (turn(a, b, c) + turn(a, c, d)) / 2;
+  return (crossProduct(a, b, c) + crossProduct(a, c, d)) / 2;
 }
 
 export function isConvex([a, b, c, d]: Quad): boolean {
   'worklet';
-  return turn(a, b, c) > 0 && turn(b, c, d) > 0 && turn(c, d, a) > 0 && turn(d, a, b) > 0;
+  return (
+    crossProduct(a, b, c) > 0 &&
+    crossProduct(b, c, d) > 0 &&
+    crossProduct(c, d, a) > 0 &&
+    crossProduct(d, a, b) > 0
+  );
 }
 
 /** Where the line through a and b meets the line through c and d, or null if they are parallel. */
 export function intersect(a: Point, b: Point, c: Point, d: Point): Point | null {
   'worklet';
-  const fromA = turn(c, d, a);
-  const span = fromA - turn(c, d, b);
+  const fromA = crossProduct(c, d, a);
+  const span = fromA - crossProduct(c, d, b);
   if (Math.abs(span) < 1e-12) return null;
   return { x: a.x + (fromA / span) * (b.x - a.x), y: a.y + (fromA / span) * (b.y - a.y) };
 }

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
-import { imageLayer, inStudio, settle, shrunk } from '@/lib/imaging/drawing/layer';
+import { imageLayer, inDrawScope, drawToImage, shrunk } from '@/lib/imaging/drawing/layer';
 import { flatLayer, MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
 
 import type { Crop, Look } from './edits';
@@ -25,22 +25,22 @@ export function renderPage(
   look: Look,
   jpegQuality: number,
 ): RenderedPage {
-  return inStudio(graphics, (studio) => {
-    const layer = lookLayer(studio, flatLayer(studio, photo, crop), look);
-    const page = settle(studio, layer);
+  return inDrawScope(graphics, (scope) => {
+    const layer = lookLayer(scope, flatLayer(scope, photo, crop), look);
+    const page = drawToImage(scope, layer);
     // Nine samples to each thumbnail pixel are plenty, and cheaper than mipmaps of the whole page.
-    const sample = settle(studio, imageLayer(studio, page), shrinkToEdge(layer.size, 3 * THUMBNAIL_EDGE));
+    const sample = drawToImage(scope, imageLayer(scope, page), shrinkToEdge(layer.size, 3 * THUMBNAIL_EDGE));
     return {
       jpeg: encodeJpeg(page, jpegQuality),
-      thumbnail: encodeJpeg(shrunk(studio, sample, THUMBNAIL_EDGE), THUMBNAIL_QUALITY),
+      thumbnail: encodeJpeg(shrunk(scope, sample, THUMBNAIL_EDGE), THUMBNAIL_QUALITY),
     };
   });
 }
 
 /** A JPEG of a flattened preview in a look. It is filtered first and shrunk after, or print would blur and skew the filter. */
 export function renderThumbnail(graphics: Graphics, flat: SkImage, look: Look, edge: number): Uint8Array {
-  return inStudio(graphics, (studio) => {
-    const filtered = settle(studio, lookLayer(studio, imageLayer(studio, flat), look, MAX_PAGE_EDGE));
-    return encodeJpeg(shrunk(studio, filtered, edge), THUMBNAIL_QUALITY);
+  return inDrawScope(graphics, (scope) => {
+    const filtered = drawToImage(scope, lookLayer(scope, imageLayer(scope, flat), look, MAX_PAGE_EDGE));
+    return encodeJpeg(shrunk(scope, filtered, edge), THUMBNAIL_QUALITY);
   });
 }

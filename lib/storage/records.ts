@@ -83,12 +83,12 @@ export interface TypedExport {
   fields: TypedFields;
 }
 
-export const CARD_TYPES = ['id', 'licence', 'certificate', 'degree', 'other'] as const;
+export const WALLET_CARD_KINDS = ['id', 'licence', 'certificate', 'degree', 'other'] as const;
 
 export interface WalletCard {
   id: string;
   name: string;
-  type: (typeof CARD_TYPES)[number];
+  type: (typeof WALLET_CARD_KINDS)[number];
   frontPath: string;
   backPath: string | null;
   createdAt: number;

@@ -21,7 +21,7 @@ export interface Picture {
   truth: Quad | null;
 }
 
-interface Kitchen {
+interface Materials {
   graphics: Graphics;
   random: Random;
   longEdge: number;
@@ -29,7 +29,7 @@ interface Kitchen {
   borrow(test: (label: Label) => boolean): Picture;
 }
 
-function reframed({ graphics, random, longEdge }: Kitchen, photo: Picture): Picture {
+function reframed({ graphics, random, longEdge }: Materials, photo: Picture): Picture {
   const size = sizeOf(photo.image);
   const narrowed = {
     width: size.width * random.between(0.85, 1),
@@ -48,7 +48,7 @@ function reframed({ graphics, random, longEdge }: Kitchen, photo: Picture): Pict
 }
 
 /** A real page, cut out of its photo and flattened. */
-function realPaper({ random, borrow }: Kitchen): Paper {
+function realPaper({ random, borrow }: Materials): Paper {
   const isWhole = (quad: Quad) => quad.every(({ x, y }) => Math.min(x, y) >= 0 && Math.max(x, y) <= 1);
   const { image, truth } = borrow(
     (label) => label.kind === 'flat' || (label.kind !== 'board' && !!label.truth && isWhole(label.truth)),
@@ -67,70 +67,76 @@ function realPaper({ random, borrow }: Kitchen): Paper {
   };
 }
 
-function realBackdrop({ random, borrow }: Kitchen, scene: SceneOptions): SceneOptions {
+function realBackdrop({ random, borrow }: Materials, scene: SceneOptions): SceneOptions {
   const { image } = borrow(({ kind }) => kind === 'none');
   const backdrop = (pen: Pen) =>
     drawGraded(pen, random, image, randomPlacement(random, sizeOf(image), scene.size as Size, 1));
   return { ...scene, desk: { pattern: 'plain', color: 'black' }, backdrop, under: undefined };
 }
 
-const anyPaper = (kitchen: Kitchen) =>
-  kitchen.random.chance(0.5) ? realPaper(kitchen) : SUBJECTS.page(kitchen.random);
+const anyPaper = (materials: Materials) =>
+  materials.random.chance(0.5) ? realPaper(materials) : SUBJECTS.page(materials.random);
 
-function photographed({ graphics }: Kitchen, scene: SceneOptions): Picture {
+function photographed({ graphics }: Materials, scene: SceneOptions): Picture {
   const { image, corners } = drawScene(graphics, scene);
   return { image, truth: corners };
 }
 
-const varied = (kitchen: Kitchen) =>
+const varied = (materials: Materials) =>
   reframed(
-    kitchen,
-    kitchen.borrow(({ truth }) => truth !== null),
+    materials,
+    materials.borrow(({ truth }) => truth !== null),
   );
-const variedNothing = (kitchen: Kitchen) =>
+const variedNothing = (materials: Materials) =>
   reframed(
-    kitchen,
-    kitchen.borrow(({ kind }) => kind === 'none'),
+    materials,
+    materials.borrow(({ kind }) => kind === 'none'),
   );
-const drawn = (kitchen: Kitchen) => photographed(kitchen, randomScene(kitchen.random, kitchen.longEdge));
+const drawn = (materials: Materials) =>
+  photographed(materials, randomScene(materials.random, materials.longEdge));
 
-function composite(kitchen: Kitchen): Picture {
-  const scene = sceneAround(realPaper(kitchen), kitchen.random, kitchen.longEdge);
-  return photographed(kitchen, kitchen.random.chance(0.6) ? realBackdrop(kitchen, scene) : scene);
+function composite(materials: Materials): Picture {
+  const scene = sceneAround(realPaper(materials), materials.random, materials.longEdge);
+  return photographed(materials, materials.random.chance(0.6) ? realBackdrop(materials, scene) : scene);
 }
 
-function drawnOnRealDesk(kitchen: Kitchen): Picture {
-  const { random, longEdge } = kitchen;
+function drawnOnRealDesk(materials: Materials): Picture {
+  const { random, longEdge } = materials;
   const paper = SUBJECTS[random.pick(['page', 'page', 'card', 'receipt', 'openBook'] as const)](random);
-  return photographed(kitchen, realBackdrop(kitchen, sceneAround(paper, random, longEdge)));
+  return photographed(materials, realBackdrop(materials, sceneAround(paper, random, longEdge)));
 }
 
-function emptyDesk(kitchen: Kitchen): Picture {
-  const { random, longEdge } = kitchen;
+function emptyDesk(materials: Materials): Picture {
+  const { random, longEdge } = materials;
   const unseen = { size: { width: 210, height: 297 }, color: 'transparent', lift: 0 };
-  return { ...photographed(kitchen, sceneAround(unseen, random, longEdge)), truth: null };
+  return { ...photographed(materials, sceneAround(unseen, random, longEdge)), truth: null };
 }
 
-function flatScan(kitchen: Kitchen): Picture {
-  const { random, longEdge } = kitchen;
-  const paper = { ...anyPaper(kitchen), curl: undefined };
+function flatScan(materials: Materials): Picture {
+  const { random, longEdge } = materials;
+  const paper = { ...anyPaper(materials), curl: undefined };
   const size = shrinkToEdge({ width: paper.size.width * 100, height: paper.size.height * 100 }, longEdge);
   const camera = { fill: random.between(1.01, 1.1), spin: random.between(-0.5, 0.5) };
   const shadows = random.chance(0.3) ? randomShadows(random) : [];
   return {
-    ...photographed(kitchen, { size, paper, camera, shadows, desk: { pattern: 'plain', color: 'white' } }),
+    ...photographed(materials, { size, paper, camera, shadows, desk: { pattern: 'plain', color: 'white' } }),
     truth: null,
   };
 }
 
-/** Pictures take their recipes from this list in turn. */
-const MENU = [
+/** Pictures take their makers from this list in turn. */
+const MAKERS = [
   ...[varied, composite, drawn, varied, variedNothing, drawnOnRealDesk, varied, drawn, flatScan, varied],
   ...[varied, composite, drawn, varied, variedNothing, composite, varied, drawn, emptyDesk, varied],
 ];
 
 /** Draws picture number `index`, and says which labelled photos went into it. */
-export function cook(graphics: Graphics, index: number, labels: Label[], open: (label: Label) => SkImage) {
+export function makeUpPicture(
+  graphics: Graphics,
+  index: number,
+  labels: Label[],
+  open: (label: Label) => SkImage,
+) {
   const random = seededRandom(index);
   const used: Label[] = [];
   function borrow(test: (label: Label) => boolean): Picture {
@@ -142,5 +148,5 @@ export function cook(graphics: Graphics, index: number, labels: Label[], open: (
     return { image: open(label), truth: label.truth };
   }
   const longEdge = random.pick([320, 480, 560, 640]);
-  return { ...MENU[index % MENU.length]({ graphics, random, longEdge, borrow }), used };
+  return { ...MAKERS[index % MAKERS.length]({ graphics, random, longEdge, borrow }), used };
 }

@@ -8,7 +8,7 @@ import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import type { Quad } from '@/lib/imaging/geometry';
 
 import { openLabelled, type Label } from './labels';
-import { cook } from './madeUpPictures';
+import { makeUpPicture } from './madeUpPictures';
 
 /** What the shaders saw in one picture, and the labelled photos that it was made from. */
 export interface Seen {
@@ -29,8 +29,8 @@ function remembered(folder: string | undefined, name: string, make: () => Seen):
 
 export function seeLabelled(graphics: Graphics, label: Label, cache?: string): Seen {
   return remembered(cache, basename(label.path), () =>
-    disposing((keep) => ({
-      maps: readMaps(graphics, keep(openLabelled(graphics, label))),
+    disposing((disposeLater) => ({
+      maps: readMaps(graphics, disposeLater(openLabelled(graphics, label))),
       truth: label.truth,
       used: [label],
     })),
@@ -39,11 +39,11 @@ export function seeLabelled(graphics: Graphics, label: Label, cache?: string): S
 
 export function seeMadeUp(graphics: Graphics, index: number, labels: Label[], cache?: string): Seen {
   return remembered(cache, String(index), () =>
-    disposing((keep) => {
-      const { image, truth, used } = cook(graphics, index, labels, (label) =>
-        keep(openLabelled(graphics, label)),
+    disposing((disposeLater) => {
+      const { image, truth, used } = makeUpPicture(graphics, index, labels, (label) =>
+        disposeLater(openLabelled(graphics, label)),
       );
-      return { maps: readMaps(graphics, keep(image)), truth, used };
+      return { maps: readMaps(graphics, disposeLater(image)), truth, used };
     }),
   );
 }

@@ -18,7 +18,7 @@ import { train } from './train';
 import { accuracyOf, dealFolds } from './validate';
 
 const USAGE = 'Usage: fit LABELS.json [--validate group|source] [--cache FOLDER]';
-const WEIGHTS = join(__dirname, '../../lib/imaging/detect/weights.json');
+const WEIGHTS = join(__dirname, '../../lib/imaging/detect/score/weights.json');
 const MADE_UP_PICTURES = 5000;
 const FOLDS = { group: 5, source: Infinity };
 const SEED = 1;
@@ -60,7 +60,9 @@ runCommand(async () => {
     const weights = fitWithout(fold);
     return fold.map((label) => ({
       truth: label.truth,
-      found: disposing((keep) => detectPage(graphics, keep(openLabelled(graphics, label)), weights)),
+      found: disposing((disposeLater) =>
+        detectPage(graphics, disposeLater(openLabelled(graphics, label)), weights),
+      ),
     }));
   });
   for (const [name, share] of Object.entries(accuracyOf(outcomes)))

@@ -3,7 +3,7 @@ import type { Point, Size } from '@/lib/imaging/geometry';
 import type { Pen } from './pen';
 
 /** Millimetres. */
-export const PAPER_SIZES = {
+export const SHEET_MILLIMETRES = {
   a4: { width: 210, height: 297 },
   letter: { width: 215.9, height: 279.4 },
   card: { width: 85.6, height: 53.98 },

@@ -6,7 +6,7 @@ import { toFractions, type Quad, type Size } from '@/lib/imaging/geometry';
 import { aimCamera, type Camera } from './camera';
 import { drawDesk, type Desk } from './desk';
 import { addNoise, castShadow, type Shadow } from './light';
-import { PAPER_SIZES, layPaper, type Paper } from './paper';
+import { SHEET_MILLIMETRES, layPaper, type Paper } from './paper';
 import { createPen, type Pen } from './pen';
 import { seededRandom } from './random';
 
@@ -39,7 +39,7 @@ const LEVEL_CAMERA: Camera = { tilt: 0, pan: 0, spin: 0, lens: 0.63, fill: 0.8, 
 /** Photographs a drawn page on a drawn desk through a pinhole camera. */
 export function drawScene(graphics: Graphics, options: SceneOptions = {}): Scene {
   const { size = { width: 1500, height: 2000 }, desk = { pattern: 'wood', color: '#9A6B43' } } = options;
-  const paper: Paper = { size: PAPER_SIZES.a4, color: '#F4F2EC', ...options.paper };
+  const paper: Paper = { size: SHEET_MILLIMETRES.a4, color: '#F4F2EC', ...options.paper };
   const random = seededRandom(options.seed ?? 1);
   const view = aimCamera({ ...LEVEL_CAMERA, ...options.camera }, paper.size, size);
   const image = graphics.render(size, (canvas) => {

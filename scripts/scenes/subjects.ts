@@ -2,7 +2,7 @@ import type { Size } from '@/lib/imaging/geometry';
 
 import { anyColor, tinted } from './colors';
 import { handwriting, picture, prose, table, typeset, type Area } from './marks';
-import { PAPER_SIZES, type Paper } from './paper';
+import { SHEET_MILLIMETRES, type Paper } from './paper';
 import type { Pen } from './pen';
 import type { Random } from './random';
 
@@ -35,7 +35,7 @@ function fold(pen: Pen, random: Random, { width, height }: Size): void {
 }
 
 function page(random: Random): Paper {
-  const size = random.pick([PAPER_SIZES.a4, PAPER_SIZES.letter]);
+  const size = random.pick([SHEET_MILLIMETRES.a4, SHEET_MILLIMETRES.letter]);
   return {
     size,
     color: random.chance(0.1) ? tinted(random, 0.75, 0.2) : white(random),
@@ -63,7 +63,7 @@ function receipt(random: Random): Paper {
 }
 
 function card(random: Random): Paper {
-  const size = PAPER_SIZES.card;
+  const size = SHEET_MILLIMETRES.card;
   const isDark = random.chance(0.3);
   return {
     size,

@@ -34,8 +34,8 @@ const EXPO_MODULES = {
   ...(isIos && { ExpoTextExtractor }),
 };
 
-/** Keeps these modules as they are now when a test restarts the app with `jest.resetModules`. */
-function keep(modules: object) {
+/** These modules stay as they are now when a test restarts the app with `jest.resetModules`. */
+function outlastRestarts(modules: object) {
   for (const [name, loaded] of Object.entries(modules)) {
     jest.doMock(name, () => loaded);
   }
@@ -49,7 +49,7 @@ Object.assign(core, {
   requireNativeViewManager: (name, ...rest) =>
     name === 'ExpoCamera' ? NativeCamera : requireNativeViewManager(name, ...rest),
 });
-keep({ 'expo-modules-core': core, '@react-native/assets-registry/registry': assetRegistry });
+outlastRestarts({ 'expo-modules-core': core, '@react-native/assets-registry/registry': assetRegistry });
 
 Object.assign(NativeModules, {
   RNShare,
@@ -57,9 +57,9 @@ Object.assign(NativeModules, {
   ...(isIos ? { ActionSheetManager } : { ShareModule, TextRecognition }),
 });
 jest.mocked(Linking.openSettings).mockImplementation(async () => void phone.settingsOpened++);
-keep({ 'react-native/Libraries/Linking/Linking': { __esModule: true, default: Linking } });
+outlastRestarts({ 'react-native/Libraries/Linking/Linking': { __esModule: true, default: Linking } });
 
-keep({ 'react-native/Libraries/AppState/AppState': { __esModule: true, default: AppState } });
+outlastRestarts({ 'react-native/Libraries/AppState/AppState': { __esModule: true, default: AppState } });
 
 jest.doMock('react-native-pdf/fabric/RNPDFPdfNativeComponent', () => ({
   __esModule: true,

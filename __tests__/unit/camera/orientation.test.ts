@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { nextGrip, turnOfStill, USUAL_GRIP } from '@/lib/device/camera/orientation';
+import { nextGrip, rotationOfStill, USUAL_GRIP } from '@/lib/device/camera/orientation';
 import { overPreview, previewBox } from '@/lib/features/camera/overPreview';
 import { ROTATIONS } from '@/lib/imaging/edits';
 import { mapQuad } from '@/lib/imaging/geometry';
@@ -46,7 +46,7 @@ test.each([
       );
       const { roll } = holds.at(-1);
       const inStill = mapQuad(page, (corner) => inTheWorld(corner, roll));
-      const drawn = overPreview(inStill, turnOfStill(stillSize(roll), tagFor(roll), grip));
+      const drawn = overPreview(inStill, rotationOfStill(stillSize(roll), tagFor(roll), grip));
       expect(drawn).toEqual(page.map(({ x, y }) => ({ x: expect.closeTo(x, 9), y: expect.closeTo(y, 9) })));
     }),
     seeded,
@@ -65,7 +65,9 @@ test('a phone that is lowered flat over a desk keeps the grip that it had', () =
 
 test('without a gravity sensor, tags still decide', () => {
   const grip = nextGrip(USUAL_GRIP, { x: 0, y: 0, z: 0 });
-  expect(ROTATIONS.map((roll) => turnOfStill(stillSize(roll), TAG_BY_ROLL[roll], grip))).toEqual(ROTATIONS);
+  expect(ROTATIONS.map((roll) => rotationOfStill(stillSize(roll), TAG_BY_ROLL[roll], grip))).toEqual(
+    ROTATIONS,
+  );
 });
 
 test('the preview keeps the picture’s shape, and is as large as the room allows', () => {

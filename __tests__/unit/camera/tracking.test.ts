@@ -14,12 +14,12 @@ const PACE = { restMs: 100, briskMs: 500, slowMs: 2000 };
 const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** `grabMs` gives the time that each grab takes, and may throw. */
-function track({ grabMs = (_look: number) => 50, detectMs = 0, turn = 0 } = {}) {
+function track({ grabMs = (_look: number) => 50, detectMs = 0, rotation = 0 } = {}) {
   const images = [];
   const grabFrame = jest.fn(async () => {
     await wait(grabMs(grabFrame.mock.calls.length));
     images.push({ dispose: jest.fn() });
-    return { image: images.at(-1), turn };
+    return { image: images.at(-1), rotation };
   });
   const tracker = {
     detect: jest.fn(() => {
@@ -33,7 +33,7 @@ function track({ grabMs = (_look: number) => 50, detectMs = 0, turn = 0 } = {}) 
 }
 
 test('a still page is reported once, turned to lie over the preview', async () => {
-  const { onOutline, detect } = track({ turn: 90 });
+  const { onOutline, detect } = track({ rotation: 90 });
   await jest.advanceTimersByTimeAsync(3000);
   expect(detect.mock.calls.length).toBeGreaterThan(10);
   expect(onOutline).toHaveBeenCalledTimes(1);

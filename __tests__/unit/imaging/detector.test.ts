@@ -25,7 +25,7 @@ const LABELS = '../shared/photos/labelled/labels.json';
 let graphics;
 beforeAll(async () => (graphics = await loadGraphics()));
 
-const detect = (image, pass = detectPage) => disposing((keep) => pass(graphics, keep(image)));
+const detect = (image, pass = detectPage) => disposing((disposeLater) => pass(graphics, disposeLater(image)));
 
 function expectTargets({ usable, tight, sure, usableWhenSure }) {
   expect(usable).toBeGreaterThanOrEqual(0.91);

@@ -7,7 +7,7 @@ import {
   quadArea,
   shrinkToEdge,
   toPixels,
-  turn,
+  crossProduct,
 } from '@/lib/imaging/geometry';
 
 const seeded = { seed: 1, numRuns: 200 };
@@ -45,8 +45,8 @@ test('an intersection lies on both lines', () => {
     fc.property(point, point, point, point, (a, b, c, d) => {
       const crossing = intersect(a, b, c, d);
       fc.pre(crossing !== null);
-      expect(turn(a, b, crossing)).toBeCloseTo(0, 3);
-      expect(turn(c, d, crossing)).toBeCloseTo(0, 3);
+      expect(crossProduct(a, b, crossing)).toBeCloseTo(0, 3);
+      expect(crossProduct(c, d, crossing)).toBeCloseTo(0, 3);
     }),
     seeded,
   );

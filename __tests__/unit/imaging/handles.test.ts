@@ -21,7 +21,7 @@ import {
   toView,
 } from '@/lib/imaging/editor/handlesView';
 import { ROTATIONS } from '@/lib/imaging/edits';
-import { distance, FULL_FRAME, isConvex, mapQuad, toPixels, turn } from '@/lib/imaging/geometry';
+import { distance, FULL_FRAME, isConvex, mapQuad, toPixels, crossProduct } from '@/lib/imaging/geometry';
 
 const seeded = { seed: 1, numRuns: 150 };
 const check = (...args) => fc.assert(fc.property(...args), seeded);
@@ -47,7 +47,7 @@ describe('moving a handle', () => {
       expect(isConvex(quad)).toBe(true);
       quad.forEach((point, index) => {
         const [before, after] = [quad[(index + 3) % 4], quad[(index + 1) % 4]];
-        const sine = turn(before, point, after) / distance(before, point) / distance(point, after);
+        const sine = crossProduct(before, point, after) / distance(before, point) / distance(point, after);
         expect(sine).toBeGreaterThan(SHARPEST_SINE - 1e-6);
         expect(distance(point, after)).toBeGreaterThan(SHORTEST_SIDE - 1e-5);
         expect(Math.min(point.x, point.y, PHOTO.width - point.x, PHOTO.height - point.y)).toBeGreaterThan(
@@ -108,10 +108,10 @@ describe('moving a handle', () => {
   test('a free side stays under the finger, and its neighbours keep their lines', () => {
     check(side, pointWithin(20), (which, by) => {
       const moved = moveHandle(PAGE, which, by, PHOTO);
-      expect(turn(...endsOf(moved, which), plus(handlePoint(PAGE, which), by))).toBeCloseTo(0, 6);
+      expect(crossProduct(...endsOf(moved, which), plus(handlePoint(PAGE, which), by))).toBeCloseTo(0, 6);
       for (const neighbour of [4 + ((which + 1) % 4), 4 + ((which + 3) % 4)]) {
         for (const end of endsOf(moved, neighbour))
-          expect(turn(...endsOf(PAGE, neighbour), end)).toBeCloseTo(0, 6);
+          expect(crossProduct(...endsOf(PAGE, neighbour), end)).toBeCloseTo(0, 6);
       }
     });
   });

@@ -15,7 +15,7 @@ import {
 } from '@/lib/imaging/geometry';
 import { median } from '@/scripts/bench/timing';
 import { aimCamera } from '@/scripts/scenes/camera';
-import { PAPER_SIZES } from '@/scripts/scenes/paper';
+import { SHEET_MILLIMETRES } from '@/scripts/scenes/paper';
 
 const seeded = { seed: 3, numRuns: 500 };
 const PHOTO = { width: 3024, height: 4032 };
@@ -57,29 +57,32 @@ function project(m: number[], { x, y }: Point) {
   return { x: (m[0] * x + m[1] * y + m[2]) / depth, y: (m[3] * x + m[4] * y + m[5]) / depth, depth };
 }
 
-describe.each(Object.entries(PAPER_SIZES))('true proportions of %s at up to 40° of tilt', (_, paper) => {
-  function errors(lens: fc.Arbitrary<number>, named: boolean, cornerError: number) {
-    const slip = fc.array(between(-cornerError, cornerError), { minLength: 8, maxLength: 8 });
-    return fc.sample(fc.tuple(cameraWith(lens), slip), seeded).map(([camera, slips]) => {
-      const seen = mapQuad(aimCamera(camera, paper, PHOTO).corners, ({ x, y }, i) => ({
-        x: x + slips[2 * i],
-        y: y + slips[2 * i + 1],
-      }));
-      const focalLength = named ? Math.round(camera.lens * Math.hypot(36, 24)) : null;
-      const { width, height } = flattenedSize(PHOTO, cropOf(toFractions(seen, PHOTO), { focalLength }));
-      return Math.abs(width / height / (paper.width / paper.height) - 1);
-    });
-  }
+describe.each(Object.entries(SHEET_MILLIMETRES))(
+  'true proportions of %s at up to 40° of tilt',
+  (_, paper) => {
+    function errors(lens: fc.Arbitrary<number>, named: boolean, cornerError: number) {
+      const slip = fc.array(between(-cornerError, cornerError), { minLength: 8, maxLength: 8 });
+      return fc.sample(fc.tuple(cameraWith(lens), slip), seeded).map(([camera, slips]) => {
+        const seen = mapQuad(aimCamera(camera, paper, PHOTO).corners, ({ x, y }, i) => ({
+          x: x + slips[2 * i],
+          y: y + slips[2 * i + 1],
+        }));
+        const focalLength = named ? Math.round(camera.lens * Math.hypot(36, 24)) : null;
+        const { width, height } = flattenedSize(PHOTO, cropOf(toFractions(seen, PHOTO), { focalLength }));
+        return Math.abs(width / height / (paper.width / paper.height) - 1);
+      });
+    }
 
-  test.each([
-    ['an unnamed main lens', between(0.6, 0.66), false],
-    ['any lens from 13 to 120 mm that EXIF names', between(0.3, 2.8), true],
-  ])('through %s', (_name, lens, named) => {
-    const measured = errors(lens, named, 2);
-    expect(median(measured)).toBeLessThanOrEqual(0.03);
-    expect(Math.max(...measured)).toBeLessThanOrEqual(0.05);
-  });
-});
+    test.each([
+      ['an unnamed main lens', between(0.6, 0.66), false],
+      ['any lens from 13 to 120 mm that EXIF names', between(0.3, 2.8), true],
+    ])('through %s', (_name, lens, named) => {
+      const measured = errors(lens, named, 2);
+      expect(median(measured)).toBeLessThanOrEqual(0.03);
+      expect(Math.max(...measured)).toBeLessThanOrEqual(0.05);
+    });
+  },
+);
 
 test('the full frame maps onto itself, pixel for pixel', () => {
   fc.assert(
@@ -155,7 +158,7 @@ test('a slanted page comes out the nearest way up, whichever corner is listed fi
   fc.assert(
     fc.property(between(-42, 42), fc.nat(3), (spin, first) => {
       const camera = { tilt: 10, pan: 0, spin, lens: 0.63, fill: 0.8, shift: { x: 0, y: 0 } };
-      const { corners } = aimCamera(camera, PAPER_SIZES.a4, PHOTO);
+      const { corners } = aimCamera(camera, SHEET_MILLIMETRES.a4, PHOTO);
       const listed = mapQuad(corners, (_, i) => corners[(i + first) % 4]);
       const matrix = photoToPage(PHOTO, cropOf(toFractions(listed, PHOTO)), { width: 1, height: 1 });
       expect(distance(project(matrix, corners[0]), { x: 0, y: 0 })).toBeLessThan(0.01);

@@ -4,7 +4,7 @@ import { graphics } from '@/lib/device/graphics/graphics';
 import { addCapture, addPhotos, setAwaitsBack, setCaptureMode } from '@/lib/features/scan/capture';
 import { MAX_PAGES } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
-import { closeDraft, draftPage, openDraft, startDraft } from '@/lib/features/scan/draftStore';
+import { closeDraft, draftPage, currentDraft, startDraft } from '@/lib/features/scan/draftStore';
 import { confirmCrop, cropChoiceOf, detectCorners, editCrop, removePage } from '@/lib/features/scan/editing';
 import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
 import { saveScan } from '@/lib/features/scan/saveScan';
@@ -14,7 +14,7 @@ import { FULL_FRAME } from '@/lib/imaging/geometry';
 let device;
 beforeEach(async () => (device = await restart(memoryDevice())));
 
-const pageIds = (draft = openDraft()) => draft.pages.map(({ id }) => id);
+const pageIds = (draft = currentDraft()) => draft.pages.map(({ id }) => id);
 
 async function resumeAfterRestart() {
   await restart(device);
@@ -34,7 +34,7 @@ test('a scan takes 100 pages and names the photo that would be one too many', as
   const problems = await addPhotos(
     Array.from({ length: MAX_PAGES + 1 }, (_, index) => pickedFile(`${index + 1}.jpg`, tiny)),
   );
-  expect(openDraft().pages).toHaveLength(100);
+  expect(currentDraft().pages).toHaveLength(100);
   expect(problems).toEqual([expect.stringContaining('101.jpg')]);
 });
 
@@ -46,7 +46,7 @@ test('front/back pairs the captures, and a skipped or retaken side keeps the pai
   await addPhotos([photo(), photo()]);
   await removePage(pageIds()[4]);
   await addPhotos([photo()]);
-  expect(openDraft().pages.map(({ side }) => side)).toEqual(['front', 'back', 'front', 'front', 'back']);
+  expect(currentDraft().pages.map(({ side }) => side)).toEqual(['front', 'back', 'front', 'front', 'back']);
 });
 
 test('the detector sets the corners of an untouched page, and never those of an edited one', async () => {

@@ -4,7 +4,7 @@ import { deleteDocument, moveDocument } from '@/lib/features/documents/documents
 import { createFolder, deleteFolder } from '@/lib/features/organise/folders';
 import { addCapture, addPhotos } from '@/lib/features/scan/capture';
 import { photoPath } from '@/lib/features/scan/draftFolder';
-import { openDraft } from '@/lib/features/scan/draftStore';
+import { currentDraft } from '@/lib/features/scan/draftStore';
 import { editLook, movePage, removePage } from '@/lib/features/scan/editing';
 import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
 import { saveScan } from '@/lib/features/scan/saveScan';
@@ -21,7 +21,7 @@ async function resumeAny() {
   const [unsaved, ...others] = await findUnsavedDrafts();
   expect(others).toEqual([]);
   if (unsaved) await resumeDraft(unsaved);
-  return unsaved ? openDraft() : null;
+  return unsaved ? currentDraft() : null;
 }
 
 /** Restarts, checks that rows and files agree, and describes what the user then has. */

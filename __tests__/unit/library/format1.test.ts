@@ -7,10 +7,10 @@ import { listNotes } from '@/lib/features/notes/notes';
 import { listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';
 import { folderPath } from '@/lib/features/organise/folderTree';
-import { openDraft } from '@/lib/features/scan/draftStore';
+import { currentDraft } from '@/lib/features/scan/draftStore';
 import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
 import { saveScan } from '@/lib/features/scan/saveScan';
-import { useSettings } from '@/lib/features/settings/settings';
+import { useStoredSettings } from '@/lib/features/settings/settings';
 import { listShares } from '@/lib/features/sharing/history';
 import { documentAsPdf, pdfOfImages } from '@/lib/features/sharing/outgoing';
 import { cardSides, listCards } from '@/lib/features/wallet/cards';
@@ -23,7 +23,7 @@ const find = async (search) => (await browseDocuments({ folderId: null, category
 
 test('opening it keeps every file, and its settings', () => {
   expect(device.files.size).toBe(deviceInFormat(1).files.size);
-  expect(useSettings.getState()).toMatchObject({
+  expect(useStoredSettings.getState()).toMatchObject({
     defaultPageSize: 'Letter',
     torchDefault: true,
     autoBoost: true,
@@ -88,7 +88,7 @@ test('the Shared list opens', async () => {
 
 test('the draft resumes with its edits, and saves', async () => {
   expect(await resumeDraft((await findUnsavedDrafts())[0])).toEqual([]);
-  expect(openDraft()).toMatchObject({
+  expect(currentDraft()).toMatchObject({
     mode: 'batch',
     pages: [
       { stage: 'confirmed', look: { filter: 'color', brightness: 10 } },

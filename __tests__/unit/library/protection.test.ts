@@ -132,9 +132,9 @@ test('what is typed on Export is stored without its password, and goes with the 
   const typed = { header: 'Secret header', password: 'sesame', confirmation: 'sesame' };
   const text = { id: 'List', origin: 'import', title: 'List', text: { kind: 'text', source: 'Milk' } };
   await draftOf(1);
-  await draftForm.keep(typed);
+  await draftForm.store(typed);
   await prepareExport(text);
-  await useTextExport.getState().pending.form.keep(typed);
+  await useTextExport.getState().pending.form.store(typed);
   await prepareExport(text);
   expect(useTextExport.getState().pending.form.recall()).toEqual({
     header: 'Secret header',

@@ -3,7 +3,7 @@ import { decodePixels, meanDifference, paintPicture } from '@/__tests__/support/
 import { pdfOfFile, sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
 import { Cancelled } from '@/lib/errors';
 import { encodeJpeg, reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
-import { compressPdf, estimateCompressedSize } from '@/lib/pdf/edit/compress';
+import { shrinkPdfImages, estimateCompressedSize } from '@/lib/pdf/edit/compress';
 import { pageJpeg } from '@/lib/pdf/edit/inspect';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
 import { seededRandom } from '@/scripts/scenes/random';
@@ -18,7 +18,7 @@ test.each([
   ['low', 35, 80],
 ])('%s is JPEG quality %d at %d dpi on the page, and the rest is kept', async (level, quality, dpi) => {
   const original = rewriteWithQpdf(await scanPdf([sampleJpeg()], { header: 'Kept' }), '--linearize');
-  const pdf = await compressPdf(graphics, original, level, {});
+  const pdf = await shrinkPdfImages(graphics, original, level, {});
   checkStructure(pdf);
   expect([JPEG_QUALITY[level], readImages(pdf)[0].dpi]).toEqual([quality, dpi]);
   expect(readText(pdf)).toContain('Kept');
@@ -37,7 +37,7 @@ test('the estimate is within 15% for 40 pages of mixed kinds', async () => {
     Array.from({ length: 40 }, (_, index) => (index % 5 === 4 ? noise(index) : photo(index))),
   );
   for (const level of ['medium', 'low']) {
-    const { length } = await compressPdf(graphics, pdf, level, {});
+    const { length } = await shrinkPdfImages(graphics, pdf, level, {});
     expect(Math.abs((await estimateCompressedSize(graphics, pdf, level, {})) / length - 1)).toBeLessThan(
       0.15,
     );
@@ -45,15 +45,15 @@ test('the estimate is within 15% for 40 pages of mixed kinds', async () => {
 });
 
 test('it never upscales, and gives nothing for text or for a PDF that is already that small', async () => {
-  const small = await compressPdf(
+  const small = await shrinkPdfImages(
     graphics,
     await scanPdf([reencodeJpeg(graphics, sampleJpeg(), 400, 95).jpeg]),
     'low',
     {},
   );
   expect(readImages(small)).toMatchObject([{ width: 300, height: 400 }]);
-  expect(await compressPdf(graphics, small, 'low', {})).toBeNull();
-  expect(await compressPdf(graphics, await pdfOfFile('a.txt', 'Words'), 'low', {})).toBeNull();
+  expect(await shrinkPdfImages(graphics, small, 'low', {})).toBeNull();
+  expect(await shrinkPdfImages(graphics, await pdfOfFile('a.txt', 'Words'), 'low', {})).toBeNull();
 });
 
 test('it reports progress by page and stops on Cancel', async () => {
@@ -61,7 +61,7 @@ test('it reports progress by page and stops on Cancel', async () => {
   const seen = [];
   const job = { signal: stop.signal, onProgress: (done) => seen.push(done) && done === 1 && stop.abort() };
   await expect(
-    compressPdf(graphics, await scanPdf([0, 1, 2].map(sampleJpeg)), 'low', job),
+    shrinkPdfImages(graphics, await scanPdf([0, 1, 2].map(sampleJpeg)), 'low', job),
   ).rejects.toBeInstanceOf(Cancelled);
   expect(seen).toEqual([0, 1]);
 });

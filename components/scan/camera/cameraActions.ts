@@ -5,7 +5,7 @@ import { openAppSettings } from '@/lib/device/system/appSettings';
 import { notify } from '@/lib/features/feedback/notices';
 import { setAwaitsBack } from '@/lib/features/scan/capture';
 import { roomLeft } from '@/lib/features/scan/draft';
-import { openDraft } from '@/lib/features/scan/draftStore';
+import { currentDraft } from '@/lib/features/scan/draftStore';
 import { say } from '@/lib/i18n';
 
 /** A page cannot open the browser's settings, so there the user is told the way. */
@@ -14,7 +14,7 @@ export async function openSettings(): Promise<void> {
 }
 
 export async function takeInSamples(): Promise<void> {
-  const files = SAMPLE_PHOTO_URIS.slice(0, roomLeft(openDraft())).map((uri, index) =>
+  const files = SAMPLE_PHOTO_URIS.slice(0, roomLeft(currentDraft())).map((uri, index) =>
     fileAtUri(uri, say('camera.sampleName', { number: index + 1 })),
   );
   await takeIn(await Promise.all(files));

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { afterUiThread } from '@/components/scan/liveImage/uiThread';
 import { graphics } from '@/lib/device/graphics/graphics';
 import { borrowPhoto } from '@/lib/features/scan/photoSlot';
-import { drawLayer, imageLayer, inStudio } from '@/lib/imaging/drawing/layer';
+import { drawLayer, imageLayer, inDrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { shrinkToEdge } from '@/lib/imaging/geometry';
 
@@ -20,8 +20,8 @@ export interface CropPhoto {
 
 function smallerCopy(image: SkImage, maxEdge: number): SkImage {
   const size = shrinkToEdge(sizeOf(image), maxEdge);
-  return inStudio(graphics, (studio) =>
-    graphics.toMemory(drawLayer(graphics, imageLayer(studio, image, size))),
+  return inDrawScope(graphics, (scope) =>
+    graphics.toMemory(drawLayer(graphics, imageLayer(scope, image, size))),
   );
 }
 

@@ -32,7 +32,7 @@ export function useHandleEdits(pageId: string, photo: SkImage, view: PhotoView, 
   /** The handles that had an edge within reach when they were last dropped. */
   const offered = useRef(new Set<number>());
 
-  function settle(handle: Handle, start: Quad, dropped: Quad): Quad {
+  function snapOnDrop(handle: Handle, start: Quad, dropped: Quad): Quad {
     const placeIn = (corners: Quad) => handlePoint(toView(corners, view), handle);
     if (distance(placeIn(start), placeIn(dropped)) < 1e-6) return start;
     const key = storedHandle(handle, view);
@@ -47,7 +47,7 @@ export function useHandleEdits(pageId: string, photo: SkImage, view: PhotoView, 
 
   function drop(handle: Handle, start: Quad, dropped: Quad) {
     void attempt(() => {
-      const corners = settle(handle, start, dropped);
+      const corners = snapOnDrop(handle, start, dropped);
       // A mere tap sets no corners, but the handles must still catch up with a detection that came during it.
       if (corners === start) return edit({});
       // After such a detection, Undo leads back to what the user saw.

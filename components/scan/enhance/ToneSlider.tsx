@@ -35,13 +35,13 @@ export function ToneSlider({ label, initial, onSlide, onSettle }: ToneSliderProp
     onSlide(value);
   }
 
-  function settle(value: number) {
+  function store(value: number) {
     slide(value);
     setSettled(value);
     onSettle(value);
   }
 
-  const nudge = (by = 0) => by !== 0 && settle(Math.max(-LIMIT, Math.min(LIMIT, shown + by)));
+  const nudge = (by = 0) => by !== 0 && store(Math.max(-LIMIT, Math.min(LIMIT, shown + by)));
   // The library's browser slider takes no keys, and on Android a screen reader's step never settles.
   const withoutDragging =
     Platform.OS === 'web'
@@ -76,7 +76,7 @@ export function ToneSlider({ label, initial, onSlide, onSettle }: ToneSliderProp
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.brand}
           onValueChange={(position) => slide(position - SHIFT)}
-          onSlidingComplete={(position) => settle(position - SHIFT)}
+          onSlidingComplete={(position) => store(position - SHIFT)}
           style={styles.slider}
         />
       </View>

@@ -10,7 +10,7 @@ import { Tappable } from '@/components/ui/controls/Tappable';
 import { confirmRisk } from '@/components/ui/overlays/ask';
 import { showMenu } from '@/components/ui/overlays/choose';
 import type { DraftPage } from '@/lib/features/scan/draft';
-import { openDraft } from '@/lib/features/scan/draftStore';
+import { currentDraft } from '@/lib/features/scan/draftStore';
 import { movePage, removePage } from '@/lib/features/scan/editing';
 import { say } from '@/lib/i18n';
 import { formatDetails } from '@/lib/i18n/format';
@@ -18,7 +18,7 @@ import { formatDetails } from '@/lib/i18n/format';
 import { PageThumbnail } from './PageThumbnail';
 
 function askWhereTo(pageId: string, index: number): Promise<void> {
-  const last = openDraft().pages.length - 1;
+  const last = currentDraft().pages.length - 1;
   const to = (target: number) => ({
     disabled: target === index || target < 0 || target > last,
     onPress: () => movePage(pageId, target),

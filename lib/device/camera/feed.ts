@@ -12,7 +12,7 @@ export interface Frame {
   /** The caller disposes it. */
   image: SkImage;
   /** Degrees clockwise that lay the image over the preview. */
-  turn: Rotation;
+  rotation: Rotation;
 }
 
 export interface Pace {

@@ -10,7 +10,7 @@ import { decodeImage } from '@/lib/imaging/import/decode';
 
 import { createCaptureQueue } from './captureQueue';
 import { FRAME_EDGE, type CameraFeed } from './feed';
-import { turnOfStill, type Grip } from './orientation';
+import { rotationOfStill, type Grip } from './orientation';
 
 // Android then writes the camera's own JPEG untouched. iOS always encodes again, and keeps the lens only with `exif`.
 const PHOTO: CameraPictureOptions = { quality: 1, exif: true, skipProcessing: true };
@@ -43,7 +43,7 @@ export function stillsFeed(
       // The system shrinks it off the JavaScript thread, and the shutter is free meanwhile.
       const small = await shrinkAtUri(still.uri, FRAME_EDGE).finally(() => discard(still));
       const image = decodeImage(graphics, small);
-      return { image, turn: turnOfStill(sizeOf(image), still.exif?.Orientation, grip) };
+      return { image, rotation: rotationOfStill(sizeOf(image), still.exif?.Orientation, grip) };
     },
   };
 }

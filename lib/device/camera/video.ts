@@ -60,7 +60,10 @@ export function videoFeed(video: HTMLVideoElement, stream: MediaStream): CameraF
       if (!hasPicture()) return null;
       const size = shrinkToEdge(videoSize(video), FRAME_EDGE);
       const { data } = snapshot(video, size).getImageData(0, 0, size.width, size.height);
-      return { image: imageFromPixels(graphics, { ...size, rgba: new Uint8Array(data.buffer) }), turn: 0 };
+      return {
+        image: imageFromPixels(graphics, { ...size, rgba: new Uint8Array(data.buffer) }),
+        rotation: 0,
+      };
     },
   };
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { CameraFeed } from '@/lib/device/camera/feed';
 import { graphics } from '@/lib/device/graphics/graphics';
 import { notify } from '@/lib/features/feedback/notices';
-import { changeSettings, useSettings } from '@/lib/features/settings/settings';
+import { changeSettings, useStoredSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { detectOutline } from '@/lib/imaging/detect/detector';
 import type { Quad } from '@/lib/imaging/geometry';
@@ -15,7 +15,7 @@ const useTooSlow = create(() => false);
 
 export function useOutlineOn(): boolean {
   const tooSlow = useTooSlow();
-  return useSettings((settings) => settings.liveOutline) && !tooSlow;
+  return useStoredSettings((settings) => settings.liveOutline) && !tooSlow;
 }
 
 export async function chooseOutline(on: boolean): Promise<void> {

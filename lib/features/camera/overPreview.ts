@@ -1,7 +1,7 @@
 import type { Rotation } from '@/lib/imaging/edits';
 import { mapQuad, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
 
-const TURNED: Record<Rotation, (point: Point) => Point> = {
+const ROTATED: Record<Rotation, (point: Point) => Point> = {
   0: (point) => point,
   90: ({ x, y }) => ({ x: 1 - y, y: x }),
   180: ({ x, y }) => ({ x: 1 - x, y: 1 - y }),
@@ -9,7 +9,7 @@ const TURNED: Record<Rotation, (point: Point) => Point> = {
 };
 
 /** From fractions of a frame to fractions of the preview. */
-export const overPreview = (corners: Quad, turn: Rotation): Quad => mapQuad(corners, TURNED[turn]);
+export const overPreview = (corners: Quad, rotation: Rotation): Quad => mapQuad(corners, ROTATED[rotation]);
 
 /** The largest box of that shape in the room: the preview is never cropped, so it shows just what the photo will. */
 export function previewBox(shape: Size, room: Size): Size {

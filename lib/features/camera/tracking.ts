@@ -48,7 +48,7 @@ export function trackOutline(feed: CameraFeed, { detect, onOutline, onTooSlow }:
     try {
       if (stopped) return 0;
       const found = detect(frame.image);
-      show(found && { corners: overPreview(found.corners, frame.turn), sure: found.sure });
+      show(found && { corners: overPreview(found.corners, frame.rotation), sure: found.sure });
       return Date.now() - began;
     } finally {
       frame.image.dispose();

@@ -26,7 +26,7 @@ export async function compressDocument(
   job: Job,
 ): Promise<Document | null> {
   const [making, encrypting] = splitForEncryption(job, password);
-  const smaller = await (await loadPdfAndHtml()).compressPdf(graphics, pdf, level, making);
+  const smaller = await (await loadPdfAndHtml()).shrinkPdfImages(graphics, pdf, level, making);
   if (!smaller) return null;
 
   return withNewFiles(async (addFile) => {

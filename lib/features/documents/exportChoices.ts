@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { clipName, documentNameRule, NAME_LIMITS } from '@/lib/features/names';
-import { useSettings } from '@/lib/features/settings/settings';
+import { useStoredSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { PAGE_SIZES, QUALITIES, type PdfOptions } from '@/lib/pdf/options';
 import { headerRule, passwordRule } from '@/lib/pdf/rules';
@@ -46,7 +46,7 @@ export const exportRule = typedPasswords
 export type ExportChoices = z.infer<typeof exportRule>;
 
 export function defaultChoices(folderId: string | null, name = ''): ExportChoices {
-  const { defaultPageSize, defaultQuality } = useSettings.getState();
+  const { defaultPageSize, defaultQuality } = useStoredSettings.getState();
   return {
     name:
       clipName(name.trim(), NAME_LIMITS.document) ||

@@ -3,7 +3,7 @@ import { UserError } from '@/lib/errors';
 import { pageImagePaths } from '@/lib/features/documents/documents';
 import { readPdf } from '@/lib/features/documents/reading';
 import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
-import { openDraft } from '@/lib/features/scan/draftStore';
+import { currentDraft } from '@/lib/features/scan/draftStore';
 import { finishPages } from '@/lib/features/scan/finishing';
 import { say } from '@/lib/i18n';
 import type { Job } from '@/lib/job';
@@ -18,7 +18,7 @@ async function recognise(jpeg: Uint8Array, job: Job): Promise<string> {
 
 /** The result takes the draft's id, and its place: the photo is about to go, so the text cannot be had again. */
 export async function readDraftText(job: Job): Promise<void> {
-  const draft = openDraft();
+  const draft = currentDraft();
   for await (const { jpeg } of finishPages(draft, 'high', job)) {
     const text = await recognise(jpeg, job);
     const title = say('ocr.title');

@@ -1,5 +1,5 @@
 export { pdfFonts } from '@/lib/device/pdf/pdfFonts';
-export { compressPdf, estimateCompressedSize } from '@/lib/pdf/edit/compress';
+export { shrinkPdfImages, estimateCompressedSize } from '@/lib/pdf/edit/compress';
 export { inspectPdf, pageJpeg, pagesWithJpeg } from '@/lib/pdf/edit/inspect';
 export { acceptedPassword, protectPdf, unlockPdf } from '@/lib/pdf/edit/protect';
 export { buildScanPdf } from '@/lib/pdf/build/scanPdf';

@@ -3,7 +3,7 @@ import type { PickedFile } from '@/lib/device/files/pickedFile';
 import { graphics } from '@/lib/device/graphics/graphics';
 import { newId } from '@/lib/device/runtime/ids';
 import { Cancelled, describeError, TransientError, UserError } from '@/lib/errors';
-import { useSettings } from '@/lib/features/settings/settings';
+import { useStoredSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { formatNames } from '@/lib/i18n/format';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
@@ -14,12 +14,12 @@ import { discardFiles } from '@/lib/storage/library';
 
 import { roomLeft, type CaptureMode, type Draft, type DraftPage } from './draft';
 import { capturePath, photoPath } from './draftFolder';
-import { changeDraft, openDraft } from './draftStore';
-import { forgetPhoto, keepPhoto } from './photoSlot';
+import { changeDraft, currentDraft } from './draftStore';
+import { forgetPhoto, holdPhoto } from './photoSlot';
 
 export function withNewPage(draft: Draft, id: string, focalLength: number | null): Partial<Draft> {
   // A card's colours are part of what it proves, so it is left as photographed.
-  const boost = useSettings.getState().autoBoost && draft.purpose !== 'card';
+  const boost = useStoredSettings.getState().autoBoost && draft.purpose !== 'card';
   const nextSide = draft.awaitsBack ? 'back' : 'front';
   const page: DraftPage = {
     id,
@@ -40,7 +40,7 @@ export function withNewPage(draft: Draft, id: string, focalLength: number | null
 export async function storeOriginal(draft: Draft, pageId: string, bytes: Uint8Array, name: string) {
   forgetPhoto();
   const { jpeg, image, focalLength } = await importPhoto(graphics, bytes, name, decodeOnDevice);
-  keepPhoto(photoPath(draft, pageId), image);
+  holdPhoto(photoPath(draft, pageId), image);
   await writeIfItFits(photoPath(draft, pageId), jpeg);
   return focalLength;
 }
@@ -48,7 +48,7 @@ export async function storeOriginal(draft: Draft, pageId: string, bytes: Uint8Ar
 const newPageId = (number: number) => `${number}-${newId()}`;
 
 async function addPhoto(file: PickedFile, pageId: string): Promise<void> {
-  const draft = openDraft();
+  const draft = currentDraft();
   if (roomLeft(draft) <= 0) throw new UserError(say('scan.noRoomFor', { name: file.name }));
   refuseOversizedFile(file.name, file.size);
   let focalLength: number | null;
@@ -68,7 +68,7 @@ async function addPhoto(file: PickedFile, pageId: string): Promise<void> {
 
 /** Adds a photo from the camera to the open draft. It is the first thing written. */
 export const addCapture = (file: PickedFile) =>
-  addPhoto(file, newPageId(openDraft().captures + 1)).finally(file.release);
+  addPhoto(file, newPageId(currentDraft().captures + 1)).finally(file.release);
 
 export const describeMissing = (names: string[]) => say('scan.didNotArrive', { names: formatNames(names) });
 
@@ -77,7 +77,7 @@ export const describeMissing = (names: string[]) => say('scan.didNotArrive', { n
  * Cancel keeps those that are already in.
  */
 export async function addPhotos(files: PickedFile[], job: Job = {}): Promise<string[]> {
-  const { captures } = openDraft();
+  const { captures } = currentDraft();
   const picked = files.map(({ name }, index) => ({ pageId: newPageId(captures + index + 1), name }));
   const problems = new Set<string>();
   const note = (error: unknown) => void problems.add(describeError(error));

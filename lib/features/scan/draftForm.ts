@@ -14,7 +14,7 @@ useDraftStore.subscribe(({ draft }, previous) => {
 /** Keeps the form that saves the open draft, in that draft. */
 export const draftForm: FormKeeper = {
   recall: () => inMemory ?? useDraftStore.getState().draft?.typed ?? {},
-  async keep(fields) {
+  async store(fields) {
     const stored = changeDraft(() => ({ typed: withoutPassword(fields) }));
     inMemory = fields;
     await stored;

@@ -19,7 +19,7 @@ export const useDraftStore = create<{ draft: Draft | null }>(() => ({ draft: nul
 const inTurn = pLimit(1);
 let lastWritten: Draft | null = null;
 
-export function openDraft(): Draft {
+export function currentDraft(): Draft {
   const { draft } = useDraftStore.getState();
   // Work that outlives its scan has nothing left to do.
   if (!draft) throw new Cancelled();
@@ -27,7 +27,7 @@ export function openDraft(): Draft {
 }
 
 export function draftPage(pageId: string): DraftPage {
-  const page = openDraft().pages.find(({ id }) => id === pageId);
+  const page = currentDraft().pages.find(({ id }) => id === pageId);
   if (!page) throw new Cancelled();
   return page;
 }
@@ -39,7 +39,7 @@ export function startDraft(purpose: Purpose, folderId: string | null = null): vo
 
 /** Changes the draft at once, and resolves when the change is on disk. Quick changes share one write. */
 export function changeDraft(change: (draft: Draft) => Partial<Draft>): Promise<void> {
-  const draft = { ...openDraft(), ...change(openDraft()) };
+  const draft = { ...currentDraft(), ...change(currentDraft()) };
   useDraftStore.setState({ draft });
   return inTurn(async () => {
     const current = useDraftStore.getState().draft;
@@ -62,7 +62,7 @@ export function changePage(pageId: string, change: (page: DraftPage) => Partial<
 /** Adds a file to a draft's folder, unless the draft has closed by its turn. */
 export function writeIntoDraft(draft: DraftName, path: string, bytes: Uint8Array): Promise<void> {
   return inTurn(async () => {
-    if (openDraft().id === draft.id) await writeIfItFits(path, bytes);
+    if (currentDraft().id === draft.id) await writeIfItFits(path, bytes);
   });
 }
 

@@ -7,14 +7,16 @@ import { discardFiles } from '@/lib/storage/library';
 
 import type { DraftPage } from './draft';
 import { photoPath } from './draftFolder';
-import { changeDraft, changePage, draftPage, openDraft } from './draftStore';
+import { changeDraft, changePage, draftPage, currentDraft } from './draftStore';
 import { withPhoto } from './photoSlot';
 import { flatPreview } from './previews';
 
 /** Runs the detector once for a page. Its corners become the crop unless the user has set their own. */
 export async function detectCorners(pageId: string): Promise<void> {
   if (draftPage(pageId).detection !== undefined) return;
-  const detection = await withPhoto(photoPath(openDraft(), pageId), (photo) => detectPage(graphics, photo));
+  const detection = await withPhoto(photoPath(currentDraft(), pageId), (photo) =>
+    detectPage(graphics, photo),
+  );
   await changePage(pageId, ({ crop, stage }) => ({
     detection,
     crop: detection && stage === 'fresh' ? { ...crop, corners: detection.corners } : crop,
@@ -72,7 +74,7 @@ export function movePage(pageId: string, toIndex: number): Promise<void> {
 }
 
 export async function removePage(pageId: string): Promise<void> {
-  const draft = openDraft();
+  const draft = currentDraft();
   const { side } = draftPage(pageId);
   const pages = draft.pages.filter(({ id }) => id !== pageId);
   const wasLast = draft.pages[pages.length].id === pageId;

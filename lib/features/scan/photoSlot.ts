@@ -26,7 +26,7 @@ export function forgetPhoto(): void {
 }
 
 /** Takes over a photo that is already decoded. */
-export function keepPhoto(path: string, image: SkImage | Promise<SkImage>): Slot {
+export function holdPhoto(path: string, image: SkImage | Promise<SkImage>): Slot {
   forgetPhoto();
   current = { path, image: Promise.resolve(image), holders: 1 };
   return current;
@@ -35,7 +35,7 @@ export function keepPhoto(path: string, image: SkImage | Promise<SkImage>): Slot
 /** The photo stays valid until `release`, even if another takes the slot meanwhile. */
 export async function borrowPhoto(path: string): Promise<{ image: SkImage; release(): void }> {
   const decode = async () => decodeWhenAllowed(graphics, await readFile(path));
-  const slot = current?.path === path ? current : keepPhoto(path, decode());
+  const slot = current?.path === path ? current : holdPhoto(path, decode());
   slot.holders++;
   try {
     return { image: await slot.image, release: () => letGo(slot) };

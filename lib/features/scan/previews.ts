@@ -14,7 +14,7 @@ import { readFile } from '@/lib/storage/library';
 
 import { currentPreviewPath, type DraftPage } from './draft';
 import { photoPath, previewPath } from './draftFolder';
-import { changePage, draftPage, openDraft, writeIntoDraft } from './draftStore';
+import { changePage, draftPage, currentDraft, writeIntoDraft } from './draftStore';
 import { withPhoto } from './photoSlot';
 
 const PREVIEW_EDGE = 1280;
@@ -26,7 +26,7 @@ async function keptPreview(page: DraftPage): Promise<SkImage | null> {
 }
 
 async function keepPreview({ id, crop }: DraftPage, flat: SkImage): Promise<void> {
-  const draft = openDraft();
+  const draft = currentDraft();
   const path = previewPath(draft, newId());
   await writeIntoDraft(draft, path, encodeJpeg(flat, PREVIEW_QUALITY));
   await changePage(id, () => ({ preview: { path, crop: JSON.stringify(crop) } }));
@@ -38,7 +38,7 @@ export async function flatPreview(pageId: string): Promise<SkImage> {
   // The copy on disk only saves time, so failing to read or write it costs nothing else.
   const kept = await keptPreview(page).catch(() => null);
   if (kept) return kept;
-  const flat = await withPhoto(photoPath(openDraft(), pageId), (photo) =>
+  const flat = await withPhoto(photoPath(currentDraft(), pageId), (photo) =>
     flatten(graphics, photo, page.crop, PREVIEW_EDGE),
   );
   await keepPreview(page, flat).catch(() => {});

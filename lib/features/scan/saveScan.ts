@@ -10,12 +10,12 @@ import { withNewFiles } from '@/lib/storage/newFiles';
 import type { Document, Page } from '@/lib/storage/records';
 
 import { photoPath } from './draftFolder';
-import { openDraft, retireDraft } from './draftStore';
+import { currentDraft, retireDraft } from './draftStore';
 import { finishPages } from './finishing';
 
 /** Turns the open draft into a document. The draft goes only once the document is committed. */
 export async function saveScan(choices: ExportChoices, job: Job): Promise<Document> {
-  const draft = openDraft();
+  const draft = currentDraft();
   const fields = documentFields(choices);
   const password = fields.isProtected ? choices.password : '';
   const [making, encrypting] = splitForEncryption(job, password);

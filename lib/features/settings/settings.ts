@@ -4,14 +4,14 @@ import { commit, query } from '@/lib/storage/library';
 import type { Settings } from '@/lib/storage/records';
 
 /** Filled at launch, before any screen shows. */
-export const useSettings = create(() => ({}) as Settings);
+export const useStoredSettings = create(() => ({}) as Settings);
 
 export async function loadSettings(): Promise<void> {
   const [stored] = await query(({ settings }) => settings.list());
-  useSettings.setState(stored);
+  useStoredSettings.setState(stored);
 }
 
 export async function changeSettings(changes: Partial<Settings>): Promise<void> {
   await commit(({ settings }) => settings.update('app', changes));
-  useSettings.setState(changes);
+  useStoredSettings.setState(changes);
 }

@@ -2,7 +2,7 @@ import type { OutgoingFile } from '@/lib/device/outgoing/outgoingFile';
 import { shareFiles, shareText } from '@/lib/device/outgoing/share';
 import { newId } from '@/lib/device/runtime/ids';
 import { noteTitle, type NoteText } from '@/lib/features/notes/notes';
-import { useSettings } from '@/lib/features/settings/settings';
+import { useStoredSettings } from '@/lib/features/settings/settings';
 import { cardSides } from '@/lib/features/wallet/cards';
 import type { Job } from '@/lib/job';
 import { commit } from '@/lib/storage/library';
@@ -51,7 +51,7 @@ export async function shareDocument(document: Document, job: Job): Promise<void>
 
 export function shareCard(card: WalletCard, format: Document['format'], job: Job): Promise<void> {
   const { name, id } = card;
-  const pageSize = useSettings.getState().defaultPageSize;
+  const pageSize = useStoredSettings.getState().defaultPageSize;
   const files =
     format === 'pdf'
       ? [pdfOfImages(name, cardSides(card), pageSize, job)]
@@ -71,9 +71,9 @@ export function shareNote(noteId: string, note: NoteText): Promise<void> {
 
 /** Text with no note behind it is kept as a file, so that its Shared entry can open it. */
 export function shareLooseText(name: string, text: string): Promise<void> {
-  const keep = () =>
+  const storeAndRecord = () =>
     withNewFiles(async (addFile) =>
       record({ ...textEntry(name), textPath: await addFile('txt', new TextEncoder().encode(text)) }),
     );
-  return recordingOnOpen((onOpen) => shareText(name, text, onOpen), keep);
+  return recordingOnOpen((onOpen) => shareText(name, text, onOpen), storeAndRecord);
 }

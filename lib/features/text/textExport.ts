@@ -37,7 +37,7 @@ export async function prepareExport(text: TextExport): Promise<void> {
   const typed = await query(({ typedExports }) => typedExports.get(id));
   const form: FormKeeper = {
     recall: () => typed?.fields ?? {},
-    keep: (fields) =>
+    store: (fields) =>
       commitQuietly(async ({ typedExports }) => {
         await typedExports.delete(id);
         await typedExports.insert({ id, fields: withoutPassword(fields) });

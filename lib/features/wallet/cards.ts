@@ -1,20 +1,20 @@
 import { z } from 'zod';
 
 import { NAME_LIMITS, nameRule, uniqueName } from '@/lib/features/names';
-import { openDraft, retireDraft } from '@/lib/features/scan/draftStore';
+import { currentDraft, retireDraft } from '@/lib/features/scan/draftStore';
 import { finishPages } from '@/lib/features/scan/finishing';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import { commit, query } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
-import { CARD_TYPES, type WalletCard } from '@/lib/storage/records';
+import { WALLET_CARD_KINDS, type WalletCard } from '@/lib/storage/records';
 
-export const cardRule = z.object({ name: nameRule(NAME_LIMITS.card), type: z.enum(CARD_TYPES) });
+export const cardRule = z.object({ name: nameRule(NAME_LIMITS.card), type: z.enum(WALLET_CARD_KINDS) });
 
 export type CardChoices = z.infer<typeof cardRule>;
 
 /** Turns the open draft into a card: its first page is the front, and a second is the back. */
 export async function saveCard({ name, type }: CardChoices, job: Job): Promise<void> {
-  const draft = openDraft();
+  const draft = currentDraft();
   await withNewFiles(async (addFile) => {
     const paths: string[] = [];
     for await (const { jpeg } of finishPages(draft, 'high', job)) paths.push(await addFile('jpg', jpeg));

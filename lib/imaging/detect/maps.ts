@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { inStudio, scaleToEdge, shrunk } from '@/lib/imaging/drawing/layer';
+import { inDrawScope, scaleToEdge, shrunk } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import type { Size } from '@/lib/imaging/geometry';
 
@@ -87,13 +87,13 @@ half4 main(float2 at) { return half4(color(at), 1.0); }`;
 export function readMaps(graphics: Graphics, photo: SkImage): Maps {
   const size = scaleToEdge(sizeOf(photo), MAP_EDGE);
   const panels = (shaders: string[], uniforms: number[]) => shaders.map((shader) => ({ shader, uniforms }));
-  return inStudio(graphics, (studio) => {
+  return inDrawScope(graphics, (scope) => {
     const isLarge = Math.max(photo.width(), photo.height()) > LARGEST_SAMPLED;
-    const source = isLarge ? shrunk(studio, photo, 4 * MAP_EDGE) : photo;
+    const source = isLarge ? shrunk(scope, photo, 4 * MAP_EDGE) : photo;
     const scale = [source.width() / size.width, source.height() / size.height];
-    const first = renderPanels(studio, source, size, panels([RANGE, COLOR], scale));
+    const first = renderPanels(scope, source, size, panels([RANGE, COLOR], scale));
     const second = panels([GRADIENT, INK, COPY_COLOR], [size.width, size.height]);
-    const [gradient, ink, color] = readPanels(studio, first, size, second);
+    const [gradient, ink, color] = readPanels(scope, first, size, second);
     return { ...size, gradient, ink, color };
   });
 }

@@ -1,9 +1,10 @@
-import { FULL_FRAME, turn, type Point, type Quad } from '@/lib/imaging/geometry';
+import { FULL_FRAME, crossProduct, type Point, type Quad } from '@/lib/imaging/geometry';
 
 /** Positive for a clockwise polygon. */
 export function polygonArea(polygon: readonly Point[]): number {
   let doubled = 0;
-  for (let at = 2; at < polygon.length; at++) doubled += turn(polygon[0], polygon[at - 1], polygon[at]);
+  for (let at = 2; at < polygon.length; at++)
+    doubled += crossProduct(polygon[0], polygon[at - 1], polygon[at]);
   return doubled / 2;
 }
 
@@ -12,10 +13,10 @@ export function clipTo(window: Quad, polygon: readonly Point[]): readonly Point[
   for (let side = 0; side < 4 && polygon.length > 0; side++) {
     const kept: Point[] = [];
     let last = polygon[polygon.length - 1];
-    let lastDepth = turn(window[side], window[(side + 1) % 4], last);
+    let lastDepth = crossProduct(window[side], window[(side + 1) % 4], last);
     for (let at = 0; at < polygon.length; at++) {
       const point = polygon[at];
-      const depth = turn(window[side], window[(side + 1) % 4], point);
+      const depth = crossProduct(window[side], window[(side + 1) % 4], point);
       if (depth < 0 !== lastDepth < 0) {
         const part = lastDepth / (lastDepth - depth);
         kept.push({ x: last.x + part * (point.x - last.x), y: last.y + part * (point.y - last.y) });

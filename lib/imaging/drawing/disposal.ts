@@ -3,18 +3,18 @@ interface SkiaObject {
 }
 
 /** Marks a Skia object to be disposed when the work ends, and hands it back. */
-export type Keep = <Kept extends SkiaObject>(object: Kept) => Kept;
+export type DisposeLater = <Held extends SkiaObject>(object: Held) => Held;
 
-/** Runs `work`, then disposes everything that it kept, also when it throws. */
-export function disposing<Result>(work: (keep: Keep) => Result): Result {
-  const kept: SkiaObject[] = [];
+/** Runs `work`, then disposes everything that it marked, also when it throws. */
+export function disposing<Result>(work: (disposeLater: DisposeLater) => Result): Result {
+  const marked: SkiaObject[] = [];
   try {
     return work((object) => {
-      kept.push(object);
+      marked.push(object);
       return object;
     });
   } finally {
-    kept.reverse().forEach((object) => object.dispose());
+    marked.reverse().forEach((object) => object.dispose());
   }
 }
 

@@ -23,8 +23,8 @@ export function reencodeJpeg(
   maxEdge: number,
   quality: number,
 ): { jpeg: Uint8Array; size: Size } {
-  return disposing((keep) => {
-    const image = keep(decodeImage(graphics, bytes, maxEdge));
+  return disposing((disposeLater) => {
+    const image = disposeLater(decodeImage(graphics, bytes, maxEdge));
     return { jpeg: encodeJpeg(image, quality), size: sizeOf(image) };
   });
 }

@@ -2,7 +2,7 @@ import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import { shrinkToEdge, type Size } from '@/lib/imaging/geometry';
 
-import { disposing, type Keep } from './disposal';
+import { disposing, type DisposeLater } from './disposal';
 import type { Graphics } from './graphics';
 import { sizeOf } from './pixels';
 
@@ -27,51 +27,58 @@ export interface Layer {
 }
 
 /** What one piece of drawing work needs: Skia, and somewhere to leave what it allocates. */
-export interface Studio {
+export interface DrawScope {
   graphics: Graphics;
-  keep: Keep;
+  disposeLater: DisposeLater;
 }
 
-export function inStudio<Result>(graphics: Graphics, work: (studio: Studio) => Result): Result {
-  return graphics.checked(() => disposing((keep) => work({ graphics, keep })));
+export function inDrawScope<Result>(graphics: Graphics, work: (scope: DrawScope) => Result): Result {
+  return graphics.checked(() => disposing((disposeLater) => work({ graphics, disposeLater })));
 }
 
 /** The image through a 3×3 matrix, which shrinks no part of it more than `shrinking` times. */
 export function warpedLayer(
-  { graphics, keep }: Studio,
+  { graphics, disposeLater }: DrawScope,
   image: SkImage,
   size: Size,
   matrix: number[],
   shrinking: number,
 ): Layer {
   const mipmaps = shrinking > MOST_SHRINKING_WITHOUT_MIPMAPS ? BLENDED_MIPMAPS : NO_MIPMAPS;
-  const placement = keep(graphics.skia.Matrix(matrix));
-  return { size, shader: keep(image.makeShaderOptions(CLAMP, CLAMP, LINEAR, mipmaps, placement)) };
+  const placement = disposeLater(graphics.skia.Matrix(matrix));
+  return { size, shader: disposeLater(image.makeShaderOptions(CLAMP, CLAMP, LINEAR, mipmaps, placement)) };
 }
 
 /** The image, stretched to `size`. */
-export function imageLayer(studio: Studio, image: SkImage, size = sizeOf(image)): Layer {
+export function imageLayer(scope: DrawScope, image: SkImage, size = sizeOf(image)): Layer {
   const [across, down] = [size.width / image.width(), size.height / image.height()];
-  return warpedLayer(studio, image, size, [across, 0, 0, 0, down, 0, 0, 0, 1], 1 / Math.min(across, down));
+  return warpedLayer(scope, image, size, [across, 0, 0, 0, down, 0, 0, 0, 1], 1 / Math.min(across, down));
 }
 
 /** An SkSL shader over layers of one size. Their colour matrices are not applied. */
-export function shaderLayer(studio: Studio, source: string, inputs: Layer[], uniforms: number[] = []): Layer {
+export function shaderLayer(
+  scope: DrawScope,
+  source: string,
+  inputs: Layer[],
+  uniforms: number[] = [],
+): Layer {
   const children = inputs.map(({ shader }) => shader);
-  const shader = studio.graphics.effect(source).makeShaderWithChildren(uniforms, children);
-  return { size: inputs[0].size, shader: studio.keep(shader) };
+  const shader = scope.graphics.effect(source).makeShaderWithChildren(uniforms, children);
+  return { size: inputs[0].size, shader: scope.disposeLater(shader) };
 }
 
 /** The caller disposes the result. At a smaller `size` it is a sparse sample, not an average. */
 export function drawLayer(graphics: Graphics, layer: Layer, size = layer.size): SkImage {
   const { skia } = graphics;
-  return disposing((keep) => {
-    const paint = keep(skia.Paint());
+  return disposing((disposeLater) => {
+    const paint = disposeLater(skia.Paint());
     paint.setBlendMode(REPLACE);
     paint.setShader(layer.shader);
-    const filters = layer.colorMatrices?.map((matrix) => keep(skia.ColorFilter.MakeMatrix(matrix)));
+    const filters = layer.colorMatrices?.map((matrix) => disposeLater(skia.ColorFilter.MakeMatrix(matrix)));
     if (filters?.length) {
-      paint.setColorFilter(filters.reduce((first, then) => keep(skia.ColorFilter.MakeCompose(then, first))));
+      paint.setColorFilter(
+        filters.reduce((first, then) => disposeLater(skia.ColorFilter.MakeCompose(then, first))),
+      );
     }
     return graphics.render(size, (canvas) => {
       canvas.scale(size.width / layer.size.width, size.height / layer.size.height);
@@ -80,14 +87,14 @@ export function drawLayer(graphics: Graphics, layer: Layer, size = layer.size): 
   });
 }
 
-/** The layer drawn into an image that lasts as long as the studio. */
-export function settle({ graphics, keep }: Studio, layer: Layer, size = layer.size): SkImage {
-  return keep(drawLayer(graphics, layer, size));
+/** The layer drawn into an image that lasts as long as the scope. */
+export function drawToImage({ graphics, disposeLater }: DrawScope, layer: Layer, size = layer.size): SkImage {
+  return disposeLater(drawLayer(graphics, layer, size));
 }
 
 /** A smaller copy, averaged so that fine patterns leave no moiré. Never larger than it was. */
-export function shrunk(studio: Studio, image: SkImage, maxEdge: number): SkImage {
-  return settle(studio, imageLayer(studio, image, shrinkToEdge(sizeOf(image), maxEdge)));
+export function shrunk(scope: DrawScope, image: SkImage, maxEdge: number): SkImage {
+  return drawToImage(scope, imageLayer(scope, image, shrinkToEdge(sizeOf(image), maxEdge)));
 }
 
 /** The size with its long edge at exactly `edge`. */

@@ -30,8 +30,8 @@ export function readPixels(image: SkImage): Pixels {
 }
 
 export function imageFromPixels({ skia }: Graphics, pixels: Pixels): SkImage {
-  const image = disposing((keep) =>
-    skia.Image.MakeImage(layoutOf(pixels), keep(skia.Data.fromBytes(pixels.rgba)), pixels.width * 4),
+  const image = disposing((disposeLater) =>
+    skia.Image.MakeImage(layoutOf(pixels), disposeLater(skia.Data.fromBytes(pixels.rgba)), pixels.width * 4),
   );
   if (!image) throw new Error('Skia could not make an image');
   return image;

@@ -1,4 +1,12 @@
-import { distance, intersect, mapQuad, turn, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
+import {
+  distance,
+  intersect,
+  mapQuad,
+  crossProduct,
+  type Point,
+  type Quad,
+  type Size,
+} from '@/lib/imaging/geometry';
 
 // Everything here is in screen points from the photo's top left. Worklets are not hoisted, so callees come first.
 
@@ -46,7 +54,7 @@ function soundness(quad: Quad): number {
     const before = quad[(index + 3) % 4];
     const after = quad[(index + 1) % 4];
     const side = distance(quad[index], after);
-    const sine = turn(before, quad[index], after) / (side * distance(before, quad[index]));
+    const sine = crossProduct(before, quad[index], after) / (side * distance(before, quad[index]));
     worst = Math.min(worst, side / SHORTEST_SIDE, sine / SHARPEST_SINE);
   }
   return worst;

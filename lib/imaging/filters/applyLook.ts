@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { drawLayer, imageLayer, inStudio, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
+import { drawLayer, imageLayer, inDrawScope, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import type { Filter, Look } from '@/lib/imaging/edits';
 import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
 
@@ -11,7 +11,7 @@ import { denoise } from './denoise';
 import { light } from './light';
 import { toneMatrix } from './tone';
 
-const FILTER_LAYERS: Record<Filter, (studio: Studio, page: Layer, fullEdge: number) => Layer> = {
+const FILTER_LAYERS: Record<Filter, (scope: DrawScope, page: Layer, fullEdge: number) => Layer> = {
   original: (_, page) => page,
   auto: autoBoost,
   color,
@@ -20,12 +20,12 @@ const FILTER_LAYERS: Record<Filter, (studio: Studio, page: Layer, fullEdge: numb
 };
 
 export function lookLayer(
-  studio: Studio,
+  scope: DrawScope,
   page: Layer,
   { filter, brightness, contrast }: Look,
   fullEdge = Math.max(page.size.width, page.size.height),
 ): Layer {
-  const filtered = FILTER_LAYERS[filter](studio, page, fullEdge);
+  const filtered = FILTER_LAYERS[filter](scope, page, fullEdge);
   if (brightness === 0 && contrast === 0) return filtered;
   return {
     ...filtered,
@@ -38,7 +38,7 @@ export function lookLayer(
  * `fullEdge` is the long edge of the finished page that this one stands for.
  */
 export function applyLook(graphics: Graphics, flat: SkImage, look: Look, fullEdge = MAX_PAGE_EDGE): SkImage {
-  return inStudio(graphics, (studio) =>
-    graphics.toMemory(drawLayer(graphics, lookLayer(studio, imageLayer(studio, flat), look, fullEdge))),
+  return inDrawScope(graphics, (scope) =>
+    graphics.toMemory(drawLayer(graphics, lookLayer(scope, imageLayer(scope, flat), look, fullEdge))),
   );
 }

@@ -1,4 +1,4 @@
-import type { Layer, Studio } from '@/lib/imaging/drawing/layer';
+import type { Layer, DrawScope } from '@/lib/imaging/drawing/layer';
 
 import { colorBetween, percentile, samplePage, type Sample } from './levels';
 import { LUMA, lumaOf } from './tone';
@@ -23,8 +23,8 @@ function lampTint(sample: Sample): number[] {
  * Stretches brightness so that its 1st to 99th percentile covers the full range. Colour grows only as a longer
  * exposure would make it, less the lamp's tint, which the stretch would otherwise make stronger.
  */
-export function autoBoost(studio: Studio, page: Layer): Layer {
-  const sample = samplePage(studio, page);
+export function autoBoost(scope: DrawScope, page: Layer): Layer {
+  const sample = samplePage(scope, page);
   const [low, high] = [percentile(sample.luma, 0.01) / 255, percentile(sample.luma, 0.99) / 255];
   const range = Math.max(high - low, 1 / MOST_GAIN);
   const black = Math.max(0, high - range);

@@ -1,4 +1,10 @@
-import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
+import {
+  imageLayer,
+  drawToImage,
+  shaderLayer,
+  type Layer,
+  type DrawScope,
+} from '@/lib/imaging/drawing/layer';
 
 import { findPaper } from './paper';
 
@@ -44,11 +50,11 @@ half4 main(float2 at) {
 }`;
 
 /** Divides by the local paper colour: shadows go, paper turns white and ink keeps its colour. */
-export function color(studio: Studio, page: Layer): Layer {
-  const { board, color: paper, hidden, ink, white } = findPaper(studio, page);
-  const map = shaderLayer(studio, DIVISOR_AND_OFFSET, [paper, hidden], [ink * BLACK_SHARE_OF_INK, white]);
-  const inputs = [page, imageLayer(studio, settle(studio, map), page.size)];
-  if (!board) return shaderLayer(studio, EVEN_PAPER, inputs);
+export function color(scope: DrawScope, page: Layer): Layer {
+  const { board, color: paper, hidden, ink, white } = findPaper(scope, page);
+  const map = shaderLayer(scope, DIVISOR_AND_OFFSET, [paper, hidden], [ink * BLACK_SHARE_OF_INK, white]);
+  const inputs = [page, imageLayer(scope, drawToImage(scope, map), page.size)];
+  if (!board) return shaderLayer(scope, EVEN_PAPER, inputs);
   const ground = board.map((level) => level * BOARD_DIMMING);
-  return shaderLayer(studio, EVEN_BOARD, inputs, ground);
+  return shaderLayer(scope, EVEN_BOARD, inputs, ground);
 }

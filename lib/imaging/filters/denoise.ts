@@ -1,4 +1,10 @@
-import { imageLayer, settle, shaderLayer, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
+import {
+  imageLayer,
+  drawToImage,
+  shaderLayer,
+  type Layer,
+  type DrawScope,
+} from '@/lib/imaging/drawing/layer';
 import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
 
 /** In pixels of an A4 page at 300 dpi: it takes out specks up to 2 px wide, and 8 pt print has strokes of 3. */
@@ -29,16 +35,16 @@ half4 main(float2 at) {
 }`;
 
 /** A median filter, then sharpening. A preview of a page that will be `fullEdge` long reaches less far. */
-export function denoise(studio: Studio, page: Layer, fullEdge: number): Layer {
+export function denoise(scope: DrawScope, page: Layer, fullEdge: number): Layer {
   const { width, height } = page.size;
   const fullReach = Math.max(1, (REACH * fullEdge) / MAX_PAGE_EDGE);
   const reach = (fullReach * Math.max(width, height)) / fullEdge;
-  const cleaned = settle(studio, shaderLayer(studio, MEDIAN, [page], [reach]));
+  const cleaned = drawToImage(scope, shaderLayer(scope, MEDIAN, [page], [reach]));
   const blur = 1 + 1.5 * reach;
   const small = { width: Math.ceil(width / blur), height: Math.ceil(height / blur) };
-  const blurred = settle(studio, imageLayer(studio, cleaned, small));
-  return shaderLayer(studio, UNSHARP_MASK, [
-    imageLayer(studio, cleaned),
-    imageLayer(studio, blurred, page.size),
+  const blurred = drawToImage(scope, imageLayer(scope, cleaned, small));
+  return shaderLayer(scope, UNSHARP_MASK, [
+    imageLayer(scope, cleaned),
+    imageLayer(scope, blurred, page.size),
   ]);
 }

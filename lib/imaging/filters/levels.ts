@@ -1,4 +1,4 @@
-import { scaleToEdge, settle, type Layer, type Studio } from '@/lib/imaging/drawing/layer';
+import { scaleToEdge, drawToImage, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
 
 import { LUMA } from './tone';
@@ -21,8 +21,8 @@ export function withLuma(pixels: Pixels): Sample {
 }
 
 /** Pixels picked on a grid. Averaging would turn thin black strokes grey. */
-export function samplePage(studio: Studio, page: Layer): Sample {
-  return withLuma(readPixels(settle(studio, page, scaleToEdge(page.size, SAMPLE_EDGE))));
+export function samplePage(scope: DrawScope, page: Layer): Sample {
+  return withLuma(readPixels(drawToImage(scope, page, scaleToEdge(page.size, SAMPLE_EDGE))));
 }
 
 /** The level that this share of the values does not exceed. */

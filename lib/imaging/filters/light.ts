@@ -1,10 +1,10 @@
 import {
   imageLayer,
-  settle,
+  drawToImage,
   shaderLayer,
   shrunk,
   type Layer,
-  type Studio,
+  type DrawScope,
 } from '@/lib/imaging/drawing/layer';
 
 import { findPaper, PAPER_SHARE } from './paper';
@@ -40,11 +40,14 @@ half4 main(float2 at) {
 }`;
 
 /** Black on white, by a soft threshold that follows the local mean. Pictures keep their greys. */
-export function light(studio: Studio, page: Layer): Layer {
-  const { board, color, shares, hidden, ink, white } = findPaper(studio, page);
-  const mean = imageLayer(studio, shrunk(studio, settle(studio, shares), MEAN_EDGE), shares.size);
+export function light(scope: DrawScope, page: Layer): Layer {
+  const { board, color, shares, hidden, ink, white } = findPaper(scope, page);
+  const mean = imageLayer(scope, shrunk(scope, drawToImage(scope, shares), MEAN_EDGE), shares.size);
   const black = ink + 0.4 * (white - ink);
-  const thresholds = settle(studio, shaderLayer(studio, THRESHOLDS, [color, mean, hidden], [black, white]));
+  const thresholds = drawToImage(
+    scope,
+    shaderLayer(scope, THRESHOLDS, [color, mean, hidden], [black, white]),
+  );
   const weights = board ? [...LUMA.map((weight) => -weight), 1] : [...LUMA, 0];
-  return shaderLayer(studio, SOFT_THRESHOLD, [page, imageLayer(studio, thresholds, page.size)], weights);
+  return shaderLayer(scope, SOFT_THRESHOLD, [page, imageLayer(scope, thresholds, page.size)], weights);
 }

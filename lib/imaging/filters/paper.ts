@@ -1,11 +1,11 @@
 import {
   imageLayer,
   scaleToEdge,
-  settle,
+  drawToImage,
   shaderLayer,
   warpedLayer,
   type Layer,
-  type Studio,
+  type DrawScope,
 } from '@/lib/imaging/drawing/layer';
 import { imageFromPixels, readPixels } from '@/lib/imaging/drawing/pixels';
 
@@ -68,28 +68,28 @@ export interface Paper extends InkLevels {
 }
 
 /** Sampled at twice the map's size, which evens out grain and the camera's halos but keeps strokes dark. */
-function overviewOf(studio: Studio, page: Layer): Layer {
+function overviewOf(scope: DrawScope, page: Layer): Layer {
   const size = scaleToEdge(page.size, MAP_EDGE);
-  const doubled = settle(studio, page, { width: 2 * size.width, height: 2 * size.height });
-  return warpedLayer(studio, doubled, size, [0.5, 0, 0, 0, 0.5, 0, 0, 0, 1], 1);
+  const doubled = drawToImage(scope, page, { width: 2 * size.width, height: 2 * size.height });
+  return warpedLayer(scope, doubled, size, [0.5, 0, 0, 0, 0.5, 0, 0, 0, 1], 1);
 }
 
-function withoutInk(studio: Studio, overview: Layer): Layer {
+function withoutInk(scope: DrawScope, overview: Layer): Layer {
   const pass = (source: string, map: Layer, direction: number[]) =>
-    imageLayer(studio, settle(studio, shaderLayer(studio, source, [map], direction)));
+    imageLayer(scope, drawToImage(scope, shaderLayer(scope, source, [map], direction)));
   return CLOSING.reduce((map, source) => pass(source, pass(source, map, [1, 0]), [0, 1]), overview);
 }
 
-export function findPaper(studio: Studio, page: Layer): Paper {
-  const sample = samplePage(studio, page);
+export function findPaper(scope: DrawScope, page: Layer): Paper {
+  const sample = samplePage(scope, page);
   const board = hasLightWriting(sample) ? colorBetween(sample, 0.25, 0.6) : null;
-  const overview = overviewOf(studio, board ? { ...page, colorMatrices: [levelsMatrix(-1, 1)] } : page);
-  const bare = withoutInk(studio, overview);
-  const cells = withLuma(readPixels(settle(studio, bare, scaleToEdge(page.size, CELLS_EDGE))));
-  const patch = studio.keep(imageFromPixels(studio.graphics, hiddenPaper(cells)));
-  const hidden = imageLayer(studio, patch, overview.size);
-  const color = shaderLayer(studio, PATCHED, [bare, hidden]);
-  const shares = shaderLayer(studio, SHARES, [overview, color, hidden]);
-  const levels = measureInk(samplePage(studio, shares).luma, 255 * PAPER_SHARE, page.size);
+  const overview = overviewOf(scope, board ? { ...page, colorMatrices: [levelsMatrix(-1, 1)] } : page);
+  const bare = withoutInk(scope, overview);
+  const cells = withLuma(readPixels(drawToImage(scope, bare, scaleToEdge(page.size, CELLS_EDGE))));
+  const patch = scope.disposeLater(imageFromPixels(scope.graphics, hiddenPaper(cells)));
+  const hidden = imageLayer(scope, patch, overview.size);
+  const color = shaderLayer(scope, PATCHED, [bare, hidden]);
+  const shares = shaderLayer(scope, SHARES, [overview, color, hidden]);
+  const levels = measureInk(samplePage(scope, shares).luma, 255 * PAPER_SHARE, page.size);
   return { ...levels, board, color, shares, hidden };
 }

@@ -3,11 +3,11 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import {
   drawLayer,
-  inStudio,
+  inDrawScope,
   shrunk,
   warpedLayer,
   type Layer,
-  type Studio,
+  type DrawScope,
 } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import type { Crop } from '@/lib/imaging/edits';
@@ -40,24 +40,24 @@ export function flattenedSize(photo: Size, crop: Crop, maxEdge = MAX_PAGE_EDGE):
   };
 }
 
-export function flatLayer(studio: Studio, photo: SkImage, crop: Crop, maxEdge?: number): Layer {
+export function flatLayer(scope: DrawScope, photo: SkImage, crop: Crop, maxEdge?: number): Layer {
   const photoSize = sizeOf(photo);
   const size = flattenedSize(photoSize, crop, maxEdge);
   const extent = extentInPhoto(photoSize, crop);
   const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
   if (shrinking < MOST_SHRINKING_IN_ONE_STEP)
-    return warpedLayer(studio, photo, size, photoToPage(photoSize, crop, size), shrinking);
+    return warpedLayer(scope, photo, size, photoToPage(photoSize, crop, size), shrinking);
   const smaller = shrunk(
-    studio,
+    scope,
     photo,
     (Math.max(photoSize.width, photoSize.height) * Math.SQRT2) / shrinking,
   );
-  return warpedLayer(studio, smaller, size, photoToPage(sizeOf(smaller), crop, size), 1);
+  return warpedLayer(scope, smaller, size, photoToPage(sizeOf(smaller), crop, size), 1);
 }
 
 /** The page seen straight on, ready for the screen. The caller disposes it. */
 export function flatten(graphics: Graphics, photo: SkImage, crop: Crop, maxEdge?: number): SkImage {
-  return inStudio(graphics, (studio) =>
-    graphics.toMemory(drawLayer(graphics, flatLayer(studio, photo, crop, maxEdge))),
+  return inDrawScope(graphics, (scope) =>
+    graphics.toMemory(drawLayer(graphics, flatLayer(scope, photo, crop, maxEdge))),
   );
 }

@@ -1,5 +1,13 @@
 import type { Crop } from '@/lib/imaging/edits';
-import { distance, mapQuad, toPixels, turn, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
+import {
+  distance,
+  mapQuad,
+  toPixels,
+  crossProduct,
+  type Point,
+  type Quad,
+  type Size,
+} from '@/lib/imaging/geometry';
 
 // Worklets are not hoisted, so each function stands above its callers.
 
@@ -30,8 +38,8 @@ export function pageCorners(photo: Size, crop: Crop): Quad {
 /** Row-major, from the unit square to the quadrilateral. */
 function fromUnitSquare([a, b, c, d]: Quad): number[] {
   'worklet';
-  const farCorner = turn(b, c, d);
-  const [depthAtB, depthAtD] = [turn(a, c, d) / farCorner, turn(a, b, c) / farCorner];
+  const farCorner = crossProduct(b, c, d);
+  const [depthAtB, depthAtD] = [crossProduct(a, c, d) / farCorner, crossProduct(a, b, c) / farCorner];
   // prettier-ignore
   return [
     depthAtB * b.x - a.x, depthAtD * d.x - a.x, a.x,

@@ -2,7 +2,7 @@ import type { SkCanvas, SkImage, SurfaceOptions } from '@shopify/react-native-sk
 
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { drawLayer, imageLayer, inStudio, shaderLayer, type Studio } from '@/lib/imaging/drawing/layer';
+import { drawLayer, imageLayer, inDrawScope, shaderLayer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { shrinkToEdge } from '@/lib/imaging/geometry';
 
@@ -30,15 +30,17 @@ half4 main(float2 at) {
 function openEncoded({ skia }: Graphics, bytes: Uint8Array): SkImage {
   // On phones Skia reads the whole underlying buffer, whatever the view.
   const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
-  const image = disposing((keep) => skia.Image.MakeImageFromEncoded(keep(skia.Data.fromBytes(whole))));
+  const image = disposing((disposeLater) =>
+    skia.Image.MakeImageFromEncoded(disposeLater(skia.Data.fromBytes(whole))),
+  );
   if (!image) throw new Error('Skia could not decode an image');
   return image;
 }
 
-function drawOnWhite(studio: Studio, image: SkImage, maxEdge: number, options?: SurfaceOptions): SkImage {
-  const { graphics, keep } = studio;
-  const { size, shader } = imageLayer(studio, image, shrinkToEdge(sizeOf(image), maxEdge));
-  const paint = keep(graphics.skia.Paint());
+function drawOnWhite(scope: DrawScope, image: SkImage, maxEdge: number, options?: SurfaceOptions): SkImage {
+  const { graphics, disposeLater } = scope;
+  const { size, shader } = imageLayer(scope, image, shrinkToEdge(sizeOf(image), maxEdge));
+  const paint = disposeLater(graphics.skia.Paint());
   paint.setShader(shader);
   const draw = (canvas: SkCanvas) => {
     canvas.clear(graphics.skia.Color('white'));
@@ -48,9 +50,9 @@ function drawOnWhite(studio: Studio, image: SkImage, maxEdge: number, options?: 
 }
 
 /** Display P3 is the one surface on which a phone's Skia obeys a picture's profile, whatever that is. */
-function drawThroughP3(studio: Studio, image: SkImage, maxEdge: number): SkImage {
-  const inP3 = studio.keep(drawOnWhite(studio, image, maxEdge, { colorSpace: 'display-p3' }));
-  return drawLayer(studio.graphics, shaderLayer(studio, P3_TO_SRGB, [imageLayer(studio, inP3)]));
+function drawThroughP3(scope: DrawScope, image: SkImage, maxEdge: number): SkImage {
+  const inP3 = scope.disposeLater(drawOnWhite(scope, image, maxEdge, { colorSpace: 'display-p3' }));
+  return drawLayer(scope.graphics, shaderLayer(scope, P3_TO_SRGB, [imageLayer(scope, inP3)]));
 }
 
 /** Upright, opaque pixels in main memory, with a long edge of at most `maxEdge`. The caller disposes them. */
@@ -62,7 +64,7 @@ export function decodeImage(graphics: Graphics, bytes: Uint8Array, maxEdge = Inf
   if (isPlain && !needsConverting && Math.max(width, height) <= maxEdge) return graphics.toMemory(encoded);
   const draw = needsConverting ? drawThroughP3 : drawOnWhite;
   try {
-    return inStudio(graphics, (studio) => graphics.toMemory(draw(studio, encoded, maxEdge)));
+    return inDrawScope(graphics, (scope) => graphics.toMemory(draw(scope, encoded, maxEdge)));
   } finally {
     encoded.dispose();
   }

@@ -90,7 +90,7 @@ async function saveCompactly(document: PDF, expectedLength: number, { signal }: 
 }
 
 /** Re-encodes the plain JPEGs and keeps everything else. Null if that makes the PDF no smaller. */
-export async function compressPdf(
+export async function shrinkPdfImages(
   graphics: Graphics,
   pdf: Uint8Array,
   level: Quality,

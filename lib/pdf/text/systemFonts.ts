@@ -2,7 +2,7 @@ import type { SkImage, SkParagraph, SkTypefaceFontProvider } from '@shopify/reac
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
-import { inStudio } from '@/lib/imaging/drawing/layer';
+import { inDrawScope } from '@/lib/imaging/drawing/layer';
 import type { Box } from '@/lib/pdf/build/pageLayout';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
 import { piecesOf } from '@/lib/text/pieces';
@@ -44,12 +44,12 @@ export function createSystemFonts(graphics: Graphics, provider?: SkTypefaceFontP
   }
 
   function capture<Result>(paragraph: SkParagraph, box: Box, read: (image: SkImage) => Result): Result {
-    return inStudio(graphics, ({ keep }) => {
+    return inDrawScope(graphics, ({ disposeLater }) => {
       const image = graphics.render(box, (canvas) => {
         canvas.drawColor(skia.Color('white'));
         paragraph.paint(canvas, -box.x, -box.y);
       });
-      return read(keep(image));
+      return read(disposeLater(image));
     });
   }
 

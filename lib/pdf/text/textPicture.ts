@@ -22,7 +22,9 @@ export async function decodePicture(graphics: Graphics, { base64, text }: Pictur
   try {
     const bytes = fromBase64(decodeURIComponent(base64).replace(/\s+/g, ''));
     const { image } = await openPhoto(graphics, bytes, text, MAX_EDGE);
-    return await describeJpeg(disposing((keep) => encodeJpeg(keep(image), JPEG_QUALITY.high)));
+    return await describeJpeg(
+      disposing((disposeLater) => encodeJpeg(disposeLater(image), JPEG_QUALITY.high)),
+    );
   } catch (error) {
     if (error instanceof DrawingLost) throw error;
     return null;

@@ -1,5 +1,5 @@
 import { polygonArea } from '@/lib/imaging/detect/overlap';
-import { distance, turn, type Point, type Size } from '@/lib/imaging/geometry';
+import { distance, crossProduct, type Point, type Size } from '@/lib/imaging/geometry';
 
 import type { Edges } from './edges';
 import type { Line } from './lines';
@@ -25,7 +25,8 @@ function hullOf(pixels: Int32Array, { width, height }: Size): Point[] {
     const row = step < height ? step : 2 * height - 1 - step;
     if (right[row] < 0) continue;
     const point = { x: (step < height ? right : left)[row] + (1 - width) / 2, y: row + (1 - height) / 2 };
-    while (hull.length > 1 && turn(hull[hull.length - 2], hull[hull.length - 1], point) <= 0) hull.pop();
+    while (hull.length > 1 && crossProduct(hull[hull.length - 2], hull[hull.length - 1], point) <= 0)
+      hull.pop();
     hull.push(point);
   }
   return hull;
@@ -36,7 +37,7 @@ function fourCorners(hull: Point[]): Point[] {
   const kept = [...hull];
   while (kept.length > 4) {
     const losses = kept.map((point, at) =>
-      turn(kept[(at + kept.length - 1) % kept.length], point, kept[(at + 1) % kept.length]),
+      crossProduct(kept[(at + kept.length - 1) % kept.length], point, kept[(at + 1) % kept.length]),
     );
     kept.splice(losses.indexOf(Math.min(...losses)), 1);
   }

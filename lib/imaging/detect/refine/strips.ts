@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { readPanels } from '@/lib/imaging/detect/passes';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { inStudio } from '@/lib/imaging/drawing/layer';
+import { inDrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { distance, type Point, type Size } from '@/lib/imaging/geometry';
 
@@ -56,6 +56,6 @@ export function readStrips(graphics: Graphics, photo: SkImage, stretches: Stretc
     return { shader: STRIP, uniforms: [origin.x, origin.y, ...steps] };
   });
   const size = { width: DEPTHS, height: STATIONS };
-  const rows = inStudio(graphics, (studio) => readPanels(studio, photo, size, panels));
+  const rows = inDrawScope(graphics, (scope) => readPanels(scope, photo, size, panels));
   return stretches.map((stretch, index) => ({ ...stretch, photo: sizeOf(photo), samples: rows[index] }));
 }
