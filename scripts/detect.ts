@@ -3,11 +3,10 @@ import { parseArgs } from 'node:util';
 
 import { detectPage } from '@/lib/imaging/detect/detector';
 import { disposing } from '@/lib/imaging/drawing/disposal';
+import { MAX_TEXTURE_EDGE } from '@/lib/imaging/drawing/graphics';
 import { openPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { runCommand } from '@/scripts/support/command';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
-
-const MAX_PHOTO_EDGE = 4096;
 
 runCommand(async () => {
   const { positionals: files } = parseArgs({ allowPositionals: true });
@@ -16,7 +15,7 @@ runCommand(async () => {
   const graphics = await loadGraphics();
   const lines: string[] = [];
   for (const file of files) {
-    const { image } = await openPhoto(graphics, await readFile(file), file, MAX_PHOTO_EDGE);
+    const { image } = await openPhoto(graphics, await readFile(file), file, MAX_TEXTURE_EDGE);
     const start = performance.now();
     const found = disposing((disposeLater) => detectPage(graphics, disposeLater(image)));
     const ms = Number((performance.now() - start).toFixed(1));

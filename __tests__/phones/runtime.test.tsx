@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { samplePhoto } from '@/__tests__/support/phone';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 
 // The other phone tests prove little if Node's own globals hide what a phone lacks.
 it("runs on a phone's globals, not Node's", () => {
@@ -16,9 +16,7 @@ it('loads code on demand and draws real pixels', async () => {
   const drawn = graphics.render({ width: 1, height: 1 }, (canvas) => canvas.drawColor(skia.Color('#1D4ED8')));
   const pixel = drawn.readPixels(0, 0, { width: 1, height: 1, colorType: 4, alphaType: 3 });
   expect([...pixel]).toEqual([0x1d, 0x4e, 0xd8, 0xff]);
-  expect(skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(samplePhoto(1).bytes)).width()).toBeGreaterThan(
-    500,
-  );
+  expect(skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(sampleJpeg())).width()).toBeGreaterThan(500);
 });
 
 it('runs real SQL, with foreign keys off until the app asks', async () => {

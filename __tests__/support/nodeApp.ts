@@ -1,7 +1,4 @@
 // The app's features in Node, on a memory device. Import this before any of them.
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import '@/__tests__/support/nodeDevice';
 
 import { graphics } from '@/lib/device/graphics/graphics';
@@ -17,14 +14,13 @@ import { saveScan } from '@/lib/features/scan/saveScan';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
+import { sampleJpeg } from './samplePhotos';
+
 const photos = [];
 
 beforeAll(async () => {
   Object.assign(graphics, await loadGraphics());
-  for (const number of [1, 2, 3]) {
-    const sample = readFileSync(join(__dirname, `../../assets/samples/page-${number}.jpg`));
-    photos.push(reencodeJpeg(graphics, sample, 600, 95).jpeg);
-  }
+  photos.push(...[0, 1, 2].map((index) => reencodeJpeg(graphics, sampleJpeg(index), 600, 95).jpeg));
 });
 
 export const pickedFile = (name, bytes) => ({

@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
 import { buildTextPdf } from '@/lib/pdf/text/textPdf';
 import { contentOf } from '@/lib/text/content';
@@ -9,9 +6,6 @@ import { nodeFonts } from '@/scripts/support/nodeFonts';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 const OPTIONS = { title: 'Sample', pageSize: 'A4', header: null };
-
-export const sampleJpeg = (index = 0) =>
-  new Uint8Array(readFileSync(join(__dirname, `../../assets/samples/page-${(index % 3) + 1}.jpg`)));
 
 export function scanPdf(jpegs, options = {}) {
   async function* pages() {

@@ -1,4 +1,5 @@
-import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
+import { scanPdf } from '@/__tests__/support/samplePdfs';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 

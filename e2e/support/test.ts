@@ -4,12 +4,11 @@ import { join } from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 
+import { SAMPLES } from '@/__tests__/support/samplePhotos';
 import { launchOptions } from '@/scripts/support/chromium';
 import { serveWeb } from '@/scripts/web/server';
 
-export { expect };
-
-export const SAMPLES = [1, 2, 3].map((number) => join(__dirname, `../../assets/samples/page-${number}.jpg`));
+export { expect, SAMPLES };
 
 export const test = base.extend({
   origin: [

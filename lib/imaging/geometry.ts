@@ -68,8 +68,21 @@ export function intersect(a: Point, b: Point, c: Point, d: Point): Point | null 
   return { x: a.x + (fromA / span) * (b.x - a.x), y: a.y + (fromA / span) * (b.y - a.y) };
 }
 
-/** The size in whole pixels with its long edge at most `maxEdge`. Never larger than it was. */
-export function shrinkToEdge({ width, height }: Size, maxEdge: number): Size {
-  const scale = Math.min(1, maxEdge / Math.max(width, height));
-  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+/** The largest size of the same shape inside `room`, enlarged at most `maxScale` times. */
+export function fitInside(content: Size, room: Size, maxScale = Infinity): Size {
+  const scale = Math.min(maxScale, room.width / content.width, room.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
 }
+
+export const inWholePixels = ({ width, height }: Size): Size => ({
+  width: Math.max(1, Math.round(width)),
+  height: Math.max(1, Math.round(height)),
+});
+
+/** The size in whole pixels with its long edge at most `maxEdge`. Never larger than it was. */
+export const shrinkToEdge = (size: Size, maxEdge: number) =>
+  inWholePixels(fitInside(size, { width: maxEdge, height: maxEdge }, 1));
+
+/** The size in whole pixels with its long edge at exactly `edge`. */
+export const scaleToEdge = (size: Size, edge: number) =>
+  inWholePixels(fitInside(size, { width: edge, height: edge }));

@@ -9,7 +9,7 @@ import type { Crop, Look } from './edits';
 import { lookLayer } from './filters/applyLook';
 import { shrinkToEdge } from './geometry';
 
-const THUMBNAIL_EDGE = 256;
+export const THUMBNAIL_EDGE = 256;
 const THUMBNAIL_QUALITY = 80;
 
 export interface RenderedPage {

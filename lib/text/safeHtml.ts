@@ -2,6 +2,7 @@ import { escapeAttrValue, escapeHtml, FilterXSS, type IWhiteList } from 'xss';
 
 import type { Job } from '@/lib/job';
 
+import { READER_POLICY_TAG } from './readerPolicy';
 import { walkHtml, type Attributes } from './walkHtml';
 
 const EVERYWHERE = ['align', 'dir', 'lang', 'style'];
@@ -43,7 +44,7 @@ const allowed = new Map(TAGS.map((tag) => [tag, [...EVERYWHERE, ...(EXTRA_ATTRIB
 const sanitiser = new FilterXSS({ whiteList: Object.fromEntries(allowed), css: { whiteList: STYLES } });
 
 const HEAD = `<!doctype html><html><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'">
+${READER_POLICY_TAG}
 <meta http-equiv="x-dns-prefetch-control" content="off">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="format-detection" content="telephone=no">

@@ -1,8 +1,8 @@
-import { findCandidates, outlineOf, QUAD_FEATURES } from '@/lib/imaging/detect/candidates/candidates';
+import { findCandidates, outlineOf } from '@/lib/imaging/detect/candidates/candidates';
 import type { Maps } from '@/lib/imaging/detect/maps';
 import { overlap } from '@/lib/imaging/detect/overlap';
+import { QUAD_FEATURES, SIDE_FEATURES } from '@/lib/imaging/detect/score/features';
 import type { Described } from '@/lib/imaging/detect/score/scorer';
-import { SIDE_FEATURES } from '@/lib/imaging/detect/score/sideFeatures';
 import { FULL_EFFORT } from '@/lib/imaging/detect/search';
 import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
 

@@ -6,6 +6,7 @@ import { format, resolveConfig } from 'prettier';
 import { z } from 'zod';
 
 import { detectPage } from '@/lib/imaging/detect/detector';
+import { FEATURE_NAMES } from '@/lib/imaging/detect/score/features';
 import type { Weights } from '@/lib/imaging/detect/score/scorer';
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import { runCommand } from '@/scripts/support/command';
@@ -24,7 +25,7 @@ const FOLDS = { group: 5, source: Infinity };
 const SEED = 1;
 
 async function writeWeights(weights: Weights): Promise<void> {
-  const json = JSON.stringify(weights, (_, value) =>
+  const json = JSON.stringify({ features: FEATURE_NAMES, ...weights }, (_, value) =>
     typeof value === 'number' ? Number(value.toPrecision(4)) : value,
   );
   writeFileSync(WEIGHTS, await format(json, { ...(await resolveConfig(WEIGHTS)), parser: 'json' }));

@@ -1,6 +1,5 @@
-import { QUAD_FEATURES } from '@/lib/imaging/detect/candidates/candidates';
+import { QUAD_FEATURES, SIDE_FEATURES } from '@/lib/imaging/detect/score/features';
 import type { Layer, Weights } from '@/lib/imaging/detect/score/scorer';
-import { SIDE_FEATURES } from '@/lib/imaging/detect/score/sideFeatures';
 
 import type { Example } from './examples';
 

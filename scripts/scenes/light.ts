@@ -1,5 +1,6 @@
 import type { SkShader } from '@shopify/react-native-skia';
 
+import { FilterMode, MipmapMode, TileMode } from '@/lib/imaging/drawing/skiaEnums';
 import type { Size } from '@/lib/imaging/geometry';
 
 import type { Pen } from './pen';
@@ -18,7 +19,6 @@ export interface Shadow {
 }
 
 const CLAMP = 0;
-const REPEAT = 1;
 const NOISE_TILE = 251;
 
 function cover(pen: Pen, shader: SkShader): void {
@@ -53,6 +53,6 @@ export function addNoise(pen: Pen, level: number, random: Random): void {
   const data = pen.skia.Data.fromBytes(pixels);
   const tile = pen.skia.Image.MakeImage(premultipliedRgba, data, NOISE_TILE * 4);
   if (!tile) throw new Error('Skia could not make the noise tile');
-  cover(pen, tile.makeShaderOptions(REPEAT, REPEAT, 0, 0));
+  cover(pen, tile.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Nearest, MipmapMode.None));
   tile.dispose();
 }

@@ -4,6 +4,7 @@ import { colourNear, decodePixels, paintPicture, takePixels } from '@/__tests__/
 import { graphics } from '@/lib/device/graphics/graphics';
 import { DrawingLost } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import * as skiaEnums from '@/lib/imaging/drawing/skiaEnums';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
@@ -60,4 +61,9 @@ it.each([
   // A saturated colour's darkest channel is steep in sRGB, so one level of rounding in P3 is several there.
   expect(centreOf(pageOf(image))).toEqual(near(seen, 7));
   expect(colourNear(takePixels(image), 0.5, 0.5)).toEqual(centreOf(jpeg));
+});
+
+it('knows Skia’s enums by the values that Skia gives them', () => {
+  const skia = jest.requireMock('@shopify/react-native-skia');
+  for (const [name, values] of Object.entries(skiaEnums)) expect(skia[name]).toMatchObject(values);
 });

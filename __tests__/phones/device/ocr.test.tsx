@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { filesIn, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
+import { filesIn, phone, resetPhone } from '@/__tests__/support/phone';
+import { namedSample } from '@/__tests__/support/samplePhotos';
 import { recogniseText } from '@/lib/device/ocr/ocr';
 import { Cancelled } from '@/lib/errors';
 
-const { bytes } = samplePhoto(1);
+const { bytes } = namedSample();
 
 beforeEach(resetPhone);
 afterEach(() => expect(filesIn('cache')).toEqual([]));

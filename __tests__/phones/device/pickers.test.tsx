@@ -1,4 +1,5 @@
-import { filesIn, isIos, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
+import { filesIn, isIos, phone, resetPhone } from '@/__tests__/support/phone';
+import { namedSample, sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { clearCacheCopies } from '@/lib/device/files/cache';
 import { GalleryDenied } from '@/lib/device/files/pickedFile';
 import { pickFile, pickPhotos } from '@/lib/device/files/pickers';
@@ -9,11 +10,11 @@ beforeEach(resetPhone);
 
 describe('pickPhotos', () => {
   it('keeps the picked order, and lets damaged and empty photos through untouched', async () => {
-    phone.photosToPick = [file('z.jpg', 1, 2, 3), samplePhoto(1), file('a.png')];
+    phone.photosToPick = [file('z.jpg', 1, 2, 3), namedSample(), file('a.png')];
     const picked = await pickPhotos(10);
     expect(picked.map(({ name, size }) => [name, size])).toEqual([
       ['z.jpg', 3],
-      ['page-1.jpg', samplePhoto(1).bytes.length],
+      ['page-1.jpg', sampleJpeg().length],
       ['a.png', 0],
     ]);
     expect(await picked[0].read()).toEqual(Uint8Array.of(1, 2, 3));

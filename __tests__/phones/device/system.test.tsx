@@ -3,7 +3,8 @@ import { Camera, CameraView } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
 
-import { filesIn, phone, resetPhone, samplePhoto } from '@/__tests__/support/phone';
+import { filesIn, phone, resetPhone } from '@/__tests__/support/phone';
+import { namedSample } from '@/__tests__/support/samplePhotos';
 import { clearCacheCopies } from '@/lib/device/files/cache';
 import { fileAtUri, pickPhotos } from '@/lib/device/files/pickers';
 import { copyText } from '@/lib/device/outgoing/clipboard';
@@ -35,7 +36,7 @@ it("clears every library's copies, and keeps fonts and documents", async () => {
   const fonts = filesIn('cache');
   const { uri } = await capture();
   await (await ImageManipulator.manipulate(uri).resize({ width: 40 }).renderAsync()).saveAsync();
-  phone.photosToPick = [samplePhoto(2)];
+  phone.photosToPick = [namedSample(1)];
   await pickPhotos(1);
   await shareFiles(
     [{ name: 'a.pdf', mimeType: 'application/pdf', read: async () => Uint8Array.of(1) }],

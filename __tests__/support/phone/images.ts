@@ -1,14 +1,16 @@
 import type { CanvasKit as Kit, Image } from 'canvaskit-wasm';
 
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
+
 import { leaveInCache, pathOf, readPath } from './disk';
-import { nativeError, samplePhoto } from './phone';
+import { nativeError } from './phone';
 
 declare const CanvasKit: Kit;
 
 /** Decodes as the system does, upright. CanvasKit has no HEIC, so the first sample stands for any such photo. */
 export function decode(bytes: Uint8Array): Image {
   const isHeic = /^ftyp(hei|mif)/.test(String.fromCharCode(...bytes.subarray(4, 12)));
-  const image = CanvasKit.MakeImageFromEncoded(isHeic ? samplePhoto(1).bytes : bytes);
+  const image = CanvasKit.MakeImageFromEncoded(isHeic ? sampleJpeg() : bytes);
   if (!image) throw nativeError('ERR_IMAGE_LOADING_FAILED', 'Could not load the image');
   return image;
 }

@@ -5,7 +5,7 @@ import { closeDatabases } from './sqlite';
 
 export { moveApp } from './appState';
 export { filesIn, FOLDERS, leaveInCache, readFrom } from './disk';
-export { isIos, phone, samplePhoto } from './phone';
+export { isIos, phone } from './phone';
 
 /** A phone with nothing stored and nothing granted. Each test file starts with one. */
 export function resetPhone(): void {

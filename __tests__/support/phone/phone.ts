@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { Platform } from 'react-native';
+
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 
 export interface NamedBytes {
   name: string;
@@ -10,16 +9,11 @@ export interface NamedBytes {
 
 export const isIos = Platform.OS === 'ios';
 
-export const samplePhoto = (number: number): NamedBytes => ({
-  name: `page-${number}.jpg`,
-  bytes: new Uint8Array(readFileSync(join(__dirname, `../../../assets/samples/page-${number}.jpg`))),
-});
-
 export const newPhone = () => ({
   // What the user and the system will do. A test sets these.
   allows: { camera: true, savingPhotos: true, pickingPhotos: true },
   /** What the camera sees, until the test changes it. */
-  scene: samplePhoto(1).bytes,
+  scene: sampleJpeg(),
   /** Empty or null: the user cancels the picker. */
   photosToPick: [] as NamedBytes[],
   fileToPick: null as NamedBytes | null,

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
 import { nextGrip, rotationOfStill, USUAL_GRIP } from '@/lib/device/camera/orientation';
-import { overPreview, previewBox } from '@/lib/features/camera/overPreview';
+import { overPreview } from '@/lib/features/camera/overPreview';
 import { ROTATIONS } from '@/lib/imaging/edits';
-import { mapQuad } from '@/lib/imaging/geometry';
+import { fitInside, mapQuad } from '@/lib/imaging/geometry';
 
 const seeded = { seed: 1, numRuns: 400 };
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
@@ -73,7 +73,7 @@ test('without a gravity sensor, tags still decide', () => {
 test('the preview keeps the picture’s shape, and is as large as the room allows', () => {
   fc.assert(
     fc.property(size, size, (shape, room) => {
-      const box = previewBox(shape, room);
+      const box = fitInside(shape, room);
       expect(box.width / box.height / (shape.width / shape.height)).toBeCloseTo(1, 9);
       expect(Math.max(box.width / room.width, box.height / room.height)).toBeCloseTo(1, 9);
     }),

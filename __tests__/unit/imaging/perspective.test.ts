@@ -78,8 +78,8 @@ describe.each(Object.entries(SHEET_MILLIMETRES))(
       ['any lens from 13 to 120 mm that EXIF names', between(0.3, 2.8), true],
     ])('through %s', (_name, lens, named) => {
       const measured = errors(lens, named, 2);
-      expect(median(measured)).toBeLessThanOrEqual(0.03);
-      expect(Math.max(...measured)).toBeLessThanOrEqual(0.05);
+      expect(median(measured)).toBeLessThanOrEqual(0.003);
+      expect(Math.max(...measured)).toBeLessThanOrEqual(0.02);
     });
   },
 );

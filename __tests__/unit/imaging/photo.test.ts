@@ -1,4 +1,5 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 
 import {
@@ -10,11 +11,13 @@ import {
 } from '@/__tests__/support/pictures';
 import { UserError } from '@/lib/errors';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { ImageFormat } from '@/lib/imaging/drawing/skiaEnums';
 import { importPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
-const [JPEG, PNG, WEBP] = [3, 4, 6];
-const FORMATS = '../shared/photos/formats';
+const { JPEG, PNG, WEBP } = ImageFormat;
+/** One drawn picture as ImageMagick and libheif save it, in each way that people's files differ. */
+const FORMATS = join(__dirname, '../../fixtures/photos');
 
 let graphics: Graphics;
 beforeAll(async () => {
@@ -138,7 +141,7 @@ test('oversized images are refused from their header, before any decoder runs', 
   expect(() => refuseOversizedFile('big.png', 100 * 2 ** 20)).not.toThrow();
 });
 
-(existsSync(FORMATS) ? describe : describe.skip)('files from other software', () => {
+describe('files from other software', () => {
   const read = (name: string) => readFileSync(`${FORMATS}/${name}`);
 
   test('every JPEG, PNG and WebP imports opaque, and is stored as it was shown', async () => {
@@ -147,11 +150,11 @@ test('oversized images are refused from their header, before any decoder runs', 
       const pixels = takePixels(image);
       expect([name, pixels.rgba.every((level, i) => i % 4 < 3 || level === 255)]).toEqual([name, true]);
       expect([name, meanDifference(decodePixels(graphics, jpeg), pixels) < 10]).toEqual([name, true]);
-      if (name.startsWith('exif')) expect(pixels).toMatchObject({ width: 1800, height: 1200 });
+      if (name.startsWith('exif')) expect(pixels).toMatchObject({ width: 90, height: 60 });
     }
   });
 
-  test.each(['iphone.heic', 'small.heif'])(
+  test.each(['with-lens.heic', 'plain.heif'])(
     '%s goes to the platform, and is named where that fails',
     async (name) => {
       expect((await importPhoto(graphics, read(name), name, async () => marked(JPEG))).image.width()).toBe(
@@ -164,7 +167,7 @@ test('oversized images are refused from their header, before any decoder runs', 
 
   test("HEIC's lens is read before it is converted", async () => {
     expect(
-      (await importPhoto(graphics, read('iphone.heic'), 'a', async () => marked(JPEG))).focalLength,
+      (await importPhoto(graphics, read('with-lens.heic'), 'a', async () => marked(JPEG))).focalLength,
     ).toBe(26);
   });
 });

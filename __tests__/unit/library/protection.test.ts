@@ -9,7 +9,8 @@ import {
   scanOf,
 } from '@/__tests__/support/nodeApp';
 import { opensWith, readPageSizes } from '@/__tests__/support/pdfReaders';
-import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
+import { scanPdf } from '@/__tests__/support/samplePdfs';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { signatureVerdicts, signed } from '@/__tests__/support/signedPdf';
 import { graphics } from '@/lib/device/graphics/graphics';
 import { Cancelled } from '@/lib/errors';

@@ -1,6 +1,7 @@
 import { checkStructure, readImages, readText, rewriteWithQpdf } from '@/__tests__/support/pdfReaders';
 import { decodePixels, meanDifference, paintPicture } from '@/__tests__/support/pictures';
-import { pdfOfFile, sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
+import { pdfOfFile, scanPdf } from '@/__tests__/support/samplePdfs';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { Cancelled } from '@/lib/errors';
 import { encodeJpeg, reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { shrinkPdfImages, estimateCompressedSize } from '@/lib/pdf/edit/compress';

@@ -6,7 +6,7 @@ import {
   readText,
   renderPage,
 } from '@/__tests__/support/pdfReaders';
-import { sampleJpeg } from '@/__tests__/support/samplePdfs';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import corners from '@/assets/samples/corners.json';
 import { photoToPage } from '@/lib/imaging/flatten/perspective';
 import { safeHtml } from '@/lib/text/safeHtml';

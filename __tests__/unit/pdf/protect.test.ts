@@ -8,7 +8,8 @@ import {
   renderPage,
   rewriteWithQpdf,
 } from '@/__tests__/support/pdfReaders';
-import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
+import { scanPdf } from '@/__tests__/support/samplePdfs';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { inspectPdf } from '@/lib/pdf/edit/inspect';
 import { protectPdf, unlockPdf } from '@/lib/pdf/edit/protect';
 import { passwordRule, refuseOversizedPdf, WrongPassword } from '@/lib/pdf/rules';

@@ -8,7 +8,8 @@ import {
   readWords,
   renderPage,
 } from '@/__tests__/support/pdfReaders';
-import { sampleJpeg, scanPdf } from '@/__tests__/support/samplePdfs';
+import { scanPdf } from '@/__tests__/support/samplePdfs';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 
 const photo = sampleJpeg();
 

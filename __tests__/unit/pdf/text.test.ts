@@ -12,7 +12,8 @@ import {
   readWords,
   renderPage,
 } from '@/__tests__/support/pdfReaders';
-import { pdfOfFile, sampleJpeg } from '@/__tests__/support/samplePdfs';
+import { pdfOfFile } from '@/__tests__/support/samplePdfs';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { refuseUnsupportedText } from '@/lib/text/importRules';
 import { safeHtml } from '@/lib/text/safeHtml';
 

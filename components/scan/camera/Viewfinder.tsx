@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CameraFeed, PreviewProps } from '@/lib/device/camera/feed';
 import { chooseOutline, useOutlineOn } from '@/lib/features/camera/liveOutline';
-import { previewBox } from '@/lib/features/camera/overPreview';
 import { chooseTorch, useTorch } from '@/lib/features/camera/torch';
 import { say } from '@/lib/i18n';
-import type { Size } from '@/lib/imaging/geometry';
+import { fitInside, type Size } from '@/lib/imaging/geometry';
 
 import { LiveOutline } from './LiveOutline';
 import { Preview } from './Preview';
@@ -31,7 +30,8 @@ export function Viewfinder({ draftId, feed, aiming, covered, hidden, active, onS
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const torch = useTorch(draftId);
   const outlineOn = useOutlineOn();
-  const box = previewBox(shape, room);
+  // The preview is never cropped, so it shows just what the photo will.
+  const box = fitInside(shape, room);
 
   return (
     <View

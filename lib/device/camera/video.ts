@@ -2,6 +2,7 @@ import { fileAtUri } from '@/lib/device/files/pickers';
 import { graphics } from '@/lib/device/graphics/graphics';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
+import { MAX_TEXTURE_EDGE } from '@/lib/imaging/drawing/graphics';
 import { imageFromPixels } from '@/lib/imaging/drawing/pixels';
 import { shrinkToEdge, type Size } from '@/lib/imaging/geometry';
 
@@ -11,7 +12,12 @@ import { FRAME_EDGE, type CameraFeed, type CameraProblem } from './feed';
 
 const PHOTO_QUALITY = 0.95;
 // Plain values are wishes: the browser picks the camera's nearest mode, and `resizeMode` stops it cropping to fit.
-const BEST_VIDEO = { facingMode: 'environment', width: 4096, height: 3072, resizeMode: 'none' };
+const BEST_VIDEO = {
+  facingMode: 'environment',
+  width: MAX_TEXTURE_EDGE,
+  height: 0.75 * MAX_TEXTURE_EDGE,
+  resizeMode: 'none',
+};
 const PROBLEMS: Record<string, CameraProblem> = {
   NotAllowedError: 'denied',
   SecurityError: 'denied',

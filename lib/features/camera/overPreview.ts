@@ -1,5 +1,5 @@
 import type { Rotation } from '@/lib/imaging/edits';
-import { mapQuad, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
+import { mapQuad, type Point, type Quad } from '@/lib/imaging/geometry';
 
 const ROTATED: Record<Rotation, (point: Point) => Point> = {
   0: (point) => point,
@@ -10,9 +10,3 @@ const ROTATED: Record<Rotation, (point: Point) => Point> = {
 
 /** From fractions of a frame to fractions of the preview. */
 export const overPreview = (corners: Quad, rotation: Rotation): Quad => mapQuad(corners, ROTATED[rotation]);
-
-/** The largest box of that shape in the room: the preview is never cropped, so it shows just what the photo will. */
-export function previewBox(shape: Size, room: Size): Size {
-  const scale = Math.min(room.width / shape.width, room.height / shape.height);
-  return { width: shape.width * scale, height: shape.height * scale };
-}

@@ -4,6 +4,7 @@ import { newId } from '@/lib/device/runtime/ids';
 import { nameFromFile } from '@/lib/features/names';
 import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import { THUMBNAIL_EDGE } from '@/lib/imaging/page';
 import { stopIfCancelled, type Job } from '@/lib/job';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
 import { refuseOversizedPdf } from '@/lib/pdf/rules';
@@ -13,8 +14,6 @@ import type { Document } from '@/lib/storage/records';
 
 import { insertDocument } from './documents';
 import { storePdf } from './storePdf';
-
-const THUMBNAIL_EDGE = 256;
 
 async function thumbnailOf(pdf: Uint8Array): Promise<Uint8Array | null> {
   const jpeg = await (await loadPdfAndHtml()).pageJpeg(pdf, 0);

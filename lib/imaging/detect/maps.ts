@@ -1,9 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { inDrawScope, scaleToEdge, shrunk } from '@/lib/imaging/drawing/layer';
+import { inDrawScope, shrunk } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
-import type { Size } from '@/lib/imaging/geometry';
+import { scaleToEdge, type Size } from '@/lib/imaging/geometry';
+import { LUMA } from '@/lib/imaging/luma';
 
 import { readPanels, renderPanels } from './passes';
 
@@ -24,7 +25,7 @@ const LARGEST_SAMPLED = 1280;
 const PHOTO = `
 uniform shader source;
 uniform float2 scale;
-const float3 LUMA = float3(0.299, 0.587, 0.114);
+const float3 LUMA = float3(${LUMA.join()});
 float3 photo(float2 at, float x, float y) { return source.eval((at + float2(x, y)) * scale).rgb; }`;
 
 // The brightest, darkest and mean brightness nearby. The brightest is the paper between the letters.

@@ -1,6 +1,6 @@
 import { findCandidates, type Effort } from '@/lib/imaging/detect/candidates/candidates';
+import { FITTED_WEIGHTS } from '@/lib/imaging/detect/score/fittedWeights';
 import { scoreCandidates, type Weights } from '@/lib/imaging/detect/score/scorer';
-import fitted from '@/lib/imaging/detect/score/weights.json';
 import { quadArea, type Quad } from '@/lib/imaging/geometry';
 
 import { choose, type Choice } from './choice';
@@ -21,7 +21,7 @@ const SURE = 0.88;
 /** A crop that keeps more of the photo than this is not worth making. */
 const WHOLE = 0.985;
 
-export function searchMaps(maps: Maps, effort: Effort, weights: Weights = fitted): Choice {
+export function searchMaps(maps: Maps, effort: Effort, weights: Weights = FITTED_WEIGHTS): Choice {
   const candidates = findCandidates(maps, effort);
   return choose(candidates, scoreCandidates(candidates, weights).scores);
 }

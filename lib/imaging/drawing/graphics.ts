@@ -15,6 +15,9 @@ import { disposeIfImage } from './disposal';
 
 export type SkiaApi = typeof Skia;
 
+/** The largest texture that every phone's GPU takes, and so the longest edge of any picture here. */
+export const MAX_TEXTURE_EDGE = 4096;
+
 /** The GPU dropped a piece of work. */
 export class DrawingLost extends TransientError {
   constructor() {

@@ -6,12 +6,11 @@ import { decodeImage } from '@/lib/imaging/import/decode';
 import { disposing } from './disposal';
 import type { Graphics } from './graphics';
 import { sizeOf } from './pixels';
-
-const JPEG = 3;
+import { ImageFormat } from './skiaEnums';
 
 export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
   // Typed as bytes, but null on phones when the encoder fails.
-  const jpeg: Uint8Array | null = image.encodeToBytes(JPEG, quality);
+  const jpeg: Uint8Array | null = image.encodeToBytes(ImageFormat.JPEG, quality);
   if (!jpeg) throw new Error('Skia could not encode an image');
   return jpeg;
 }

@@ -5,12 +5,7 @@ import { shrinkToEdge, type Size } from '@/lib/imaging/geometry';
 import { disposing, type DisposeLater } from './disposal';
 import type { Graphics } from './graphics';
 import { sizeOf } from './pixels';
-
-const CLAMP = 0;
-const LINEAR = 1;
-const NO_MIPMAPS = 0;
-const BLENDED_MIPMAPS = 2;
-const REPLACE = 1;
+import { BlendMode, FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 /** Up to this much shrinking, bilinear sampling still reads every pixel, and a GPU would use no mipmap. */
 const MOST_SHRINKING_WITHOUT_MIPMAPS = Math.SQRT2;
@@ -44,9 +39,14 @@ export function warpedLayer(
   matrix: number[],
   shrinking: number,
 ): Layer {
-  const mipmaps = shrinking > MOST_SHRINKING_WITHOUT_MIPMAPS ? BLENDED_MIPMAPS : NO_MIPMAPS;
+  const mipmaps = shrinking > MOST_SHRINKING_WITHOUT_MIPMAPS ? MipmapMode.Linear : MipmapMode.None;
   const placement = disposeLater(graphics.skia.Matrix(matrix));
-  return { size, shader: disposeLater(image.makeShaderOptions(CLAMP, CLAMP, LINEAR, mipmaps, placement)) };
+  return {
+    size,
+    shader: disposeLater(
+      image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmaps, placement),
+    ),
+  };
 }
 
 /** The image, stretched to `size`. */
@@ -72,7 +72,7 @@ export function drawLayer(graphics: Graphics, layer: Layer, size = layer.size): 
   const { skia } = graphics;
   return disposing((disposeLater) => {
     const paint = disposeLater(skia.Paint());
-    paint.setBlendMode(REPLACE);
+    paint.setBlendMode(BlendMode.Src);
     paint.setShader(layer.shader);
     const filters = layer.colorMatrices?.map((matrix) => disposeLater(skia.ColorFilter.MakeMatrix(matrix)));
     if (filters?.length) {
@@ -95,9 +95,4 @@ export function drawToImage({ graphics, disposeLater }: DrawScope, layer: Layer,
 /** A smaller copy, averaged so that fine patterns leave no moiré. Never larger than it was. */
 export function shrunk(scope: DrawScope, image: SkImage, maxEdge: number): SkImage {
   return drawToImage(scope, imageLayer(scope, image, shrinkToEdge(sizeOf(image), maxEdge)));
-}
-
-/** The size with its long edge at exactly `edge`. */
-export function scaleToEdge({ width, height }: Size, edge: number): Size {
-  return shrinkToEdge({ width: width * edge, height: height * edge }, edge);
 }

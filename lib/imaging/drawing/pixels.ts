@@ -4,10 +4,7 @@ import type { Size } from '@/lib/imaging/geometry';
 
 import { disposing } from './disposal';
 import type { Graphics } from './graphics';
-
-// Skia's enums by value, since this code cannot import the package at run time.
-const RGBA_8888 = 4;
-const UNPREMULTIPLIED = 3;
+import { AlphaType, ColorType } from './skiaEnums';
 
 /** Four bytes to a pixel, row by row. */
 export interface Pixels extends Size {
@@ -19,7 +16,7 @@ export function sizeOf(image: SkImage): Size {
 }
 
 function layoutOf({ width, height }: Size) {
-  return { width, height, colorType: RGBA_8888, alphaType: UNPREMULTIPLIED };
+  return { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 }
 
 export function readPixels(image: SkImage): Pixels {

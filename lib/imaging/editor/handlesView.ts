@@ -1,5 +1,7 @@
 import type { Rotation } from '@/lib/imaging/edits';
 import {
+  fitInside,
+  inWholePixels,
   distance,
   mapQuad,
   toFractions,
@@ -28,10 +30,9 @@ const LENS_MARGIN = 8;
 const FINGER_CLEARANCE = 44;
 
 export function fitPhoto(photo: Size, rotation: Rotation, stage: Size): PhotoView {
-  const [across, down] = rotation % 180 ? [photo.height, photo.width] : [photo.width, photo.height];
+  const shown = rotation % 180 ? { width: photo.height, height: photo.width } : photo;
   const room = { width: stage.width - 2 * SIDE_INSET, height: stage.height - 2 * END_INSET };
-  const scale = Math.min(room.width / across, room.height / down);
-  const [width, height] = [across, down].map((length) => Math.max(1, Math.round(length * scale)));
+  const { width, height } = inWholePixels(fitInside(shown, room));
   return {
     left: Math.round((stage.width - width) / 2),
     top: Math.round((stage.height - height) / 2),

@@ -1,7 +1,7 @@
 import type { Layer, DrawScope } from '@/lib/imaging/drawing/layer';
+import { LUMA, lumaOf } from '@/lib/imaging/luma';
 
 import { colorBetween, percentile, samplePage, type Sample } from './levels';
-import { LUMA, lumaOf } from './tone';
 import { hasLightWriting } from './writing';
 
 /** On a nearly blank page both percentiles are paper, and a full stretch would show only its grain. */

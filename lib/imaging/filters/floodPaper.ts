@@ -1,5 +1,6 @@
+import { lumaOf } from '@/lib/imaging/luma';
+
 import type { Sample } from './levels';
-import { lumaOf } from './tone';
 
 /** A sunlit shadow leaves about a third of the paper's brightness. Anything much darker is printed. */
 const DEEPEST_SHADOW = 0.25;

@@ -1,7 +1,7 @@
-import { scaleToEdge, drawToImage, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
+import { drawToImage, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
-
-import { LUMA } from './tone';
+import { scaleToEdge } from '@/lib/imaging/geometry';
+import { LUMA } from '@/lib/imaging/luma';
 
 /** About 18,000 samples: enough for a 1st percentile, and few enough to loop over without a JIT. */
 const SAMPLE_EDGE = 160;

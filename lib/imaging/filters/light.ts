@@ -6,9 +6,9 @@ import {
   type Layer,
   type DrawScope,
 } from '@/lib/imaging/drawing/layer';
+import { LUMA, SKSL_LUMA } from '@/lib/imaging/luma';
 
 import { findPaper, PAPER_SHARE } from './paper';
-import { LUMA, SKSL_LUMA } from './tone';
 
 /** The local mean is taken over about two lines of print. */
 const MEAN_EDGE = 48;

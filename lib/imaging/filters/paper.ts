@@ -1,6 +1,5 @@
 import {
   imageLayer,
-  scaleToEdge,
   drawToImage,
   shaderLayer,
   warpedLayer,
@@ -8,10 +7,12 @@ import {
   type DrawScope,
 } from '@/lib/imaging/drawing/layer';
 import { imageFromPixels, readPixels } from '@/lib/imaging/drawing/pixels';
+import { scaleToEdge } from '@/lib/imaging/geometry';
+import { SKSL_LUMA } from '@/lib/imaging/luma';
 
 import { hiddenPaper } from './hiddenPaper';
 import { colorBetween, samplePage, withLuma } from './levels';
-import { levelsMatrix, SKSL_LUMA } from './tone';
+import { levelsMatrix } from './tone';
 import { hasLightWriting, measureInk, type InkLevels } from './writing';
 
 /** The maps have one size whatever the page's, so a thumbnail and a full page get the same light. */

@@ -1,11 +1,3 @@
-/** Rec. 601, as JPEG stores brightness. */
-export const LUMA = [0.299, 0.587, 0.114] as const;
-export const SKSL_LUMA = `half luma(half4 color) { return dot(color.rgb, half3(${LUMA.join()})); }`;
-
-export function lumaOf([red, green, blue]: number[]): number {
-  return LUMA[0] * red + LUMA[1] * green + LUMA[2] * blue;
-}
-
 /** Brightness at either end of its slider moves every level by this share of the range. */
 const MOST_BRIGHTNESS = 0.4;
 /** Contrast at either end of its slider multiplies or divides differences by this. */

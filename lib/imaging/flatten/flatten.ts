@@ -11,7 +11,7 @@ import {
 } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import type { Crop } from '@/lib/imaging/edits';
-import { distance, type Size } from '@/lib/imaging/geometry';
+import { distance, inWholePixels, type Size } from '@/lib/imaging/geometry';
 
 import { pageCorners, photoToPage, trueAspect } from './perspective';
 
@@ -34,10 +34,7 @@ export function flattenedSize(photo: Size, crop: Crop, maxEdge = MAX_PAGE_EDGE):
   const extent = extentInPhoto(photo, crop);
   const longEdge = Math.min(maxEdge, Math.max(extent.width, extent.height));
   const aspect = trueAspect(photo, crop);
-  return {
-    width: Math.max(1, Math.round(longEdge * Math.min(1, aspect))),
-    height: Math.max(1, Math.round(longEdge / Math.max(1, aspect))),
-  };
+  return inWholePixels({ width: longEdge * Math.min(1, aspect), height: longEdge / Math.max(1, aspect) });
 }
 
 export function flatLayer(scope: DrawScope, photo: SkImage, crop: Crop, maxEdge?: number): Layer {

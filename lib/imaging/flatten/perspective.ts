@@ -12,7 +12,7 @@ import {
 // Worklets are not hoisted, so each function stands above its callers.
 
 /** The middle of phones' main lenses, which run from 0.60 to 0.66 of the photo's diagonal. */
-const USUAL_LENS = 0.63;
+export const USUAL_LENS = 0.63;
 const FILM_DIAGONAL_MM = Math.hypot(36, 24);
 /** A tilt of 70° foreshortens three times. A shape that implies more was not made by a camera. */
 const MOST_FORESHORTENING = 3;

@@ -4,13 +4,10 @@ import { disposing } from '@/lib/imaging/drawing/disposal';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { drawLayer, imageLayer, inDrawScope, shaderLayer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
+import { AlphaType, ColorType } from '@/lib/imaging/drawing/skiaEnums';
 import { shrinkToEdge } from '@/lib/imaging/geometry';
 
 import { isJpegWithoutProfile } from './jpegSegments';
-
-const OPAQUE = 1;
-const RGBA_8888 = 4;
-const BGRA_8888 = 6;
 
 // The two spaces share their white and their transfer curve, and differ only in their primaries.
 const P3_TO_SRGB = `
@@ -59,7 +56,9 @@ function drawThroughP3(scope: DrawScope, image: SkImage, maxEdge: number): SkIma
 export function decodeImage(graphics: Graphics, bytes: Uint8Array, maxEdge = Infinity): SkImage {
   const encoded = openEncoded(graphics, bytes);
   const { width, height, alphaType, colorType } = encoded.getImageInfo();
-  const isPlain = alphaType === OPAQUE && (colorType === RGBA_8888 || colorType === BGRA_8888);
+  const isPlain =
+    alphaType === AlphaType.Opaque &&
+    (colorType === ColorType.RGBA_8888 || colorType === ColorType.BGRA_8888);
   const needsConverting = !graphics.managesColor && !isJpegWithoutProfile(bytes);
   if (isPlain && !needsConverting && Math.max(width, height) <= maxEdge) return graphics.toMemory(encoded);
   const draw = needsConverting ? drawThroughP3 : drawOnWhite;

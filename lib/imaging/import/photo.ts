@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { TransientError, UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
-import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { MAX_TEXTURE_EDGE, type Graphics } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 
 import { decodeWhenAllowed } from './decode';
@@ -12,8 +12,6 @@ import { isCutShort, isPlatformFormat, readFocalLength, readHeader } from './pho
 export { decodeImage } from './decode';
 export { refuseOversizedFile } from './photoFile';
 
-/** The largest texture that every phone's GPU takes. */
-const MAX_PHOTO_EDGE = 4096;
 const STORED_QUALITY = 95;
 
 /** Returns bytes that Skia can read, with a long edge of at most `maxEdge`. */
@@ -76,7 +74,7 @@ export async function importPhoto(
   name: string,
   platformDecoder?: PlatformDecoder,
 ): Promise<ImportedPhoto> {
-  const photo = await openPhoto(graphics, bytes, name, MAX_PHOTO_EDGE, platformDecoder);
+  const photo = await openPhoto(graphics, bytes, name, MAX_TEXTURE_EDGE, platformDecoder);
   try {
     return { ...photo, jpeg: photo.jpeg ?? encodeJpeg(photo.image, STORED_QUALITY) };
   } catch (error) {

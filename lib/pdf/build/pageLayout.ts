@@ -1,4 +1,4 @@
-import type { Point, Size } from '@/lib/imaging/geometry';
+import { fitInside, type Point, type Size } from '@/lib/imaging/geometry';
 import type { PageSize } from '@/lib/pdf/options';
 
 /** In points, measured from the top left of the page. */
@@ -19,17 +19,11 @@ const SHORTEST_FITTED_EDGE = 3 * MARGIN;
 
 export function pageSizeFor(pageSize: PageSize, image: Size): Size {
   if (pageSize !== 'Fit') return PAPER[pageSize];
-  const scale = Math.min(1, LONGEST_FITTED_EDGE / Math.max(image.width, image.height));
-  const fit = (pixels: number) => Math.max(SHORTEST_FITTED_EDGE, pixels * scale);
-  return { width: fit(image.width), height: fit(image.height) };
-}
-
-export function scaleToFit(content: Size, room: Size, maxScale = Infinity): Size {
-  const scale = Math.min(maxScale, room.width / content.width, room.height / content.height);
-  return { width: content.width * scale, height: content.height * scale };
+  const { width, height } = fitInside(image, { width: LONGEST_FITTED_EDGE, height: LONGEST_FITTED_EDGE }, 1);
+  return { width: Math.max(SHORTEST_FITTED_EDGE, width), height: Math.max(SHORTEST_FITTED_EDGE, height) };
 }
 
 export function centreInsideMargins(page: Size, image: Size): Box {
-  const size = scaleToFit(image, { width: page.width - 2 * MARGIN, height: page.height - 2 * MARGIN });
+  const size = fitInside(image, { width: page.width - 2 * MARGIN, height: page.height - 2 * MARGIN });
   return { x: (page.width - size.width) / 2, y: (page.height - size.height) / 2, ...size };
 }

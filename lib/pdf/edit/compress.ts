@@ -1,7 +1,7 @@
 import { PdfName, PdfNumber, type PDF } from '@libpdf/core';
 import { PDFDocument } from 'pdf-lib';
 
-import { DrawingLost, type Graphics } from '@/lib/imaging/drawing/graphics';
+import { DrawingLost, MAX_TEXTURE_EDGE, type Graphics } from '@/lib/imaging/drawing/graphics';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import type { Size } from '@/lib/imaging/geometry';
 import { checkpoint, type Job } from '@/lib/job';
@@ -18,7 +18,6 @@ import { removeSignatures } from './signatures';
 /** Encoding a JPEG again at its own level saves a few bytes and loses detail each time. */
 const WORTHWHILE_SHARE = 0.97;
 const TOLERATED_GROWTH = 64 * 1024;
-const MAX_EDGE = 4096;
 const PAGES_BETWEEN_CHECKPOINTS = 25;
 
 interface Target {
@@ -48,7 +47,7 @@ function shrink(
   { jpeg, scale }: Target,
   level: Quality,
 ): { jpeg: Uint8Array; size: Size } | null {
-  const edge = Math.min(MAX_EDGE, Math.max(1, Math.round(scale * Math.max(jpeg.width, jpeg.height))));
+  const edge = Math.min(MAX_TEXTURE_EDGE, Math.max(1, Math.round(scale * Math.max(jpeg.width, jpeg.height))));
   const file = extractJpeg(jpeg);
   if (!file) return null;
   try {

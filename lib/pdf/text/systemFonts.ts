@@ -3,6 +3,7 @@ import type { SkImage, SkParagraph, SkTypefaceFontProvider } from '@shopify/reac
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { inDrawScope } from '@/lib/imaging/drawing/layer';
+import { FontWeight, TextDirection } from '@/lib/imaging/drawing/skiaEnums';
 import type { Box } from '@/lib/pdf/build/pageLayout';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
 import { piecesOf } from '@/lib/text/pieces';
@@ -18,9 +19,7 @@ const UNASSIGNED = '\u0378';
 const PROBE = { style: { size: 8, weight: 'regular' }, box: { x: 0, y: 0, width: 48, height: 48 } } as const;
 const STARTS_RIGHT_TO_LEFT =
   /^[^A-Za-z\xc0-\u058f\u0900-\u1fff\u3040-\ud7ff]*?[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-// Skia's TextDirection and FontWeight, whose module cannot be loaded outside the app.
-const DIRECTION = { rightToLeft: 0, leftToRight: 1 };
-const FONT_WEIGHT = { regular: 400, bold: 700 };
+const FONT_WEIGHT = { regular: FontWeight.Normal, bold: FontWeight.Bold };
 
 /** Skia shapes and wraps the text, falling back through the device's fonts, or through `provider`'s in Node. */
 export function createSystemFonts(graphics: Graphics, provider?: SkTypefaceFontProvider): SystemFonts {
@@ -28,7 +27,7 @@ export function createSystemFonts(graphics: Graphics, provider?: SkTypefaceFontP
   let missingGlyph: { width: number; pixels: string } | undefined;
 
   function layOut(text: string, style: TextStyle, width: number, rightToLeft = false): SkParagraph {
-    const paragraphStyle = { textDirection: rightToLeft ? DIRECTION.rightToLeft : DIRECTION.leftToRight };
+    const paragraphStyle = { textDirection: rightToLeft ? TextDirection.RTL : TextDirection.LTR };
     // The native binding counts its arguments, so an undefined provider is not the same as none.
     const builder = provider
       ? skia.ParagraphBuilder.Make(paragraphStyle, provider)

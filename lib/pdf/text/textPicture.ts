@@ -3,9 +3,10 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import { DrawingLost, type Graphics } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import { fitInside } from '@/lib/imaging/geometry';
 import { openPhoto } from '@/lib/imaging/import/photo';
 import { describeJpeg, type Jpeg } from '@/lib/pdf/build/jpegHeader';
-import { MARGIN, scaleToFit } from '@/lib/pdf/build/pageLayout';
+import { MARGIN } from '@/lib/pdf/build/pageLayout';
 import type { Writer } from '@/lib/pdf/build/writer';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
 import type { Picture } from '@/lib/text/blocks';
@@ -32,7 +33,7 @@ export async function decodePicture(graphics: Graphics, { base64, text }: Pictur
 }
 
 export function* setPicture(flow: Flow, writer: Writer, jpeg: Jpeg, width = jpeg.width): Steps {
-  const size = scaleToFit(jpeg, flow.room, (POINTS_PER_CSS_PIXEL * width) / jpeg.width);
+  const size = fitInside(jpeg, flow.room, (POINTS_PER_CSS_PIXEL * width) / jpeg.width);
   const y = flow.take(size.height);
   flow.sheet.drawImage(writer.addJpeg(jpeg), { x: MARGIN, y, ...size });
   yield;

@@ -1,7 +1,8 @@
 import type { Maps } from '@/lib/imaging/detect/maps';
-import { CONTENT_FEATURES, contentDescriber } from '@/lib/imaging/detect/score/quadFeatures';
-import { describeShape, SHAPE_FEATURES } from '@/lib/imaging/detect/score/shapeFeatures';
-import { describeSide, encloseSide, SIDE_FEATURES } from '@/lib/imaging/detect/score/sideFeatures';
+import { QUAD_FEATURES, SHAPE_FEATURES, SIDE_FEATURES } from '@/lib/imaging/detect/score/features';
+import { contentDescriber } from '@/lib/imaging/detect/score/quadFeatures';
+import { describeShape } from '@/lib/imaging/detect/score/shapeFeatures';
+import { describeSide, encloseSide } from '@/lib/imaging/detect/score/sideFeatures';
 import { FULL_FRAME, mapQuad, type Quad, type Size } from '@/lib/imaging/geometry';
 
 import { contourLines } from './contours';
@@ -10,8 +11,6 @@ import { findLines, frameLines, type Line } from './lines';
 import { profileLines } from './profiles';
 import { FRAME_LINES, listQuads } from './quads';
 import { REGION_CHANNELS, sumRegions } from './regions';
-
-export const QUAD_FEATURES = SHAPE_FEATURES + CONTENT_FEATURES;
 
 /** How wide the search is. */
 export interface Effort {

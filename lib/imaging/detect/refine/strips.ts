@@ -5,6 +5,7 @@ import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { inDrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { distance, type Point, type Size } from '@/lib/imaging/geometry';
+import { LUMA } from '@/lib/imaging/luma';
 
 export const STATIONS = 40;
 export const DEPTHS = 56;
@@ -35,7 +36,7 @@ half4 main(float2 at) {
     float2 spot = at + float2(fract(tap / 3.0), tap / 6.0) - 0.5;
     rgb += source.eval(origin + spot.x * inward + spot.y * along).rgb / 6.0;
   }
-  float luma = dot(rgb, float3(0.299, 0.587, 0.114));
+  float luma = dot(rgb, float3(${LUMA.join()}));
   return half4(luma, saturate(rgb.br - luma + 0.5), 1.0);
 }`;
 

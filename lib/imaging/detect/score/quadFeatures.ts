@@ -1,9 +1,7 @@
 import { BAND } from '@/lib/imaging/detect/candidates/profiles';
 import { REGION, REGION_CHANNELS } from '@/lib/imaging/detect/candidates/regions';
 
-import { SIDE, SIDE_FEATURES } from './sideFeatures';
-
-export const CONTENT_FEATURES = 24;
+import { SIDE, SIDE_FEATURES } from './features';
 
 /** Stands in for the outside of a candidate that fills the frame, in pixels of the photo's average. */
 const PRIOR_AREA = 200;
@@ -20,7 +18,7 @@ export function contentDescriber(sideFeatures: Float32Array, enclosed: Float32Ar
   const outer = new Float64Array(REGION_CHANNELS);
   const prior = totals.map((total) => (total * PRIOR_AREA) / totals[REGION.area]);
   const { luma: LUMA, blue: BLUE, red: RED, lumaSquared, tintSquared, print, chalk, clutter } = REGION;
-  const { onFrame, edge, looseEdge, step, runOn, inside, outside } = SIDE;
+  const { onFrame, edge, looseEdge, step, runOn, insideLuma: inside, outsideLuma: outside } = SIDE;
   const { blue: bandBlue, red: bandRed } = BAND;
 
   return (sideIndex: Int32Array, first: number, out: Float32Array, at: number): void => {

@@ -1,9 +1,5 @@
+import { USUAL_LENS } from '@/lib/imaging/flatten/perspective';
 import type { Size } from '@/lib/imaging/geometry';
-
-export const SHAPE_FEATURES = 8;
-
-/** A phone's main lens, as a fraction of the diagonal. */
-const LENS = 0.65;
 
 /** How much a candidate looks like a photographed rectangle, and where it sits. */
 export function describeShape(
@@ -25,7 +21,7 @@ export function describeShape(
   const depth0 = (x2 - x1) * (y3 - y1) - (y2 - y1) * (x3 - x1);
   const depth1 = (x2 - x0) * (y3 - y0) - (y2 - y0) * (x3 - x0);
   const depth3 = (x1 - x0) * (y2 - y0) - (y1 - y0) * (x2 - x0);
-  const focal = LENS * Math.sqrt(width * width + height * height);
+  const focal = USUAL_LENS * Math.sqrt(width * width + height * height);
   const ux = depth1 * x1 - depth0 * x0;
   const uy = depth1 * y1 - depth0 * y0;
   const uz = (depth1 - depth0) * focal;

@@ -12,18 +12,7 @@ import {
 import { REGION_CHANNELS } from '@/lib/imaging/detect/candidates/regions';
 import { MAP_EDGE } from '@/lib/imaging/detect/maps';
 
-/** The features of a side that those of the whole candidate build on. The scorer reads them all. */
-export const SIDE = {
-  onFrame: 0,
-  length: 1,
-  edge: 2,
-  looseEdge: 3,
-  step: 4,
-  runOn: 5,
-  inside: 6,
-  outside: 14,
-};
-export const SIDE_FEATURES = 38;
+import { SIDE } from './features';
 
 /** In stations: the stretch next to a corner, and the gap left at the corner itself. */
 const CORNER_STRETCH = 4;
@@ -72,7 +61,7 @@ export function describeSide(
     for (let channel = band; channel <= band + BAND.drift; channel++)
       out[at++] = (sums[to + channel] - sums[from + channel]) * each;
   }
-  const outside = inside + SIDE.outside - SIDE.inside;
+  const outside = inside + SIDE.outsideLuma - SIDE.insideLuma;
   const blue = out[inside + BAND.blue] - out[outside + BAND.blue];
   const red = out[inside + BAND.red] - out[outside + BAND.red];
   out[at++] = blue / (Math.abs(blue) + 0.02);
