@@ -1,4 +1,4 @@
-import { beginCapture } from '@/components/scan/scanFlow';
+import { beginCapture } from '@/components/scan/entering';
 import { Button } from '@/components/ui/controls/Button';
 import { say } from '@/lib/i18n';
 

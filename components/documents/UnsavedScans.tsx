@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { resume } from '@/components/scan/scanFlow';
+import { resume } from '@/components/scan/entering';
 import { Button } from '@/components/ui/controls/Button';
 import type { Action } from '@/components/ui/controls/Tappable';
 import { ask } from '@/components/ui/overlays/ask';

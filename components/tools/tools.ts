@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { beginCapture, beginWithPhotos } from '@/components/scan/scanFlow';
+import { beginCapture, beginWithPhotos } from '@/components/scan/entering';
 import type { NamedAction } from '@/components/ui/controls/ActionBar';
 import type { PickedFile, PickedKind } from '@/lib/device/files/pickedFile';
 import { pickFile } from '@/lib/device/files/pickers';

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { advance } from '@/components/scan/advance';
+import { leaveScan } from '@/components/scan/leaving';
 import { PageThumbnail } from '@/components/scan/pages/PageThumbnail';
-import { leaveScan, showCamera, showCrop } from '@/components/scan/scanFlow';
 import { ScanFrame } from '@/components/scan/ScanFrame';
 import { Card } from '@/components/ui/content/Card';
 import { Icon } from '@/components/ui/content/Icon';
@@ -59,7 +60,10 @@ export function NewCardScreen() {
             const side = say(`common.side.${SIDES[index]}`);
             return (
               <Card key={page.id} style={styles.side}>
-                <Tappable label={say('wallet.recrop', { side })} onPress={() => showCrop(page.id, 'review')}>
+                <Tappable
+                  label={say('wallet.recrop', { side })}
+                  onPress={() => advance({ type: 'recrop', pageId: page.id })}
+                >
                   <PageThumbnail page={page} aspectRatio={BANK_CARD_RATIO} />
                   <View style={styles.caption}>
                     <Label preset="control">{side}</Label>
@@ -73,7 +77,7 @@ export function NewCardScreen() {
             <Button
               kind="add"
               label={say('wallet.addBack')}
-              onPress={() => setAwaitsBack(true).then(showCamera)}
+              onPress={() => setAwaitsBack(true).then(() => advance({ type: 'openCamera' }))}
               style={styles.side}
             />
           )}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { beginCapture } from '@/components/scan/scanFlow';
+import { beginCapture } from '@/components/scan/entering';
 import { Card } from '@/components/ui/content/Card';
 import { EmptyState } from '@/components/ui/content/EmptyState';
 import { IconTile } from '@/components/ui/content/IconTile';

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { finishCapture, leaveCamera } from '@/components/scan/scanFlow';
+import { advance } from '@/components/scan/advance';
 import { ScanFrame } from '@/components/scan/ScanFrame';
 import { Banner } from '@/components/ui/content/Banner';
 import { Chips } from '@/components/ui/controls/Chips';
@@ -39,7 +39,11 @@ function finishFor(draft: Draft, busy: boolean) {
   if (draft.awaitsBack && !isFull)
     return { label: say('camera.skip'), kind: 'plain', onPress: finishWithoutBack, disabled: busy } as const;
   if (draft.mode === 'batch' || isFull)
-    return { label: say('camera.done'), onPress: finishCapture, disabled: busy || draft.pages.length === 0 };
+    return {
+      label: say('camera.done'),
+      onPress: () => advance({ type: 'captureDone' }),
+      disabled: busy || draft.pages.length === 0,
+    };
 }
 
 function Camera({ draft }: { draft: Draft }) {
@@ -65,7 +69,7 @@ function Camera({ draft }: { draft: Draft }) {
       subtitle={problem ? undefined : say(`camera.hint.${draft.purpose}`)}
       icon="camera-outline"
       // Leaving would stop the camera before it has delivered the photo.
-      onBack={() => busyWith !== 'shutter' && leaveCamera()}
+      onBack={() => busyWith !== 'shutter' && advance({ type: 'backFromCamera' })}
       footer={
         <>
           {isScan && (

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { takeInCapture, takeInFromGallery } from '@/components/scan/scanFlow';
 import type { CameraFeed } from '@/lib/device/camera/feed';
 import { GalleryDenied } from '@/lib/device/files/pickedFile';
 import { tick } from '@/lib/device/system/haptics';
 import { reportError } from '@/lib/features/feedback/notices';
 import { nextToCrop } from '@/lib/features/scan/draft';
 import { useDraftStore } from '@/lib/features/scan/draftStore';
+
+import { takeInCapture, takeInFromGallery } from './cameraActions';
 
 function isLeavingForCrop(): boolean {
   const { draft } = useDraftStore.getState();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { abandonNewPage, acceptNewPage, returnTo, type Origin } from '@/components/scan/scanFlow';
+import { advance } from '@/components/scan/advance';
+import { offerToDiscardPhoto } from '@/components/scan/leaving';
 import { ScanFrame } from '@/components/scan/ScanFrame';
 import { ActionBar } from '@/components/ui/controls/ActionBar';
 import { Button } from '@/components/ui/controls/Button';
@@ -9,7 +10,8 @@ import { ask } from '@/components/ui/overlays/ask';
 import { useDraft } from '@/hooks/useDraft';
 import type { Draft, DraftPage } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
-import { editCrop } from '@/lib/features/scan/editing';
+import { confirmCrop, editCrop } from '@/lib/features/scan/editing';
+import type { Origin } from '@/lib/features/scan/nextStep';
 import { say } from '@/lib/i18n';
 import { isSameCrop, ROTATIONS } from '@/lib/imaging/edits';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
@@ -45,14 +47,21 @@ function PageCrop({ draft, page, from }: PageCropProps) {
   const { edit, undo, canUndo } = useCropHistory(page.id);
   const nextRotation = ROTATIONS[(page.crop.rotation / 90 + 1) % 4];
 
-  async function back() {
-    if (!from) return abandonNewPage(page.id);
-    if (!isSameCrop(page.crop, cropOnArrival)) {
-      const answer = await askAboutChanges();
-      if (!answer) return;
-      if (answer === 'discard') await editCrop(page.id, cropOnArrival);
-    }
-    returnTo(from, page.id);
+  const close = () => advance({ type: 'cropClosed', pageId: page.id, from });
+
+  async function confirm() {
+    if (!from) await confirmCrop(page.id);
+    await close();
+  }
+
+  async function backFromNewPhoto() {
+    if (await offerToDiscardPhoto(page.id)) await advance({ type: 'photoDiscarded' });
+  }
+
+  async function backFromRecrop() {
+    const answer = isSameCrop(page.crop, cropOnArrival) ? 'keep' : await askAboutChanges();
+    if (answer === 'discard') await editCrop(page.id, cropOnArrival);
+    if (answer) await close();
   }
 
   const footer = (
@@ -73,11 +82,7 @@ function PageCrop({ draft, page, from }: PageCropProps) {
           },
         ]}
       />
-      <Button
-        label={say('crop.confirm')}
-        icon="check"
-        onPress={() => (from ? returnTo(from, page.id) : acceptNewPage(page.id))}
-      />
+      <Button label={say('crop.confirm')} icon="check" onPress={confirm} />
     </>
   );
 
@@ -86,7 +91,7 @@ function PageCrop({ draft, page, from }: PageCropProps) {
       title={say('crop.title')}
       subtitle={placeInDraft(draft, page)}
       icon="crop"
-      onBack={back}
+      onBack={from ? backFromRecrop : backFromNewPhoto}
       footer={photo !== null && footer}
     >
       <CropEditor page={page} photo={photo} onEdit={edit} />

@@ -1,10 +1,11 @@
-import { showCrop, showEnhance, showReview, type Origin } from '@/components/scan/scanFlow';
+import { advance } from '@/components/scan/advance';
 import { ScanFrame } from '@/components/scan/ScanFrame';
 import { ButtonRow } from '@/components/ui/controls/ButtonRow';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { useDraft } from '@/hooks/useDraft';
 import { notify, reportError } from '@/lib/features/feedback/notices';
 import { applyLookToAll, markEnhanced } from '@/lib/features/scan/editing';
+import type { Origin } from '@/lib/features/scan/nextStep';
 import { say } from '@/lib/i18n';
 import { formatPageCount } from '@/lib/i18n/format';
 import { ACCENTS } from '@/lib/theme/colors';
@@ -29,17 +30,17 @@ export function EnhanceScreen({ pageId, from }: EnhanceScreenProps) {
 
   function next() {
     markEnhanced().catch(reportError);
-    showReview();
+    return advance({ type: 'enhanceDone' });
   }
 
-  const turnTo = (other: number) => showEnhance(pages[other].id, from);
+  const turnTo = (other: number) => advance({ type: 'turnToPage', pageId: pages[other].id, from });
   return (
     <ScanFrame
       title={say('enhance.title')}
       subtitle={say('common.pageOf', { number: index + 1, count: pages.length })}
       icon="auto-fix"
       accent={ACCENTS.violet}
-      onBack={() => (from ? showReview() : showCrop(pageId, 'enhance'))}
+      onBack={() => advance({ type: 'backFromEnhance', pageId, from })}
       action={
         pages.length > 1 && (
           <>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { showCrop, showEnhance } from '@/components/scan/scanFlow';
+import { advance } from '@/components/scan/advance';
 import { Card } from '@/components/ui/content/Card';
 import { Icon } from '@/components/ui/content/Icon';
 import { Label } from '@/components/ui/content/Label';
@@ -64,12 +64,12 @@ export const PageTile = memo(function PageTile({ page, index }: PageTileProps) {
         <IconButton
           icon="crop"
           label={say('pages.recrop', { number })}
-          onPress={() => showCrop(page.id, 'review')}
+          onPress={() => advance({ type: 'recrop', pageId: page.id })}
         />
         <IconButton
           icon="auto-fix"
           label={say('pages.refilter', { number })}
-          onPress={() => showEnhance(page.id, 'review')}
+          onPress={() => advance({ type: 'refilter', pageId: page.id })}
         />
         <IconButton icon="delete-outline" label={say('pages.delete', { number })} onPress={remove} />
       </View>

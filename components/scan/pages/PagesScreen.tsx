@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, {
@@ -6,7 +5,8 @@ import Sortable, {
   type SortableGridRenderItem,
 } from 'react-native-sortables';
 
-import { leaveScan, showCamera } from '@/components/scan/scanFlow';
+import { advance } from '@/components/scan/advance';
+import { leaveScan } from '@/components/scan/leaving';
 import { ScanFrame } from '@/components/scan/ScanFrame';
 import { Banner } from '@/components/ui/content/Banner';
 import { EmptyState } from '@/components/ui/content/EmptyState';
@@ -48,12 +48,18 @@ export function PagesScreen() {
       footer={
         <ButtonRow
           buttons={[
-            { kind: 'add', icon: 'plus', label: say('pages.add'), disabled: isFull, onPress: showCamera },
+            {
+              kind: 'add',
+              icon: 'plus',
+              label: say('pages.add'),
+              disabled: isFull,
+              onPress: () => advance({ type: 'openCamera' }),
+            },
             {
               icon: 'check',
               label: say('common.save'),
               disabled: pages.length === 0,
-              onPress: () => router.navigate('/scan/export'),
+              onPress: () => advance({ type: 'save' }),
             },
           ]}
         />

@@ -1,0 +1,42 @@
+import { router, type Href } from 'expo-router';
+
+import { runTask } from '@/lib/features/feedback/tasks';
+import { readDraftText } from '@/lib/features/ocr/recognition';
+import { currentDraft, retireDraft } from '@/lib/features/scan/draftStore';
+import { nextStep, type ScanEvent, type Screen } from '@/lib/features/scan/nextStep';
+import { say } from '@/lib/i18n';
+
+import { leaveScan } from './leaving';
+
+const routeOf = (screen: Screen): Href =>
+  'pageId' in screen
+    ? { pathname: `/scan/${screen.to}`, params: { page: screen.pageId, from: screen.from } }
+    : `/scan/${screen.to}`;
+
+async function readText(): Promise<void> {
+  const draft = currentDraft();
+  await runTask(say('ocr.reading'), readDraftText);
+  router.replace('/recognised');
+  await retireDraft(draft);
+}
+
+/**
+ * Goes wherever `nextStep` says. Each step replaces the last, so that no hidden screen holds the camera or a
+ * photo. The first is pushed, over the tab that the scan began on.
+ */
+export async function advance(event: ScanEvent, move: 'replace' | 'push' = 'replace'): Promise<void> {
+  const step = nextStep(currentDraft(), event);
+  switch (step.to) {
+    case 'stay':
+      return;
+    case 'leave':
+      return leaveScan();
+    case 'readText':
+      return readText();
+    case 'export':
+      // Pages stays underneath, for an ordinary Back.
+      return router.navigate(routeOf(step));
+    default:
+      return router[move](routeOf(step));
+  }
+}
