@@ -34,6 +34,18 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  {
+    files: ['components/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name=/^(padding|margin)|[gG]ap$/] > Literal[value>0]',
+          message: 'Use SPACE from the theme.',
+        },
+      ],
+    },
+  },
   // Playwright learns what a fixture needs from its first parameter, even when that is nothing.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -18,6 +18,8 @@ const ES_PACKAGES = [
 ].join('|');
 
 const NATIVE_PACKAGES = '@?react-native|react-freeze|@?expo|@gorhom|@shopify|standard-navigation';
+// Looking a global up through Jest's sandbox is slow, and the pixel and geometry loops do it at every step.
+const HOT_GLOBALS = ['Math'];
 const PHONE = '<rootDir>/__tests__/support/phone';
 
 function phoneProject(platform) {
@@ -26,6 +28,7 @@ function phoneProject(platform) {
   const [, babel] = preset.transform[source];
   return {
     displayName: platform,
+    sandboxInjectedGlobals: HOT_GLOBALS,
     haste: preset.haste,
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs'],
     moduleNameMapper: preset.moduleNameMapper,
@@ -51,6 +54,7 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
+      sandboxInjectedGlobals: HOT_GLOBALS,
       testMatch: ['<rootDir>/__tests__/unit/**/*.test.ts'],
       // OCR has only platform files.
       moduleNameMapper: { '^@/(.*/ocr)$': '<rootDir>/$1.web', '^@/(.*)$': '<rootDir>/$1' },

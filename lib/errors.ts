@@ -9,7 +9,10 @@ export class TransientError extends UserError {}
 /** The user stopped the work; there is nothing to report. */
 export class Cancelled extends Error {}
 
-export function describeError(error: unknown): string {
+export function describeError(
+  error: unknown,
+  otherwise: 'error.unexpected' | 'error.notLoaded' = 'error.unexpected',
+): string {
   if (error instanceof UserError) return error.message;
-  return say('error.unexpected', { reason: error instanceof Error ? error.message : String(error) });
+  return say(otherwise, { reason: error instanceof Error ? error.message : String(error) });
 }

@@ -1,5 +1,4 @@
 import { router, useIsFocused } from 'expo-router';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FolderRow } from '@/components/organise/FolderRow';
@@ -8,7 +7,7 @@ import { Chips } from '@/components/ui/controls/Chips';
 import { TextField } from '@/components/ui/controls/TextField';
 import { ItemList } from '@/components/ui/frames/ItemList';
 import { TabFrame } from '@/components/ui/frames/TabFrame';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { browseDocuments, browseFolder, isFiltering, useBrowsing } from '@/lib/features/documents/browsing';
@@ -16,6 +15,7 @@ import { listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';
 import { folderPath } from '@/lib/features/organise/folderTree';
 import { say } from '@/lib/i18n';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { showDocumentMenu } from './documentActions';
 import { DocumentRow } from './DocumentRow';
@@ -27,9 +27,9 @@ import { UnsavedTexts } from './UnsavedTexts';
 
 export function DocumentsScreen() {
   const browsing = useBrowsing();
-  const folders = useLibraryData(listFolders) ?? [];
-  const categories = useLibraryData(listCategories) ?? [];
-  const list = usePagedList(useCallback((limit) => browseDocuments(browsing, limit), [browsing]));
+  const folders = useLibraryQuery(['folders'], listFolders) ?? [];
+  const categories = useLibraryQuery(['categories'], listCategories) ?? [];
+  const list = usePagedList(['documents', browsing], (limit) => browseDocuments(browsing, limit));
 
   const filtering = isFiltering(browsing);
   const path = filtering ? [] : folderPath(folders, browsing.folderId);
@@ -100,5 +100,5 @@ export function DocumentsScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 8 },
+  header: { gap: SPACE.m },
 });

@@ -10,6 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { browseFolder } from '@/lib/features/documents/browsing';
 import { say } from '@/lib/i18n';
 import type { Folder } from '@/lib/storage/records';
+import { SPACE } from '@/lib/theme/metrics';
 
 interface FolderPathProps {
   path: Folder[];
@@ -49,7 +50,7 @@ export function FolderPath({ path }: FolderPathProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
-  steps: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  steps: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   step: { maxWidth: '85%', justifyContent: 'center', alignItems: 'center' },
   current: { flexShrink: 1 },
 });

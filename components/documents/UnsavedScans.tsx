@@ -6,7 +6,7 @@ import type { Action } from '@/components/ui/controls/Tappable';
 import { ask } from '@/components/ui/overlays/ask';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { present } from '@/components/ui/overlays/present';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { attempt } from '@/lib/features/feedback/notices';
 import { discardDraft } from '@/lib/features/scan/draftStore';
 import { findUnsavedDrafts, type UnsavedDraft } from '@/lib/features/scan/recovery';
@@ -75,7 +75,7 @@ async function offerToResume(drafts: UnsavedDraft[]) {
 
 /** A row for each scan that waits on disk. At launch it also offers to resume one. */
 export function UnsavedScans() {
-  const drafts = useLibraryData(findUnsavedDrafts);
+  const drafts = useLibraryQuery(['drafts'], findUnsavedDrafts);
   const hasAsked = useRef(false);
 
   useEffect(() => {

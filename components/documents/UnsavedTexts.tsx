@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { confirmRisk } from '@/components/ui/overlays/ask';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { excerptOf } from '@/lib/features/names';
 import { discardText, listUnsavedTexts, reopenText } from '@/lib/features/ocr/unsavedText';
 import { say } from '@/lib/i18n';
@@ -22,7 +22,7 @@ async function discard({ id }: UnsavedText) {
 
 /** A row for each OCR result that was left, or was open when the app closed. */
 export function UnsavedTexts() {
-  return useLibraryData(listUnsavedTexts)?.map((unsaved) => (
+  return useLibraryQuery(['unsavedTexts'], listUnsavedTexts)?.map((unsaved) => (
     <UnsavedRow
       key={unsaved.id}
       title={say('ocr.unsaved')}

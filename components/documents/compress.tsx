@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/content/Banner';
 import { Card } from '@/components/ui/content/Card';
 import { Label } from '@/components/ui/content/Label';
+import { LoadFailure } from '@/components/ui/content/LoadFailure';
 import { Button } from '@/components/ui/controls/Button';
 import { ChipsField } from '@/components/ui/controls/Chips';
 import { present } from '@/components/ui/overlays/present';
@@ -22,6 +23,7 @@ import { formatSize } from '@/lib/i18n/format';
 import { JPEG_QUALITY, QUALITIES, type Quality } from '@/lib/pdf/options';
 import { COMPRESSION_DPI } from '@/lib/pdf/rules';
 import type { Document } from '@/lib/storage/records';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { askPassword } from './askPassword';
 import { useSizeEstimate } from './useSizeEstimate';
@@ -102,13 +104,14 @@ function CompressSheet({ opened, close }: CompressSheetProps) {
           value={formatSize(opened.document.sizeBytes)}
         />
         {newSize && <Figure name={say('compress.newSize')} value={formatSize(newSize)} />}
-        {!newSize && estimate !== null && (
+        {!newSize && !estimate.isError && (
           <Figure
             name={say('compress.estimate')}
-            value={estimate ? formatSize(estimate) : say('compress.estimating')}
+            value={estimate.data ? formatSize(estimate.data) : say('compress.estimating')}
           />
         )}
       </Card>
+      {!outcome && estimate.isError && <LoadFailure error={estimate.error} onRetry={estimate.refetch} />}
       {outcome && <Banner tone={outcome.tone} text={outcome.text} />}
       {newSize ? (
         <Button label={say('compress.done')} onPress={close} />
@@ -126,6 +129,6 @@ export async function compress(document: Document, knownPassword?: string): Prom
 }
 
 const styles = StyleSheet.create({
-  figures: { gap: 8, padding: 12 },
-  figure: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  figures: { gap: SPACE.m, padding: SPACE.l },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.m },
 });

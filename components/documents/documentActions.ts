@@ -7,6 +7,7 @@ import { saveImagesToDevice, savePdfToDevice } from '@/lib/device/outgoing/saveT
 import {
   changeDocument,
   deleteDocument,
+  getDocument,
   moveDocument,
   pageImagePaths,
   renameDocument,
@@ -68,8 +69,12 @@ export function documentActions(document: Document, onDeleted?: () => void): Nam
   ];
 }
 
-export const showDocumentMenu = (document: Document) =>
-  showMenu(document.name, [
+/** A list that has just come back to the front may still show the row as it was, with a file that is gone. */
+export async function showDocumentMenu({ id }: Document): Promise<void> {
+  const document = await getDocument(id);
+  if (!document) return;
+  await showMenu(document.name, [
     { label: say('share.action'), icon: 'share-variant-outline', onPress: () => share(document) },
     ...documentActions(document),
   ]);
+}

@@ -1,22 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { estimateSize } from '@/lib/features/documents/compression';
 import type { OpenedPdf } from '@/lib/features/documents/reading';
+import { queryClient } from '@/lib/features/queries';
 import type { Quality } from '@/lib/pdf/options';
 
-/** The size after compressing at `level`: undefined while it is worked out, and null if it cannot be. */
-export function useSizeEstimate(opened: OpenedPdf, level: Quality): number | null | undefined {
-  const [estimates, setEstimates] = useState<Partial<Record<Quality, number | null>>>({});
-  const estimate = estimates[level];
+const ESTIMATES = ['sizeEstimate'];
 
-  useEffect(() => {
-    if (estimate !== undefined) return;
-    const wanted = new AbortController();
-    void estimateSize(opened, level, { signal: wanted.signal })
-      .catch(() => null)
-      .then((size) => wanted.signal.aborted || setEstimates((known) => ({ ...known, [level]: size })));
-    return () => wanted.abort();
-  }, [opened, level, estimate]);
-
-  return estimate;
+/** The size after compressing at `level`. Each level is worked out once while the sheet is open. */
+export function useSizeEstimate(opened: OpenedPdf, level: Quality) {
+  // A query holds its function, and this one holds the decrypted PDF.
+  useEffect(() => () => queryClient.removeQueries({ queryKey: ESTIMATES }), []);
+  return useQuery({
+    queryKey: [...ESTIMATES, opened.document.filePath, level],
+    queryFn: ({ signal }) => estimateSize(opened, level, { signal }),
+    staleTime: Infinity,
+    gcTime: Infinity,
+    meta: { showsOwnFailure: true },
+  });
 }

@@ -5,10 +5,11 @@ import { Card } from '@/components/ui/content/Card';
 import { Icon } from '@/components/ui/content/Icon';
 import { Label } from '@/components/ui/content/Label';
 import { Tappable, type Action } from '@/components/ui/controls/Tappable';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';
 import { say } from '@/lib/i18n';
+import { SPACE } from '@/lib/theme/metrics';
 
 interface PickerFieldProps {
   label: string;
@@ -39,8 +40,8 @@ interface PlaceFieldsProps {
 }
 
 export function PlaceFields({ folderId, categoryId, onChange }: PlaceFieldsProps) {
-  const folder = useLibraryData(listFolders)?.find(({ id }) => id === folderId);
-  const category = useLibraryData(listCategories)?.find(({ id }) => id === categoryId);
+  const folder = useLibraryQuery(['folders'], listFolders)?.find(({ id }) => id === folderId);
+  const category = useLibraryQuery(['categories'], listCategories)?.find(({ id }) => id === categoryId);
 
   async function change(field: 'folderId' | 'categoryId', choice: Promise<string | null | undefined>) {
     const id = await choice;
@@ -64,8 +65,8 @@ export function PlaceFields({ folderId, categoryId, onChange }: PlaceFieldsProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  field: { flexGrow: 1, maxWidth: '100%', gap: 6 },
-  picker: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.l },
+  field: { flexGrow: 1, maxWidth: '100%', gap: SPACE.s },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.l },
   value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,14 +1,13 @@
-import { useCallback } from 'react';
-
 import { exportText } from '@/components/export/TextExportScreen';
 import { ActionBar } from '@/components/ui/controls/ActionBar';
 import { Button } from '@/components/ui/controls/Button';
 import { TextField } from '@/components/ui/controls/TextField';
 import { EditorFrame } from '@/components/ui/frames/EditorFrame';
+import { NotLoaded } from '@/components/ui/frames/NotLoaded';
 import { goBack } from '@/components/ui/frames/ScreenFrame';
 import { confirmRisk } from '@/components/ui/overlays/ask';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { describeError } from '@/lib/errors';
 import { notify } from '@/lib/features/feedback/notices';
 import { deleteNote, getNote, noteTitle, type NoteText } from '@/lib/features/notes/notes';
@@ -105,6 +104,6 @@ interface NoteScreenProps {
 }
 
 export function NoteScreen({ id }: NoteScreenProps) {
-  const note = useLibraryData(useCallback(() => getNote(id), [id]));
-  return note !== undefined && <NoteEditor key={id} id={id} stored={note ?? BLANK} />;
+  const note = useLibraryQuery(['note', id], () => getNote(id));
+  return note === undefined ? <NotLoaded /> : <NoteEditor key={id} id={id} stored={note ?? BLANK} />;
 }

@@ -17,7 +17,7 @@ import { formatDate, formatDetails } from '@/lib/i18n/format';
 const openNote = (id: string) => router.navigate(`/note/${id}`);
 
 export function NotesScreen() {
-  const list = usePagedList(listNotes);
+  const list = usePagedList(['notes'], listNotes);
   const { label, detail, icon, accent } = TOOLS.notes;
   return (
     <ScreenFrame

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import { ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { ScrollBody } from '@/components/ui/frames/ScrollBody';
 import { confirmRisk } from '@/components/ui/overlays/ask';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { deleteCategory, listCategories } from '@/lib/features/organise/categories';
 import { listFolders } from '@/lib/features/organise/folders';
 import { nestFolders } from '@/lib/features/organise/folderTree';
@@ -26,8 +26,8 @@ async function remove({ id, name }: Category) {
 }
 
 export function OrganiseScreen() {
-  const folders = useLibraryData(listFolders) ?? [];
-  const categories = useLibraryData(listCategories) ?? [];
+  const folders = useLibraryQuery(['folders'], listFolders) ?? [];
+  const categories = useLibraryQuery(['categories'], listCategories) ?? [];
   return (
     <ScreenFrame
       title={say('organise.title')}

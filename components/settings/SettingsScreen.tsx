@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/frames/ScrollBody';
 import { changeSettings, useStoredSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { ACCENTS } from '@/lib/theme/colors';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 export function SettingsScreen() {
   const settings = useStoredSettings();
@@ -63,5 +63,5 @@ export function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  choices: { gap: GUTTER, padding: 12 },
+  choices: { gap: GUTTER, padding: SPACE.l },
 });

@@ -8,7 +8,7 @@ import { say } from '@/lib/i18n';
 import { ShareRow } from './ShareRow';
 
 export function SharedScreen() {
-  const list = usePagedList(listShares);
+  const list = usePagedList(['shares'], listShares);
   return (
     <TabFrame title={say('tab.shared')}>
       <ItemList

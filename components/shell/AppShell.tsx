@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { ICON_FONT } from '@/components/ui/content/Icon';
 import { SystemThemed } from '@/components/ui/frames/Themed';
 import { OverlayHost } from '@/components/ui/overlays/OverlayHost';
 import { usePalette } from '@/hooks/usePalette';
+import { queryClient } from '@/lib/features/queries';
 import { say } from '@/lib/i18n';
 import { WIDEST_SCREEN } from '@/lib/theme/metrics';
 import { FONTS } from '@/lib/theme/type';
@@ -70,7 +72,9 @@ export function AppShell() {
       <KeyboardProvider>
         <SystemThemed>
           <Backdrop>
-            <Launched />
+            <QueryClientProvider client={queryClient}>
+              <Launched />
+            </QueryClientProvider>
           </Backdrop>
         </SystemThemed>
       </KeyboardProvider>

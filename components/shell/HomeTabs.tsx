@@ -7,6 +7,7 @@ import { Label } from '@/components/ui/content/Label';
 import { Tappable } from '@/components/ui/controls/Tappable';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
+import { SPACE } from '@/lib/theme/metrics';
 
 const TABS = [
   { route: 'index', title: 'tab.documents', icon: 'file-document-multiple' },
@@ -62,5 +63,12 @@ export function HomeTabs() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: '20%', alignItems: 'center', gap: 2, paddingVertical: 7 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '20%',
+    alignItems: 'center',
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.m,
+  },
 });

@@ -21,7 +21,7 @@ interface ChooseDocumentScreenProps {
 
 export function ChooseDocumentScreen({ tool }: ChooseDocumentScreenProps) {
   const { label, icon, accent } = TOOLS[tool];
-  const list = usePagedList(JOBS[tool].load);
+  const list = usePagedList(['pdfs', tool], JOBS[tool].load);
   return (
     <ScreenFrame title={label} subtitle={say('tools.pick')} icon={icon} accent={accent}>
       <ItemList

@@ -1,8 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { StoredImage } from '@/components/ui/content/StoredImage';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { usePalette } from '@/hooks/usePalette';
 import { pageImagePaths } from '@/lib/features/documents/documents';
 import { say } from '@/lib/i18n';
@@ -17,7 +17,7 @@ interface ImagePagesProps {
 /** One image to a screenful. */
 export function ImagePages({ documentId, onPageChange }: ImagePagesProps) {
   const colors = usePalette();
-  const paths = useLibraryData(useCallback(() => pageImagePaths(documentId), [documentId]));
+  const paths = useLibraryQuery(['pageImages', documentId], () => pageImagePaths(documentId));
   const [height, setHeight] = useState(0);
   return (
     <FlatList

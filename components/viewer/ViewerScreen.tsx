@@ -1,5 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { askPassword } from '@/components/documents/askPassword';
 import { compress } from '@/components/documents/compress';
@@ -9,9 +10,10 @@ import { ActionBar } from '@/components/ui/controls/ActionBar';
 import { Button } from '@/components/ui/controls/Button';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Gone } from '@/components/ui/frames/Gone';
+import { NotLoaded } from '@/components/ui/frames/NotLoaded';
 import { goBack, ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { choose, showMenu } from '@/components/ui/overlays/choose';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { getDocument } from '@/lib/features/documents/documents';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { readablePages, readPageText } from '@/lib/features/ocr/recognition';
@@ -35,17 +37,17 @@ interface ViewerProps {
 }
 
 function Viewer({ document }: ViewerProps) {
-  const { id, name, kind, filePath, pageCount, isProtected } = document;
+  const { id, name, filePath, pageCount, isProtected } = document;
   const isPdf = document.format === 'pdf';
   const [password, setPassword] = useState<string>();
   const [shownIndex, setShownIndex] = useState(0);
   const index = Math.min(shownIndex, Math.max(0, pageCount - 1));
-  const readable = useLibraryData(
-    useCallback(
-      () => readablePages({ kind, filePath, pageCount, isProtected }),
-      [kind, filePath, pageCount, isProtected],
-    ),
-  );
+  // A stored file never changes under its name, so it is parsed once however many commits follow.
+  const { data: readable } = useQuery({
+    queryKey: ['readablePages', filePath, pageCount],
+    queryFn: () => readablePages(document),
+    staleTime: Infinity,
+  });
 
   async function unlock() {
     const known = isProtected ? (password ?? (await askPassword(document))) : undefined;
@@ -117,7 +119,7 @@ interface ViewerScreenProps {
 }
 
 export function ViewerScreen({ id }: ViewerScreenProps) {
-  const document = useLibraryData(useCallback(() => getDocument(id), [id]));
-  if (document === undefined) return null;
+  const document = useLibraryQuery(['document', id], () => getDocument(id));
+  if (document === undefined) return <NotLoaded />;
   return document ? <Viewer key={id} document={document} /> : <Gone />;
 }

@@ -1,3 +1,5 @@
+import { SPACE } from '@/lib/theme/metrics';
+
 export interface PdfViewProps {
   /** A file:// URI on phones, a blob: URL in the browser. */
   uri: string;
@@ -8,4 +10,4 @@ export interface PdfViewProps {
   onError(error: unknown): void;
 }
 
-export const PAGE_GAP = 16;
+export const PAGE_GAP = SPACE.xl;

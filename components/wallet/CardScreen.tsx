@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -6,10 +6,11 @@ import { StoredImage } from '@/components/ui/content/StoredImage';
 import { ActionBar } from '@/components/ui/controls/ActionBar';
 import { Button } from '@/components/ui/controls/Button';
 import { Gone } from '@/components/ui/frames/Gone';
+import { NotLoaded } from '@/components/ui/frames/NotLoaded';
 import { goBack, ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { confirmRisk } from '@/components/ui/overlays/ask';
 import { showMenu } from '@/components/ui/overlays/choose';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { usePalette } from '@/hooks/usePalette';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { shareCard } from '@/lib/features/sharing/sharing';
@@ -49,9 +50,9 @@ interface CardScreenProps {
 
 export function CardScreen({ id }: CardScreenProps) {
   const colors = usePalette();
-  const card = useLibraryData(useCallback(() => getCard(id), [id]));
+  const card = useLibraryQuery(['card', id], () => getCard(id));
   const [shown, setShown] = useState(0);
-  if (!card) return card === null && <Gone />;
+  if (!card) return card === null ? <Gone /> : <NotLoaded />;
   const { icon, label } = describeCardType(card.type);
   const sideName = (index: number) => say(`common.side.${SIDES[index]}`);
 

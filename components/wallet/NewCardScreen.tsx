@@ -24,6 +24,7 @@ import { cardRule, saveCard, type CardChoices } from '@/lib/features/wallet/card
 import { say } from '@/lib/i18n';
 import { WALLET_CARD_KINDS, SIDES } from '@/lib/storage/records';
 import { ACCENTS } from '@/lib/theme/colors';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { BANK_CARD_RATIO, describeCardType } from './cardTypes';
 
@@ -97,5 +98,5 @@ export function NewCardScreen() {
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', justifyContent: 'space-between' },
   side: { width: '48%' },
-  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: 10 },
+  caption: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: SPACE.l },
 });

@@ -10,12 +10,12 @@ import { Button } from '@/components/ui/controls/Button';
 import { Tappable } from '@/components/ui/controls/Tappable';
 import { ScrollBody } from '@/components/ui/frames/ScrollBody';
 import { TabFrame } from '@/components/ui/frames/TabFrame';
-import { useLibraryData } from '@/hooks/useLibraryData';
+import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { listCards } from '@/lib/features/wallet/cards';
 import { say } from '@/lib/i18n';
 import type { WalletCard } from '@/lib/storage/records';
 import { ACCENTS } from '@/lib/theme/colors';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { describeCardType } from './cardTypes';
 
@@ -49,7 +49,7 @@ function CardTile({ card: { id, name, type } }: CardTileProps) {
 }
 
 export function WalletScreen() {
-  const cards = useLibraryData(listCards);
+  const cards = useLibraryQuery(['cards'], listCards);
   return (
     <TabFrame
       title={say('tab.wallet')}
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER / 2 },
   cell: { width: '50%', padding: GUTTER / 2 },
-  tile: { flexGrow: 1, gap: 12, padding: 12 },
+  tile: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
 });

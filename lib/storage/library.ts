@@ -1,5 +1,3 @@
-import { create } from 'zustand';
-
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 
@@ -20,10 +18,12 @@ interface Library {
 
 let opened: Library | undefined;
 
-/** Goes up with every committed change, so that lists know to load again. */
-export const useLibraryRevision = create(() => 0);
+const listeners: (() => void)[] = [];
 
-export const announceChange = () => useLibraryRevision.setState((revision) => revision + 1);
+/** Calls back after every committed change, for as long as the app runs. */
+export const onLibraryChange = (listener: () => void) => void listeners.push(listener);
+
+export const announceChange = () => listeners.forEach((listener) => listener());
 
 export async function openLibrary({ sql, files }: Storage): Promise<void> {
   const database = await openDatabase(sql, (failure) => rethrowIfFilesAreFull(files, failure));

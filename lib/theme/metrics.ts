@@ -1,4 +1,6 @@
-export const GUTTER = 16;
+/** Every gap, padding and margin is one of these. */
+export const SPACE = { xxs: 2, xs: 4, s: 6, m: 8, l: 12, xl: 16, xxl: 24 } as const;
+export const GUTTER = SPACE.xl;
 export const TOUCH_TARGET = 44;
 export const RADIUS = { card: 12, button: 10, chip: 8 } as const;
 /** Keeps the app phone-shaped on tablets and in a desktop browser. */

@@ -14,7 +14,7 @@ import { setCaptureMode } from '@/lib/features/scan/capture';
 import { CAPTURE_MODES, MAX_PAGES, roomLeft, type Draft } from '@/lib/features/scan/draft';
 import { useGallery } from '@/lib/features/scan/gallery';
 import { say } from '@/lib/i18n';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { finishWithoutBack, openSettings } from './cameraActions';
 import { NoCamera } from './NoCamera';
@@ -124,5 +124,5 @@ function Camera({ draft }: { draft: Draft }) {
 
 const styles = StyleSheet.create({
   modes: { alignItems: 'center' },
-  notice: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+  notice: { paddingHorizontal: GUTTER, paddingVertical: SPACE.m },
 });

@@ -6,7 +6,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { Draft } from '@/lib/features/scan/draft';
 import { say } from '@/lib/i18n';
 import { formatPageCount } from '@/lib/i18n/format';
-import { RADIUS } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 function promptFor({ mode, awaitsBack, pages }: Draft): { icon: IconName; text: string } | null {
   if (mode === 'batch') return { icon: 'file-multiple-outline', text: formatPageCount(pages.length) };
@@ -43,15 +43,15 @@ export function Prompt({ draft, isShooting, floating }: PromptProps) {
 }
 
 const styles = StyleSheet.create({
-  place: { alignItems: 'center', padding: 8, pointerEvents: 'none' },
+  place: { alignItems: 'center', padding: SPACE.m, pointerEvents: 'none' },
   floating: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 12,
-    paddingVertical: 6,
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
     borderRadius: RADIUS.chip,
   },
   text: { flexShrink: 1 },

@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/ui/controls/Button';
 import { Tappable, type Action } from '@/components/ui/controls/Tappable';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
+import { SPACE } from '@/lib/theme/metrics';
 
 const SHUTTER = 68;
 
@@ -47,9 +48,9 @@ export function ShutterRow({ gallery, shutter, isShooting, finish }: ShutterRowP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   side: { flex: 1, alignItems: 'center' },
-  gallery: { alignItems: 'center', gap: 2, paddingHorizontal: 12, paddingVertical: 4 },
-  ring: { width: SHUTTER, height: SHUTTER, padding: 4, borderWidth: 3, borderRadius: SHUTTER / 2 },
+  gallery: { alignItems: 'center', gap: SPACE.xxs, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  ring: { width: SHUTTER, height: SHUTTER, padding: SPACE.xs, borderWidth: 3, borderRadius: SHUTTER / 2 },
   disc: { flex: 1, justifyContent: 'center', borderRadius: SHUTTER / 2 },
 });

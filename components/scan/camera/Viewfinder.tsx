@@ -6,6 +6,7 @@ import { chooseOutline, useOutlineOn } from '@/lib/features/camera/liveOutline';
 import { chooseTorch, useTorch } from '@/lib/features/camera/torch';
 import { say } from '@/lib/i18n';
 import { fitInside, type Size } from '@/lib/imaging/geometry';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { LiveOutline } from './LiveOutline';
 import { Preview } from './Preview';
@@ -73,5 +74,5 @@ const styles = StyleSheet.create({
     backgroundColor: 'black',
   },
   hidden: { display: 'none' },
-  toggles: { position: 'absolute', top: 8, right: 8, gap: 8 },
+  toggles: { position: 'absolute', top: SPACE.m, right: SPACE.m, gap: SPACE.m },
 });

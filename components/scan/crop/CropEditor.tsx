@@ -7,7 +7,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
 import { say } from '@/lib/i18n';
 import type { Size } from '@/lib/imaging/geometry';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { CropStage } from './CropStage';
 import { FlatPreview, PREVIEW } from './FlatPreview';
@@ -83,8 +83,8 @@ const styles = StyleSheet.create({
   result: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: SPACE.l,
     paddingHorizontal: GUTTER,
-    paddingBottom: 8,
+    paddingBottom: SPACE.m,
   },
 });

@@ -6,7 +6,7 @@ import { Tappable } from '@/components/ui/controls/Tappable';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
 import { FILTERS, type Filter } from '@/lib/imaging/edits';
-import { RADIUS } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 interface FilterStripProps {
   /** In the order of `FILTERS`. */
@@ -60,7 +60,13 @@ export function FilterStrip({ thumbnails, value, onChange }: FilterStripProps) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, justifyContent: 'space-between', gap: 4, paddingHorizontal: 10, paddingTop: 4 },
-  option: { alignItems: 'center', gap: 4, paddingHorizontal: 2 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.l,
+    paddingTop: SPACE.xs,
+  },
+  option: { alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xxs },
   thumbnail: { width: 58, height: 64, borderWidth: 2, borderRadius: RADIUS.chip },
 });

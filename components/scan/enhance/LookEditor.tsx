@@ -5,7 +5,7 @@ import { attempt } from '@/lib/features/feedback/notices';
 import type { DraftPage } from '@/lib/features/scan/draft';
 import { editLook } from '@/lib/features/scan/editing';
 import { say } from '@/lib/i18n';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { FilterStrip } from './FilterStrip';
 import { LookPreview } from './LookPreview';
@@ -47,6 +47,6 @@ export function LookEditor({ page }: LookEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 8 },
+  content: { flexGrow: 1, gap: SPACE.m },
   sliders: { paddingHorizontal: GUTTER },
 });

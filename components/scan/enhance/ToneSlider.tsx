@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { Label } from '@/components/ui/content/Label';
 import { usePalette } from '@/hooks/usePalette';
-import { TOUCH_TARGET } from '@/lib/theme/metrics';
+import { SPACE, TOUCH_TARGET } from '@/lib/theme/metrics';
 import { TYPE } from '@/lib/theme/type';
 
 const LIMIT = 100;
@@ -90,7 +90,7 @@ export function ToneSlider({ label, initial, onSlide, onSettle }: ToneSliderProp
 const EM = TYPE.control.fontSize;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   name: { minWidth: 5.5 * EM },
   track: { flex: 1 },
   slider: { height: TOUCH_TARGET },

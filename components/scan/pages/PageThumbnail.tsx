@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/content/Icon';
 import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { usePageThumbnail } from './usePageThumbnail';
 
@@ -38,5 +39,5 @@ export function PageThumbnail({ page, aspectRatio }: PageThumbnailProps) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  picture: { position: 'absolute', inset: 8 },
+  picture: { position: 'absolute', inset: SPACE.m },
 });

@@ -14,6 +14,7 @@ import { currentDraft } from '@/lib/features/scan/draftStore';
 import { movePage, removePage } from '@/lib/features/scan/editing';
 import { say } from '@/lib/i18n';
 import { formatDetails } from '@/lib/i18n/format';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { PageThumbnail } from './PageThumbnail';
 
@@ -78,7 +79,7 @@ export const PageTile = memo(function PageTile({ page, index }: PageTileProps) {
 });
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 12 },
+  title: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.l },
   name: { flex: 1 },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
 });

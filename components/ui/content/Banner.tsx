@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/lib/features/feedback/notices';
 import { ACCENTS, tint } from '@/lib/theme/colors';
-import { RADIUS } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 import { Icon } from './Icon';
 import { Label } from './Label';
@@ -45,11 +45,11 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
-    paddingLeft: 12,
+    gap: SPACE.m,
+    paddingLeft: SPACE.l,
     borderRadius: RADIUS.button,
   },
   // A pick of many bad files makes a long message, which must not push the screen away.
   message: { flex: 1, maxHeight: 200 },
-  text: { paddingVertical: 10, paddingRight: 8 },
+  text: { paddingVertical: SPACE.l, paddingRight: SPACE.m },
 });

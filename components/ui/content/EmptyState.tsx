@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
@@ -31,7 +32,7 @@ export function EmptyState({ icon, title, line, children }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
+  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.m, padding: SPACE.xxl },
   text: { textAlign: 'center' },
-  actions: { alignSelf: 'stretch', gap: 8, marginTop: 16 },
+  actions: { alignSelf: 'stretch', gap: SPACE.m, marginTop: SPACE.xl },
 });

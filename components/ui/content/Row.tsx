@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { Tappable, type Action } from '@/components/ui/controls/Tappable';
 import { say } from '@/lib/i18n';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { Card } from './Card';
 import { Label } from './Label';
@@ -67,6 +68,6 @@ export function Row({ leading, title, detail, tag, disabled, onPress, onMenu, tr
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  texts: { flex: 1, gap: 2 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.l, padding: SPACE.l },
+  texts: { flex: 1, gap: SPACE.xxs },
 });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/lib/theme/metrics';
+
 import { Label } from './Label';
 
 interface SectionProps {
@@ -20,5 +22,5 @@ export function Section({ title, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 8 },
+  section: { gap: SPACE.m },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { tint } from '@/lib/theme/colors';
-import { RADIUS } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
@@ -29,9 +29,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    paddingHorizontal: 6,
-    paddingVertical: 1,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xxs,
     borderRadius: RADIUS.chip,
   },
   text: { flexShrink: 1 },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/content/Icon';
 import { Label } from '@/components/ui/content/Label';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { Tappable, type Action } from './Tappable';
 
@@ -34,6 +35,6 @@ export function ActionBar({ actions }: ActionBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8 },
-  action: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, padding: 4 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.m },
+  action: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xxs, padding: SPACE.xs },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/content/Icon';
 import { Label } from '@/components/ui/content/Label';
 import { usePalette } from '@/hooks/usePalette';
-import { RADIUS } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -39,9 +39,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 8,
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.m,
     borderWidth: 1,
     borderRadius: RADIUS.button,
   },

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/lib/theme/metrics';
+
 import { Button, type ButtonProps } from './Button';
 
 interface ButtonRowProps {
@@ -21,6 +23,6 @@ export function ButtonRow({ buttons }: ButtonRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/content/Icon';
 import { Label } from '@/components/ui/content/Label';
 import { usePalette } from '@/hooks/usePalette';
-import { RADIUS } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 import { Tappable } from './Tappable';
 
@@ -65,15 +65,15 @@ export function ChipsField<Value>(props: ChipsProps<Value>) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  field: { gap: SPACE.s },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 12,
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
     borderWidth: 1,
     borderRadius: RADIUS.chip,
   },

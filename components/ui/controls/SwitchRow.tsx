@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/content/IconTile';
 import { Label } from '@/components/ui/content/Label';
 import { usePalette } from '@/hooks/usePalette';
 import { LIGHT } from '@/lib/theme/colors';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { Tappable } from './Tappable';
 
@@ -53,7 +54,7 @@ export function SwitchRow({ label, detail, icon, accent, value, onChange }: Swit
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
-  texts: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l, padding: SPACE.l },
+  texts: { flex: 1, gap: SPACE.xxs },
   decoration: { pointerEvents: 'none' },
 });

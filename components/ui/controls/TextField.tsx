@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Label } from '@/components/ui/content/Label';
 import { usePalette } from '@/hooks/usePalette';
-import { RADIUS } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 import { TYPE } from '@/lib/theme/type';
 
 export interface TextFieldProps extends TextInputProps {
@@ -59,15 +59,15 @@ export function TextField({ label, hideLabel, hint, error, multiline, ...input }
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: SPACE.s },
   fill: { flex: 1 },
   input: {
     // A line height pushes a one-line field's text off centre on iOS.
     fontFamily: TYPE.body.fontFamily,
     fontSize: TYPE.body.fontSize,
     minHeight: 46,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
     borderWidth: 1,
     borderRadius: RADIUS.button,
   },

@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { say } from '@/lib/i18n';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
@@ -26,5 +26,5 @@ export function EditorFrame({ footer, children, ...frame }: EditorFrameProps) {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: 12, padding: GUTTER },
+  body: { flex: 1, gap: SPACE.l, padding: GUTTER },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { useJustArrived } from './useJustArrived';
 
@@ -23,5 +23,5 @@ export function Footer({ children }: FooterProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1 },
+  footer: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingVertical: SPACE.l, borderTopWidth: 1 },
 });

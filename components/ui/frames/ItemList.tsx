@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 /** A long list of rows, with the app's gutters. */
 export function ItemList<Item>(props: FlatListProps<Item>) {
@@ -16,5 +16,5 @@ export function ItemList<Item>(props: FlatListProps<Item>) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 8, padding: GUTTER },
+  content: { flexGrow: 1, gap: SPACE.m, padding: GUTTER },
 });

@@ -3,10 +3,13 @@ import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/content/Banner';
+import { LoadFailure } from '@/components/ui/content/LoadFailure';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { dismissNotice, useNotice } from '@/lib/features/feedback/notices';
 import { say } from '@/lib/i18n';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
+
+import { loadAgain, useLoadFailure } from './useLoadFailure';
 
 const SUCCESS_MS = 5000;
 /** A notice younger than this was raised on the way out, and is meant for the next screen. */
@@ -20,6 +23,8 @@ function dismissIfSeen(): void {
 export function NoticeSlot() {
   const isFocused = useIsFocused();
   const notice = useNotice((state) => (isFocused ? state.notice : null));
+  const anyFailure = useLoadFailure();
+  const failure = isFocused ? anyFailure : null;
   useFocusEffect(useCallback(() => dismissIfSeen, []));
 
   useEffect(() => {
@@ -30,18 +35,21 @@ export function NoticeSlot() {
     return () => clearTimeout(timer);
   }, [notice]);
 
-  if (!notice) return null;
+  if (!notice && !failure) return null;
   return (
     <View style={styles.slot}>
-      <Banner
-        tone={notice.tone}
-        text={notice.text}
-        action={<IconButton icon="close" label={say('common.dismiss')} onPress={dismissNotice} />}
-      />
+      {failure && <LoadFailure error={failure} onRetry={loadAgain} />}
+      {notice && (
+        <Banner
+          tone={notice.tone}
+          text={notice.text}
+          action={<IconButton icon="close" label={say('common.dismiss')} onPress={dismissNotice} />}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  slot: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingTop: SPACE.l },
 });

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/controls/IconButton';
 import type { Action } from '@/components/ui/controls/Tappable';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { Footer } from './Footer';
 import { NoticeSlot } from './NoticeSlot';
@@ -78,9 +79,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    padding: 4,
+    gap: SPACE.xs,
+    padding: SPACE.xs,
     borderBottomWidth: 1,
   },
-  titles: { flex: 1, paddingHorizontal: 6 },
+  titles: { flex: 1, paddingHorizontal: SPACE.s },
 });

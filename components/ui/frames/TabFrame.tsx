@@ -7,7 +7,7 @@ import { Label } from '@/components/ui/content/Label';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
-import { GUTTER } from '@/lib/theme/metrics';
+import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { Footer } from './Footer';
 import { NoticeSlot } from './NoticeSlot';
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: GUTTER,
-    paddingRight: 4,
+    paddingRight: SPACE.xs,
     borderBottomWidth: 1,
   },
 });

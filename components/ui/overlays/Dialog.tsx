@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/content/Card';
 import { Label } from '@/components/ui/content/Label';
 import { useFieldInView } from '@/components/ui/frames/useFieldInView';
 import { usePalette } from '@/hooks/usePalette';
+import { SPACE } from '@/lib/theme/metrics';
 
 interface DialogProps {
   title: string;
@@ -27,7 +28,7 @@ export function Dialog({ title, message, children, buttons }: DialogProps) {
         aria-label={title}
         style={[
           styles.card,
-          { backgroundColor: colors.screen, marginTop: top + 16, marginBottom: bottom + 16 },
+          { backgroundColor: colors.screen, marginTop: top + SPACE.xl, marginBottom: bottom + SPACE.xl },
         ]}
       >
         <ScrollView
@@ -49,8 +50,8 @@ export function Dialog({ title, message, children, buttons }: DialogProps) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 24 },
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.xxl },
   card: { width: '100%', maxWidth: 400, flexShrink: 1 },
-  content: { gap: 12, padding: 20 },
-  buttons: { gap: 8, marginTop: 4 },
+  content: { gap: SPACE.l, padding: SPACE.xl },
+  buttons: { gap: SPACE.m, marginTop: SPACE.xs },
 });

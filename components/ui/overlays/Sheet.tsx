@@ -7,7 +7,7 @@ import { Label } from '@/components/ui/content/Label';
 import { IconButton } from '@/components/ui/controls/IconButton';
 import { usePalette } from '@/hooks/usePalette';
 import { say } from '@/lib/i18n';
-import { GUTTER, RADIUS } from '@/lib/theme/metrics';
+import { GUTTER, RADIUS, SPACE } from '@/lib/theme/metrics';
 
 interface SheetProps {
   title: string;
@@ -59,6 +59,6 @@ const OPENING = { duration: 200 };
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, overflow: 'hidden' },
-  content: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 8 },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
+  content: { gap: SPACE.l, paddingHorizontal: GUTTER, paddingTop: SPACE.m },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.l },
 });

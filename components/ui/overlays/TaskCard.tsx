@@ -7,6 +7,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { useTask } from '@/lib/features/feedback/tasks';
 import { say } from '@/lib/i18n';
+import { SPACE } from '@/lib/theme/metrics';
 
 import { Dialog } from './Dialog';
 
@@ -56,7 +57,7 @@ export function TaskCard() {
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
   track: { flex: 1, height: 6, borderRadius: 3, overflow: 'hidden' },
   done: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { Label } from '@/components/ui/content/Label';
 import type { NamedAction } from '@/components/ui/controls/ActionBar';
 import type { Choice } from '@/components/ui/controls/Chips';
 import { Tappable } from '@/components/ui/controls/Tappable';
-import { indentFor } from '@/lib/theme/metrics';
+import { indentFor, SPACE } from '@/lib/theme/metrics';
 
 import { present } from './present';
 import { Sheet } from './Sheet';
@@ -48,6 +48,6 @@ export async function showMenu(title: string, actions: NamedAction[]): Promise<v
 }
 
 const styles = StyleSheet.create({
-  option: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  option: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
   label: { flex: 1 },
 });

@@ -46,5 +46,7 @@ export const common = {
   'storage.fileMissing': 'The file is missing from this device.',
   'storage.newerFormat': 'They were saved by a newer version of Flatleaf. Update the app to open them.',
 
+  'error.notLoadedTitle': 'Not loaded',
+  'error.notLoaded': 'This could not be loaded. ({reason})',
   'error.unexpected': 'That did not work. ({reason})',
 } as const;
