@@ -1,8 +1,7 @@
-import { filesIn, moveApp, phone, resetPhone } from '@/__tests__/support/phone';
+import { filesIn, moveApp, phone, resetPhone, smallSample } from '@/__tests__/support/phone';
 import { launchApp } from '@/__tests__/support/phone/app';
 import { ExpoCamera, NativeCamera } from '@/__tests__/support/phone/camera';
 import { ExponentImagePicker } from '@/__tests__/support/phone/pickers';
-import { namedSample } from '@/__tests__/support/samplePhotos';
 
 const takePicture = jest.spyOn(NativeCamera.prototype, 'takePicture');
 const askPermission = jest.spyOn(ExpoCamera, 'requestCameraPermissionsAsync');
@@ -132,7 +131,7 @@ it('explains a denied camera, asks only once, and starts when Settings has allow
 });
 
 it('disables Gallery and says why when the system refuses, until the user has been away', async () => {
-  Object.assign(phone, { photosToPick: [namedSample(1)] }).allows.pickingPhotos = false;
+  Object.assign(phone, { photosToPick: [smallSample(1)] }).allows.pickingPhotos = false;
   const { screen, fireEvent, button, moveApp } = await openCamera();
   fireEvent.press(button('Gallery'));
   await screen.findByText(/not allowed to use your photos/);

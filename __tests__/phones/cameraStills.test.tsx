@@ -1,4 +1,5 @@
 import { filesIn, leaveInCache, phone, resetPhone } from '@/__tests__/support/phone';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { PROBE_TIMEOUT_MS } from '@/lib/device/camera/captureQueue';
 import { FRAME_EDGE } from '@/lib/device/camera/feed';
 import { USUAL_GRIP } from '@/lib/device/camera/orientation';
@@ -7,11 +8,11 @@ import { stillsFeed } from '@/lib/device/camera/stills';
 beforeEach(resetPhone);
 afterEach(() => jest.useRealTimers());
 
-const still = (bytes = phone.scene, exif = {}) => ({ uri: leaveInCache('Camera', '.jpg', bytes), exif });
+const still = (bytes = sampleJpeg(), exif = {}) => ({ uri: leaveInCache('Camera', '.jpg', bytes), exif });
 const feedOf = (takePicture) => stillsFeed(takePicture, () => USUAL_GRIP);
 
 it('takes a silent probe, shrinks it, reads its rotation and leaves no file', async () => {
-  const takePicture = jest.fn(async () => still(phone.scene, { Orientation: 8 }));
+  const takePicture = jest.fn(async () => still(sampleJpeg(), { Orientation: 8 }));
   const { image, rotation } = await feedOf(takePicture).grabFrame();
   expect(takePicture).toHaveBeenCalledWith(expect.objectContaining({ shutterSound: false }));
   expect([image.width(), image.height(), rotation]).toEqual([0.75 * FRAME_EDGE, FRAME_EDGE, 180]);
@@ -21,11 +22,11 @@ it('takes a silent probe, shrinks it, reads its rotation and leaves no file', as
 it('never reads a probe into JavaScript at full size', async () => {
   await feedOf(async () => still()).grabFrame();
   expect(phone.reads).toHaveLength(1);
-  expect(phone.reads[0]).toBeLessThan(phone.scene.length / 2);
+  expect(phone.reads[0]).toBeLessThan(sampleJpeg().length / 2);
 });
 
 it('deletes a probe that cannot be decoded', async () => {
-  await expect(feedOf(async () => still(phone.scene.slice(0, 200))).grabFrame()).rejects.toThrow();
+  await expect(feedOf(async () => still(sampleJpeg().slice(0, 200))).grabFrame()).rejects.toThrow();
   expect(filesIn('cache')).toEqual([]);
 });
 
@@ -44,7 +45,7 @@ it('hands the photo over as the camera wrote it, with its EXIF', async () => {
   const takePicture = jest.fn(async () => still());
   const photo = await feedOf(takePicture).takePhoto();
   expect(takePicture).toHaveBeenCalledWith({ quality: 1, exif: true, skipProcessing: true });
-  expect((await photo.read()).join()).toBe(phone.scene.join());
+  expect((await photo.read()).join()).toBe(sampleJpeg().join());
   await photo.release();
   expect(filesIn('cache')).toEqual([]);
 });

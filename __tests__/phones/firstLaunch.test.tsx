@@ -2,6 +2,7 @@ import { filesIn, leaveInCache, phone, resetPhone } from '@/__tests__/support/ph
 import { launchApp, recreateActivity } from '@/__tests__/support/phone/app';
 import { collectGarbage } from '@/__tests__/support/phone/sqlite';
 import { startAsUser } from '@/__tests__/support/phone/user';
+import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 
 beforeEach(resetPhone);
 
@@ -14,7 +15,7 @@ it('opens on an empty library, asking for nothing', async () => {
 
 it('clears the copies that a killed run left behind', async () => {
   await launchApp().screen.findByText('No documents yet');
-  leaveInCache('Camera', '.jpg', phone.scene);
+  leaveInCache('Camera', '.jpg', sampleJpeg());
 
   const { screen, waitFor } = launchApp();
   await screen.findByText('No documents yet');
@@ -24,7 +25,7 @@ it('clears the copies that a killed run left behind', async () => {
 it('keeps its database, and the photos being picked, when the activity is recreated', async () => {
   const user = startAsUser();
   await user.see('No documents yet');
-  leaveInCache('ImagePicker', '.jpg', phone.scene);
+  leaveInCache('ImagePicker', '.jpg', sampleJpeg());
   await recreateActivity();
   await user.screen.findByText('No documents yet');
   collectGarbage();

@@ -30,7 +30,12 @@ export function memoryDevice({ database = undefined, files = [] } = {}) {
       (read) =>
       async (...args) => {
         if (isDead) throw new Error('Killed');
-        return read(...args);
+        try {
+          return read(...args);
+        } catch (error) {
+          // The addon's errors belong to whichever test file loaded it first, and Jest takes them for no error in others.
+          throw error.code?.startsWith?.('SQLITE') ? new Error(error.message) : error;
+        }
       };
     const writing = (write, tear?) =>
       reading((...args) => {

@@ -63,6 +63,12 @@ it.each([
   expect(colourNear(takePixels(image), 0.5, 0.5)).toEqual(centreOf(jpeg));
 });
 
+it('spends no drawing on a photo that is sRGB already', async () => {
+  phone.onDraw = jest.fn();
+  await importPhoto(graphics, withProfile(encodeJpeg(plain(90), 100), PRIMARIES.sRGB), 'a.jpg');
+  expect(phone.onDraw).not.toHaveBeenCalled();
+});
+
 it('knows Skia’s enums by the values that Skia gives them', () => {
   const skia = jest.requireMock('@shopify/react-native-skia');
   for (const [name, values] of Object.entries(skiaEnums)) expect(skia[name]).toMatchObject(values);

@@ -5,9 +5,8 @@ import {
   readPageSizes,
   readText,
 } from '@/__tests__/support/pdfReaders';
-import { filesIn, phone, readFrom, resetPhone } from '@/__tests__/support/phone';
+import { filesIn, phone, readFrom, resetPhone, smallSample } from '@/__tests__/support/phone';
 import { startAsUser } from '@/__tests__/support/phone/user';
-import { namedSample } from '@/__tests__/support/samplePhotos';
 
 beforeEach(resetPhone);
 
@@ -28,7 +27,7 @@ it('scans, resumes after a kill, saves, reads, shares and protects', async () =>
   await user.tap('Take photo');
   await user.confirmCrop();
   expect(phone.picturesDrawn).toBeGreaterThan(0);
-  phone.photosToPick = [namedSample(1)];
+  phone.photosToPick = [smallSample(1)];
   await user.tap('Gallery');
   await user.see('Crop');
 
@@ -130,7 +129,7 @@ it('turns HTML into a note and a PDF, and saves that to the device', async () =>
 });
 
 it('moves a handle by screen reader, asks before Back drops a photo, and turns Images to PDF off when the gallery is refused', async () => {
-  phone.photosToPick = [namedSample()];
+  phone.photosToPick = [smallSample()];
   const user = startAsUser();
   await user.openTool('Images to PDF');
   await user.see('Crop');

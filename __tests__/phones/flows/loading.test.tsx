@@ -1,5 +1,4 @@
 import { phone, resetPhone } from '@/__tests__/support/phone';
-import { ExpoSQLite } from '@/__tests__/support/phone/sqlite';
 import { startAsUser } from '@/__tests__/support/phone/user';
 import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 
@@ -12,14 +11,8 @@ async function pdfOfPhoto() {
 }
 
 it('shows a failed load with Try again, and parses a PDF once however many commits follow', async () => {
-  const { prototype } = ExpoSQLite.NativeStatement;
-  const { runAsync } = prototype;
   let failing = /FROM walletCard/;
-  prototype.runAsync = function (...args) {
-    return failing?.test(this.statement.source)
-      ? Promise.reject(new Error('I/O error'))
-      : runAsync.apply(this, args);
-  };
+  phone.onSql = async (source) => failing?.test(source) && Promise.reject(new Error('I/O error'));
   const user = startAsUser();
   await user.press('tab', 'Wallet');
   await user.screen.findByText('This could not be loaded. (I/O error)');

@@ -19,14 +19,18 @@ it('keeps the screen awake and takes every tap during a save, and waits out the 
   await user.tap('Next', 'Save');
   expect(keyboardRoomsAround(await user.screen.findByLabelText('Name'))).toBe(1);
 
+  let letCommit;
+  const mayCommit = new Promise((resolve) => (letCommit = resolve));
+  phone.onSql = async (source) => source.startsWith('INSERT') && mayCommit;
   let drawn = 0;
-  phone.onDraw = ({ width }) => void (width > 500 && ++drawn === 1 && moveApp('background'));
+  phone.onDraw = ({ width }) => void (width > 300 && ++drawn === 1 && moveApp('background'));
   await user.tap('Save');
-  const holder = user.screen.getByTestId('task');
+  const holder = await user.screen.findByTestId('task');
   expect(holder).toHaveStyle({ position: 'absolute', top: 0, bottom: 0 });
   // iOS would give no touches to a view that fades in, or to anything inside one.
   expect(around(holder).some(({ props }) => StyleSheet.flatten(props.style)?.animationName)).toBe(false);
   expect(phone.awakeFor.size).toBe(1);
+  letCommit();
 
   if (isIos) {
     await user.waitFor(() => expect(drawn).toBeGreaterThan(0));

@@ -1,7 +1,7 @@
 import { Component, createElement } from 'react';
 
 import { leaveInCache } from './disk';
-import { decode, ImageRef } from './images';
+import { decode, ImageRef, smallSample } from './images';
 import { isIos, nativeError, permission, phone } from './phone';
 
 const never = () => new Promise<never>(() => {});
@@ -17,6 +17,7 @@ export const ExpoCamera = {
 export class NativeCamera extends Component<{ onCameraReady(): void }> {
   private ready = false;
   private capturing = false;
+  private still?: Uint8Array;
 
   async componentDidMount() {
     await after();
@@ -37,7 +38,7 @@ export class NativeCamera extends Component<{ onCameraReady(): void }> {
     if (isIos && (!this.ready || this.capturing))
       throw nativeError('ERR_CAMERA_NOT_READY', 'Camera is not ready yet');
     if (!isIos && (!this.ready || (pictureRef && skipProcessing))) return never();
-    const bytes = phone.scene;
+    const bytes = (this.still ??= smallSample().bytes);
     this.capturing = true;
     await after(phone.captureMs);
     this.capturing = false;

@@ -1,6 +1,6 @@
 import type { CanvasKit as Kit, Image } from 'canvaskit-wasm';
 
-import { sampleJpeg } from '@/__tests__/support/samplePhotos';
+import { namedSample, sampleJpeg } from '@/__tests__/support/samplePhotos';
 
 import { leaveInCache, pathOf, readPath } from './disk';
 import { nativeError } from './phone';
@@ -25,6 +25,16 @@ function scaled(image: Image, width: number, height: number): Image {
   const result = surface.makeImageSnapshot();
   surface.dispose();
   return result;
+}
+
+/** A sample at a size that a CPU, standing in for the phone's GPU, takes through the screens quickly. */
+export function smallSample(index = 0) {
+  const { name, bytes } = namedSample(index);
+  const full = decode(bytes);
+  const small = scaled(full, 600, 800);
+  const jpeg = small.encodeToBytes(CanvasKit.ImageFormat.JPEG, 90);
+  [full, small].forEach((image) => image.delete());
+  return { name, bytes: jpeg };
 }
 
 /** A bitmap that native modules pass to each other. */

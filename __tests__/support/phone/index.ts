@@ -5,6 +5,7 @@ import { closeDatabases } from './sqlite';
 
 export { moveApp } from './appState';
 export { filesIn, FOLDERS, leaveInCache, readFrom } from './disk';
+export { smallSample } from './images';
 export { isIos, phone } from './phone';
 
 /** A phone with nothing stored and nothing granted. Each test file starts with one. */

@@ -1,7 +1,5 @@
 import { Platform } from 'react-native';
 
-import { sampleJpeg } from '@/__tests__/support/samplePhotos';
-
 export interface NamedBytes {
   name: string;
   bytes: Uint8Array;
@@ -12,8 +10,6 @@ export const isIos = Platform.OS === 'ios';
 export const newPhone = () => ({
   // What the user and the system will do. A test sets these.
   allows: { camera: true, savingPhotos: true, pickingPhotos: true },
-  /** What the camera sees, until the test changes it. */
-  scene: sampleJpeg(),
   /** Empty or null: the user cancels the picker. */
   photosToPick: [] as NamedBytes[],
   fileToPick: null as NamedBytes | null,
@@ -26,6 +22,8 @@ export const newPhone = () => ({
   captureMs: 0,
   /** How many submissions from now on the GPU drops. On iOS it also drops all while the app is away. */
   droppedDrawings: 0,
+  /** Runs before each SQL statement, and may hold it up or fail it. */
+  onSql: async (_source: string) => {},
   /** Runs before each picture is drawn. */
   onDraw: (_size: { width: number; height: number }) => {},
 

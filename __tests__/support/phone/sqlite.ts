@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import type BetterSqlite from 'better-sqlite3';
 
 import { FOLDERS } from './disk';
-import { isIos, nativeError } from './phone';
+import { isIos, nativeError, phone } from './phone';
 
 declare const Sqlite: typeof BetterSqlite;
 
@@ -35,7 +35,8 @@ class NativeStatement {
   statement: BetterSqlite.Statement;
   private rows: unknown[] = [];
 
-  runAsync(_, values: object, blobs: object, byPosition: boolean) {
+  async runAsync(_, values: object, blobs: object, byPosition: boolean) {
+    await phone.onSql(this.statement.source);
     const given = Object.entries({ ...values, ...blobs });
     const bound = byPosition
       ? given.map(([, value]) => value)

@@ -7,21 +7,7 @@ import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { AlphaType, ColorType } from '@/lib/imaging/drawing/skiaEnums';
 import { shrinkToEdge } from '@/lib/imaging/geometry';
 
-import { isJpegWithoutProfile } from './jpegSegments';
-
-// The two spaces share their white and their transfer curve, and differ only in their primaries.
-const P3_TO_SRGB = `
-uniform shader picture;
-
-half4 main(float2 at) {
-  float3 p3 = picture.eval(at).rgb;
-  p3 = mix(p3 / 12.92, pow((p3 + 0.055) / 1.055, float3(2.4)), step(0.04045, p3));
-  float3 rgb = saturate(float3(
-    1.22494 * p3.r - 0.22494 * p3.g,
-    1.04206 * p3.g - 0.04206 * p3.r,
-    1.09827 * p3.b - 0.01964 * p3.r - 0.07863 * p3.g));
-  return half4(mix(rgb * 12.92, 1.055 * pow(rgb, float3(1.0 / 2.4)) - 0.055, step(0.0031308, rgb)), 1.0);
-}`;
+import { isSrgbJpeg, P3_TO_SRGB } from './colorSpace';
 
 /** Only the header is read here: Skia decodes the pixels again for every draw that misses its cache. */
 function openEncoded({ skia }: Graphics, bytes: Uint8Array): SkImage {
@@ -59,7 +45,7 @@ export function decodeImage(graphics: Graphics, bytes: Uint8Array, maxEdge = Inf
   const isPlain =
     alphaType === AlphaType.Opaque &&
     (colorType === ColorType.RGBA_8888 || colorType === ColorType.BGRA_8888);
-  const needsConverting = !graphics.managesColor && !isJpegWithoutProfile(bytes);
+  const needsConverting = !graphics.managesColor && !isSrgbJpeg(bytes);
   if (isPlain && !needsConverting && Math.max(width, height) <= maxEdge) return graphics.toMemory(encoded);
   const draw = needsConverting ? drawThroughP3 : drawOnWhite;
   try {

@@ -34,17 +34,16 @@ export function splitJpeg(jpeg: Uint8Array): Uint8Array[] | null {
   return at < 0 ? null : segments;
 }
 
-const isProfile = (segment: Uint8Array) =>
+export const isProfile = (segment: Uint8Array) =>
   segment[1] === COLOR_PROFILE && String.fromCharCode(...segment.subarray(4, 15)) === 'ICC_PROFILE';
 
-/** Reads only the segments before the picture. */
-export function isJpegWithoutProfile(bytes: Uint8Array): boolean {
-  if (bytes[0] !== MARKER) return false;
-  for (let at = nextMarker(bytes, 2); at >= 0; at = nextMarker(bytes, endOfSegment(bytes, at))) {
-    if (bytes[at + 1] === START_OF_SCAN) return true;
-    if (isProfile(bytes.subarray(at))) break;
-  }
-  return false;
+/** The segments before the picture, which are quick to find however large that is. */
+export function headerSegments(jpeg: Uint8Array): Uint8Array[] {
+  const segments: Uint8Array[] = [];
+  let at = nextMarker(jpeg, 2);
+  for (; at >= 0 && jpeg[at + 1] !== START_OF_SCAN; at = nextMarker(jpeg, endOfSegment(jpeg, at)))
+    segments.push(jpeg.subarray(at, endOfSegment(jpeg, at)));
+  return segments;
 }
 
 function shapesPixels(segment: Uint8Array): boolean {
