@@ -31,7 +31,8 @@ module.exports = defineConfig([
     files: ['{app,components,hooks,lib,plugins,scripts}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's shortcut for large graphs takes longer here than the search that it saves.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },
   {
@@ -43,6 +44,15 @@ module.exports = defineConfig([
           selector: 'Property[key.name=/^(padding|margin)|[gG]ap$/] > Literal[value>0]',
           message: 'Use SPACE from the theme.',
         },
+      ],
+    },
+  },
+  {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'waitForTimeout', message: 'Wait for the thing itself.' },
       ],
     },
   },

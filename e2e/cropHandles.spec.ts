@@ -18,6 +18,7 @@ import {
 import { button, tap } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf, drag, press } from './support/touch';
+import { footerReady } from './support/waits';
 
 const [TOP_LEFT, TOP_RIGHT] = CORNERS;
 const shifted = ({ x, y }, right, down) => ({ x: x + right, y: y + down });
@@ -45,7 +46,8 @@ test('a touch beside a handle grabs it without a jump, and React renders nothing
   const commits = () => page.evaluate(() => window.commits);
   await openCrop(page);
   const start = await placeOf(page, TOP_LEFT);
-  await page.waitForTimeout(500);
+  await footerReady(page);
+  await stillness(page);
   const before = await commits();
 
   const finger = await press(page, shifted(start, -30, -25));

@@ -120,7 +120,7 @@ test('a result that arrives during a touch moves nothing, and Reset goes to it',
   await editorReady(page);
   await expectCorners(page, WHOLE);
   await finger.moveTo(await onPhoto(page, ON_DESK));
-  await page.waitForTimeout(150);
+  await finger.rest();
   await finger.lift();
   await expectCorners(page, [ON_DESK, ...WHOLE.slice(1)]);
   await tap(page, 'Undo');

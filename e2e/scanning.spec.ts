@@ -25,12 +25,14 @@ import {
   scanDocument,
   sharedFile,
   storedFiles,
+  storedManifest,
   tap,
   text,
   typedFile,
 } from './support/steps';
 import { expect, SAMPLES, test } from './support/test';
 import { centreOf, drag } from './support/touch';
+import { footerReady, stillnessOf } from './support/waits';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -96,7 +98,11 @@ test('checks 3 and 4: page 3 dragged to the front is first, and the header tops 
   await importPages(page, SAMPLES);
   const picture = (number) => page.getByTestId(`page-${number}`).locator('img').last();
   await expect(picture(3)).toBeVisible();
-  await drag(page, await centreOf(picture(3)), await centreOf(picture(1)), { holdMs: 1000 });
+  await stillnessOf(page.locator('body'));
+  const widthOf = async (number) => (await page.getByTestId(`page-${number}`).first().boundingBox()).width;
+  const isLifted = () =>
+    expect.poll(async () => (await widthOf(3)) / (await widthOf(1))).toBeGreaterThan(1.04);
+  await drag(page, await centreOf(picture(3)), await centreOf(picture(1)), { heldUntil: isLifted });
   await tap(page, 'Save');
   await exportAs(page, 'Chemistry', { header: 'Chem notes' });
 
@@ -132,7 +138,7 @@ test('a reload in the middle of a batch brings back every page with its edits', 
   await tap(page, 'Next', 'Add page', 'Take photo');
   await expect(page.locator('[data-testid=crop-editor][aria-busy=false]')).toBeVisible();
   await tap(page, 'Rotate 90°');
-  await page.waitForTimeout(1000);
+  await expect.poll(() => storedManifest(page)).toContain('"rotation":90');
   await page.reload();
 
   await expect(heading(page, 'Resume unsaved scan?')).toBeVisible();
@@ -210,7 +216,9 @@ test('a double tap on Confirm confirms one page', async ({ page }) => {
   await openTool(page, 'Images to PDF', SAMPLES.slice(0, 2));
   await expect(page.locator('[data-testid=crop-editor][aria-busy=false]')).toBeVisible();
   await button(page, 'Confirm').dblclick({ delay: 60 });
-  await page.waitForTimeout(3000);
+  await expect(text(page, 'Page 2 of 2')).toBeVisible();
+  await footerReady(page);
+  await expect.poll(async () => (await storedManifest(page)).match(/"confirmed"/g)).toHaveLength(1);
   await confirmCrop(page);
   await expect(text(page, 'Page 1 of 2')).toBeVisible();
 });
@@ -218,14 +226,20 @@ test('a double tap on Confirm confirms one page', async ({ page }) => {
 test('Cancel stops a save and keeps the scan, which then waits on Documents', async ({ page }) => {
   await importPages(page, [...SAMPLES, ...SAMPLES]);
   await page.evaluate(() => {
+    // Holds the save on its second page, until the test lets go.
     const estimate = navigator.storage.estimate.bind(navigator.storage);
-    navigator.storage.estimate = () => new Promise((resolve) => setTimeout(() => resolve(estimate()), 400));
+    const released = new Promise((resolve) => (window.release = resolve));
+    const hasBegun = () => document.querySelector('[role=progressbar]')?.ariaValueNow > 0;
+    navigator.storage.estimate = () => (hasBegun() ? released.then(estimate) : estimate());
   });
   await tap(page, 'Save', 'Save');
   await expect
     .poll(async () => Number(await page.getByRole('progressbar').getAttribute('aria-valuenow')))
     .toBeGreaterThan(0);
-  await tap(page, 'Cancel', 'Back', 'Back', 'Keep for later');
+  await stillnessOf(page.getByTestId('task'));
+  await tap(page, 'Cancel');
+  await page.evaluate(() => window.release());
+  await tap(page, 'Back', 'Back', 'Keep for later');
   await expect(row(page, 'Unsaved scan')).toContainText('6 pages');
   expect((await storedFiles(page)).filter((path) => !path.startsWith('drafts'))).toEqual([]);
 

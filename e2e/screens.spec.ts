@@ -19,6 +19,7 @@ import {
   typedFile,
 } from './support/steps';
 import { expect, SAMPLES, test } from './support/test';
+import { stillnessOf } from './support/waits';
 
 // Walks through every screen. With SCREENSHOTS set to a folder, it also saves a picture of each.
 
@@ -56,7 +57,8 @@ for (const { name, viewport, colorScheme, textSize } of SETUPS) {
       let count = 0;
       async function inspect(screen, landmark) {
         await expect(landmark).toBeVisible({ timeout: 120_000 });
-        await page.waitForTimeout(600);
+        // The live outline never rests, so it alone is left out.
+        await stillnessOf(screen === 'camera' ? landmark : page.locator('body'));
         const folder = process.env.SCREENSHOTS;
         if (folder)
           await page.screenshot({

@@ -84,7 +84,7 @@ test('check 8: HTML is shown with no script and no request, and becomes a PDF', 
   const reader = page.frameLocator('iframe');
   await expect(reader.getByRole('heading', { name: 'Minutes' })).toBeVisible();
   await reader.getByText('Further reading').click();
-  await page.waitForTimeout(1000);
+  await (await (await page.locator('iframe').elementHandle()).contentFrame()).waitForLoadState('networkidle');
   await expect(reader.getByText('Scripts did not run')).toBeVisible();
   await tap(page, 'Make PDF');
   await expect(control(page, 'radio', /Images|High|Fit to image/)).toHaveCount(0);

@@ -4,6 +4,7 @@ import { distance } from '@/lib/imaging/geometry';
 import { chooseChip, control, exportAs, openTab, pickFiles, row, sharedFile, tap } from './steps';
 import { expect } from './test';
 import { centreOf, drag } from './touch';
+import { stillnessOf } from './waits';
 
 export const CORNERS = ['Top left corner', 'Top right corner', 'Bottom right corner', 'Bottom left corner'];
 export const WHOLE = [
@@ -67,14 +68,7 @@ export async function openCrop(page, options) {
 }
 
 /** Waits out glides and turns. */
-export async function stillness(page) {
-  await page.getByTestId('crop-editor').evaluate(async (editor) => {
-    for (let [last, frames] = ['', 0]; frames < 8; last = editor.innerHTML) {
-      await new Promise(requestAnimationFrame);
-      frames = editor.innerHTML === last ? frames + 1 : 0;
-    }
-  });
-}
+export const stillness = (page) => stillnessOf(page.getByTestId('crop-editor'));
 
 export async function placeOf(page, name) {
   await stillness(page);

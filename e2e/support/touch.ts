@@ -1,6 +1,6 @@
+import { LIFT_MS } from '@/lib/imaging/editor/handlesRelease';
+
 const STEPS = 8;
-/** Long enough that the last step is not taken for the slip of a lifting finger. */
-const REST_MS = 150;
 
 export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -21,6 +21,11 @@ export async function press(page, point) {
         await page.evaluate(() => new Promise(requestAnimationFrame));
       }
     },
+    /** Stays put until, by the page's own clock, the last step cannot be taken for the slip of a lifting finger. */
+    async rest() {
+      const until = (await page.evaluate(() => Date.now())) + LIFT_MS;
+      await page.waitForFunction((time) => Date.now() > time, until);
+    },
     async lift() {
       await send('touchEnd', []);
       await session.detach();
@@ -28,11 +33,11 @@ export async function press(page, point) {
   };
 }
 
-/** Drags between two points of the viewport. `holdMs` is a long press before the finger moves. */
-export async function drag(page, from, to, { holdMs = 0 } = {}) {
+/** Drags between two points of the viewport. With `heldUntil`, the finger stays put until that resolves. */
+export async function drag(page, from, to, { heldUntil = undefined } = {}) {
   const finger = await press(page, from);
-  await page.waitForTimeout(holdMs);
+  await heldUntil?.();
   await finger.moveTo(to);
-  await page.waitForTimeout(REST_MS);
+  await finger.rest();
   await finger.lift();
 }

@@ -1,7 +1,15 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, type StdioOptions } from 'node:child_process';
 import { join } from 'node:path';
 
 export const PROJECT_ROOT = join(__dirname, '../..');
+
+export function runExpo(args: string[], stdio: StdioOptions, env: Record<string, string> = {}): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio,
+  });
+}
 
 export function expoExport(outputFolder: string, ...platforms: string[]): void {
   const options = [
@@ -9,9 +17,5 @@ export function expoExport(outputFolder: string, ...platforms: string[]): void {
     outputFolder,
     ...platforms.flatMap((platform) => ['--platform', platform]),
   ];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
-    cwd: PROJECT_ROOT,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  runExpo(['export', ...options], ['ignore', 'ignore', 'inherit']);
 }

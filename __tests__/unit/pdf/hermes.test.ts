@@ -24,7 +24,12 @@ const MIXED = 'Łódź ₹500 Привет';
 
   const run = (task, files, heapMegabytes?) => {
     const bytes = Object.entries(files).map(([name, content]) => [name, Buffer.from(content)]);
-    return runOnHermes(bundle, { task, files: { ...fonts, ...Object.fromEntries(bytes) }, heapMegabytes });
+    return runOnHermes(bundle, {
+      task,
+      files: { ...fonts, ...Object.fromEntries(bytes) },
+      heapMegabytes,
+      isLazy: true,
+    });
   };
 
   test('a scan is built, encrypted and unlocked', () => {

@@ -17,7 +17,7 @@ export function Footer({ children }: FooterProps) {
   return (
     <View style={[styles.footer, { borderColor: colors.hairline }]}>
       {children}
-      {justArrived && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {justArrived && <View testID="arrival-guard" collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ export interface Sample extends Point {
 }
 
 /** A fingertip rolls a few points in the moment that it leaves the glass. */
-const LIFT_MS = 80;
+export const LIFT_MS = 80;
 const LIFT_SLIP = 6;
 /** In screen points: about how far a hurried finger misses by. */
 export const SNAP_REACH = 14;

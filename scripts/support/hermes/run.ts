@@ -80,12 +80,14 @@ export interface HermesRun {
   task: string;
   files?: Record<string, Uint8Array>;
   heapMegabytes?: number;
+  /** Compiles each function when it is first called, which starts seconds sooner and is no good for timing. */
+  isLazy?: boolean;
 }
 
 /** Runs one task in a fresh VM, and returns what it returned. */
 export function runOnHermes<Result>(
   bundle: string,
-  { task, files = {}, heapMegabytes = 3000 }: HermesRun,
+  { task, files = {}, heapMegabytes = 3000, isLazy = false }: HermesRun,
 ): Result {
   const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
   try {
@@ -98,7 +100,7 @@ export function runOnHermes<Result>(
       script,
       `var request = ${JSON.stringify({ task, files: Object.fromEntries(encoded) })};\n${bundle}`,
     );
-    const vm = spawnSync(VM, ['-w', '-O', `-gc-max-heap=${heapMegabytes}M`, script], {
+    const vm = spawnSync(VM, ['-w', isLazy ? '-lazy' : '-O', `-gc-max-heap=${heapMegabytes}M`, script], {
       encoding: 'utf8',
       maxBuffer: 2 ** 28,
     });
