@@ -18,8 +18,9 @@ const ES_PACKAGES = [
 ].join('|');
 
 const NATIVE_PACKAGES = '@?react-native|react-freeze|@?expo|@gorhom|@shopify|standard-navigation';
-// Looking a global up through Jest's sandbox is slow, and the pixel and geometry loops do it at every step.
-const HOT_GLOBALS = ['Math'];
+// Looking a global up through Jest's sandbox is slow, and hot loops do it at every step.
+const HOT_GLOBALS = ['Math', 'Object', 'Array', 'Number', 'Uint8Array', 'Float32Array'];
+const ESBUILD = '<rootDir>/__tests__/support/esbuildTransform.js';
 const PHONE = '<rootDir>/__tests__/support/phone';
 
 function phoneProject(platform) {
@@ -41,6 +42,8 @@ function phoneProject(platform) {
     // React's scheduler keeps the setImmediate that it loads with, and an earlier run's fake one never fires.
     fakeTimers: { advanceTimers: true, doNotFake: ['setImmediate', 'clearImmediate'] },
     transform: {
+      // Plain JavaScript with nothing for a phone's preset to change, and megabytes of it.
+      [`/node_modules/(${ES_PACKAGES}).*\\.m?js$`]: ESBUILD,
       '\\.m?[jt]sx?$': ['babel-jest', { ...babel, plugins: ['@babel/plugin-transform-dynamic-import'] }],
       '\\.(jpg|png|ttf|xml)$': `${PHONE}/assetTransform.js`,
     },
@@ -51,6 +54,8 @@ function phoneProject(platform) {
 module.exports = {
   // With an empty cache, the first test of a phone project also compiles React Native.
   testTimeout: 400_000,
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/__tests__/support/slowestFirst.js',
   projects: [
     {
       displayName: 'unit',
@@ -58,7 +63,7 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/unit/**/*.test.ts'],
       // OCR has only platform files.
       moduleNameMapper: { '^@/(.*/ocr)$': '<rootDir>/$1.web', '^@/(.*)$': '<rootDir>/$1' },
-      transform: { '\\.m?[jt]s$': '<rootDir>/__tests__/support/esbuildTransform.js' },
+      transform: { '\\.m?[jt]s$': ESBUILD },
       transformIgnorePatterns: [`/node_modules/(?!${ES_PACKAGES})`],
     },
     phoneProject('ios'),

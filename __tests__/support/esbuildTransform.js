@@ -7,7 +7,7 @@ module.exports = {
       loader: sourcefile.endsWith('.ts') ? 'ts' : 'js',
       format: 'cjs',
       target: 'node20',
-      sourcemap: 'inline',
+      sourcemap: sourcefile.includes('node_modules') ? false : 'inline',
       // Jest's loader only follows require().
       supported: { 'dynamic-import': false },
     }),

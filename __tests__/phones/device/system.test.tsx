@@ -3,8 +3,8 @@ import { Camera, CameraView } from 'expo-camera';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
 
-import { filesIn, phone, resetPhone } from '@/__tests__/support/phone';
-import { namedSample, sampleJpeg } from '@/__tests__/support/samplePhotos';
+import { filesIn, phone, resetPhone, smallSample } from '@/__tests__/support/phone';
+import { namedSample } from '@/__tests__/support/samplePhotos';
 import { clearCacheCopies } from '@/lib/device/files/cache';
 import { fileAtUri, pickPhotos } from '@/lib/device/files/pickers';
 import { copyText } from '@/lib/device/outgoing/clipboard';
@@ -25,7 +25,7 @@ beforeEach(resetPhone);
 
 it("wraps the camera's capture as a picked file", async () => {
   const photo = await fileAtUri((await capture()).uri, 'Page 1');
-  expect([photo.size, (await photo.read()).length]).toEqual([sampleJpeg().length, sampleJpeg().length]);
+  expect([photo.size, (await photo.read()).length]).toEqual(Array(2).fill(smallSample().bytes.length));
   await photo.release();
   expect(filesIn('cache')).toEqual([]);
 });

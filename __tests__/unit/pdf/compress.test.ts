@@ -4,6 +4,9 @@ import { pdfOfFile, scanPdf } from '@/__tests__/support/samplePdfs';
 import { sampleJpeg } from '@/__tests__/support/samplePhotos';
 import { Cancelled } from '@/lib/errors';
 import { encodeJpeg, reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import { drawToImage, imageLayer, inDrawScope } from '@/lib/imaging/drawing/layer';
+import { scaleToEdge } from '@/lib/imaging/geometry';
+import { decodeImage } from '@/lib/imaging/import/decode';
 import { shrinkPdfImages, estimateCompressedSize } from '@/lib/pdf/edit/compress';
 import { pageJpeg } from '@/lib/pdf/edit/inspect';
 import { JPEG_QUALITY } from '@/lib/pdf/options';
@@ -33,7 +36,12 @@ test('the estimate is within 15% for 40 pages of mixed kinds', async () => {
       paintPicture(graphics, { width: 700, height: 990 }, () => 200 + random.between(-grain, grain)),
       85,
     );
-  const photo = (index) => reencodeJpeg(graphics, sampleJpeg(index), 800 + 20 * index, 60 + index).jpeg;
+  const samples = [0, 1, 2].map((index) => decodeImage(graphics, sampleJpeg(index)));
+  const photo = (index) =>
+    inDrawScope(graphics, (scope) => {
+      const whole = imageLayer(scope, samples[index % 3]);
+      return encodeJpeg(drawToImage(scope, whole, scaleToEdge(whole.size, 800 + 20 * index)), 60 + index);
+    });
   const pdf = await scanPdf(
     Array.from({ length: 40 }, (_, index) => (index % 5 === 4 ? noise(index) : photo(index))),
   );
