@@ -229,7 +229,7 @@ test('Cancel stops a save and keeps the scan, which then waits on Documents', as
     // Holds the save on its second page, until the test lets go.
     const estimate = navigator.storage.estimate.bind(navigator.storage);
     const released = new Promise((resolve) => (window.release = resolve));
-    const hasBegun = () => document.querySelector('[role=progressbar]')?.ariaValueNow > 0;
+    const hasBegun = () => document.querySelector('[role=progressbar][aria-valuenow]')?.ariaValueNow > 0;
     navigator.storage.estimate = () => (hasBegun() ? released.then(estimate) : estimate());
   });
   await tap(page, 'Save', 'Save');
