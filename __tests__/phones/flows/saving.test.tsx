@@ -77,3 +77,14 @@ it('asks before the system’s Back drops a corrected OCR result, and keeps it t
   await user.see('No documents yet');
   await user.waitFor(() => expect(user.screen.queryByText('Unsaved text')).toBeNull());
 });
+
+it('does not call a photo unreadable on Crop because the GPU failed on it', async () => {
+  const user = startAsUser();
+  await user.tap('Scan');
+  await user.press('switch', 'Live outline');
+  phone.droppedDrawings = Infinity;
+  await user.tap('Take photo');
+  await user.see('Crop');
+  await user.screen.findByText(/stopped drawing/);
+  expect(user.screen.queryByText('This photo cannot be read')).toBeNull();
+});

@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 
 import { afterUiThread } from '@/components/scan/liveImage/uiThread';
 import { graphics } from '@/lib/device/graphics/graphics';
+import { TransientError } from '@/lib/errors';
+import { reportError } from '@/lib/features/feedback/notices';
 import { borrowPhoto } from '@/lib/features/scan/photoSlot';
 import { drawLayer, imageLayer, inDrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
@@ -34,13 +36,21 @@ export function useCropPhoto(path: string): CropPhoto | null | undefined {
     const copies: SkImage[] = [];
     const loan = borrowPhoto(path);
     loan
-      .then(({ image: full }) => {
-        if (!wanted) return;
-        copies.push(smallerCopy(full, SCREEN_EDGE));
-        copies.push(smallerCopy(copies[0], PREVIEW_EDGE));
-        setPhoto({ full, screen: copies[0], small: copies[1] });
-      })
-      .catch(() => setPhoto(null));
+      .then(({ image: full }) =>
+        graphics.whileAllowed(() => {
+          if (!wanted) return null;
+          const screen = smallerCopy(full, SCREEN_EDGE);
+          copies.push(screen);
+          const small = smallerCopy(screen, PREVIEW_EDGE);
+          copies.push(small);
+          return { full, screen, small };
+        }),
+      )
+      // Crop tells the user to remove an unreadable photo, so a fault of the device must never pass for one.
+      .then(
+        (loaded) => loaded && setPhoto(loaded),
+        (error: unknown) => (error instanceof TransientError ? reportError(error) : setPhoto(null)),
+      );
 
     return () => {
       wanted = false;

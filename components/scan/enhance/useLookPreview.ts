@@ -6,6 +6,7 @@ import { graphics } from '@/lib/device/graphics/graphics';
 import { reportError } from '@/lib/features/feedback/notices';
 import type { DraftPage } from '@/lib/features/scan/draft';
 import { flatPreview, thumbnailsOf } from '@/lib/features/scan/previews';
+import { disposeIfImage } from '@/lib/imaging/drawing/disposal';
 import { FILTERS } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
 
@@ -16,15 +17,17 @@ function useDisposal(image: SkImage | undefined): void {
 }
 
 /** Runs pixel work after the screen has answered the tap, and drops it if the inputs change first. */
-function soon(work: () => void): () => void {
+function soon<Result>(work: () => Result, show: (result: Result) => void): () => void {
+  let wanted = true;
   const timer = setTimeout(() => {
-    try {
-      work();
-    } catch (error) {
-      reportError(error);
-    }
+    graphics
+      .whileAllowed(() => wanted && work())
+      .then((result) => (wanted && result ? show(result) : disposeIfImage(result)), reportError);
   }, 30);
-  return () => clearTimeout(timer);
+  return () => {
+    wanted = false;
+    clearTimeout(timer);
+  };
 }
 
 /** The page in its filter, before the sliders, and a thumbnail of it in each filter. */
@@ -45,14 +48,14 @@ export function useLookPreview({ id, look: { filter, brightness, contrast } }: D
   }, [id]);
 
   useEffect(
-    () => flat && soon(() => setFiltered(applyLook(graphics, flat, { filter, brightness: 0, contrast: 0 }))),
+    () => flat && soon(() => applyLook(graphics, flat, { filter, brightness: 0, contrast: 0 }), setFiltered),
     [flat, filter],
   );
 
   useEffect(() => {
     if (!flat || !isShown) return;
     const looks = FILTERS.map((each) => ({ filter: each, brightness, contrast }));
-    return soon(() => setThumbnails(thumbnailsOf(flat, STRIP_EDGE, looks)));
+    return soon(() => thumbnailsOf(flat, STRIP_EDGE, looks), setThumbnails);
   }, [flat, isShown, brightness, contrast]);
 
   return { filtered, thumbnails };

@@ -68,8 +68,9 @@ export function drawThumbnail(pageId: string, signal: AbortSignal): Promise<stri
     await checkpoint({ signal }, 0, 1);
     const { crop, look } = draftPage(pageId);
     const flat = await flatPreview(pageId);
-    const [uri] = thumbnailsOf(flat, GRID_EDGE, [look]);
-    flat.dispose();
+    const [uri] = await graphics
+      .whileAllowed(() => thumbnailsOf(flat, GRID_EDGE, [look]))
+      .finally(() => flat.dispose());
     gridThumbnails.set(crop, { look, uri });
     return uri;
   });
