@@ -7,6 +7,7 @@ import {
   expectCorners,
   onPhoto,
   openCrop,
+  openCropBeforeDetection,
   PAPER,
   placeOf,
   savedPicture,
@@ -106,14 +107,7 @@ test('a photo with no page opens on the full frame, and says so', async ({ page 
 });
 
 test('a result that arrives during a touch moves nothing, and Reset goes to it', async ({ page }) => {
-  await page.clock.install();
-  await page.goto('/');
-  await openTab(page, 'Tools');
-  const file = await chart(page);
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await pickFiles(page, { click: () => row(page, 'Images to PDF').click({ force: true }) }, [file]);
-  while ((await page.getByTestId('crop-photo').count()) === 0) await page.clock.runFor(16);
-  await expect(text(page, 'Looking for the page')).toBeVisible();
+  await openCropBeforeDetection(page);
   const finger = await press(page, await centreOf(page.getByRole('slider', { name: TOP_LEFT })));
 
   await page.clock.resume();

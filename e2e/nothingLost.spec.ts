@@ -8,9 +8,9 @@ import {
   expectCorners,
   onPhoto,
   openCrop,
+  openCropBeforeDetection,
   PAPER,
   WHOLE,
-  chart,
 } from './support/crop';
 import { logoOrder } from './support/pages';
 import {
@@ -22,9 +22,7 @@ import {
   field,
   heading,
   importPages,
-  openTab,
   openTool,
-  pickFiles,
   row,
   scanDocument,
   sharedFile,
@@ -149,13 +147,7 @@ test('several unsaved scans are offered newest first, each with its page and its
 });
 
 test('Rotate and Confirm before the detector has answered keep its crop', async ({ page }) => {
-  await page.clock.install();
-  await page.goto('/');
-  await openTab(page, 'Tools');
-  const file = await chart(page);
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await pickFiles(page, { click: () => row(page, 'Images to PDF').click({ force: true }) }, [file]);
-  while ((await text(page, 'Looking for the page').count()) === 0) await page.clock.runFor(16);
+  await openCropBeforeDetection(page);
   for (const name of ['Rotate 90°', 'Rotate 90°', 'Undo', 'Undo', 'Confirm'])
     await button(page, name).dispatchEvent('click');
   await page.clock.resume();

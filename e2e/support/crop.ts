@@ -1,7 +1,7 @@
 import { renderPage } from '@/__tests__/support/pdfReaders';
 import { distance } from '@/lib/imaging/geometry';
 
-import { chooseChip, control, exportAs, openTab, pickFiles, row, sharedFile, tap } from './steps';
+import { chooseChip, control, exportAs, openTab, pickFiles, row, sharedFile, tap, text } from './steps';
 import { expect } from './test';
 import { centreOf, drag } from './touch';
 import { stillnessOf } from './waits';
@@ -65,6 +65,18 @@ export async function openCrop(page, options) {
   await openTab(page, 'Tools');
   await pickFiles(page, row(page, 'Images to PDF'), [await chart(page, options)]);
   await editorReady(page);
+}
+
+/** Leaves the page's clock paused, with the photo on show and the detector yet to run. */
+export async function openCropBeforeDetection(page) {
+  await page.clock.install();
+  await page.goto('/');
+  await openTab(page, 'Tools');
+  const file = await chart(page);
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await pickFiles(page, { click: () => row(page, 'Images to PDF').click({ force: true }) }, [file]);
+  while ((await page.getByTestId('crop-photo').count()) === 0) await page.clock.runFor(16);
+  await expect(text(page, 'Looking for the page')).toBeVisible();
 }
 
 /** Waits out glides and turns. */
