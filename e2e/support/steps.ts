@@ -81,10 +81,12 @@ export async function sharedFile(page, name) {
 export function storedFiles(page) {
   return page.evaluate(async () => {
     const paths = [];
+    // The app may be deleting a folder just as it is listed.
+    const unlessRemoved = (error) => error.name === 'NotFoundError' || Promise.reject(error);
     async function walk(folder, prefix) {
       for await (const [name, entry] of folder.entries()) {
         if (entry.kind === 'file') paths.push(prefix + name);
-        else if (name !== 'expo-sqlite') await walk(entry, `${prefix}${name}/`);
+        else if (name !== 'expo-sqlite') await walk(entry, `${prefix}${name}/`).catch(unlessRemoved);
       }
     }
     await walk(await navigator.storage.getDirectory(), '');
@@ -94,7 +96,7 @@ export function storedFiles(page) {
 
 /** The text of the one draft's manifest, or '' while it is being replaced. */
 export async function storedManifest(page) {
-  const paths = await storedFiles(page).catch(() => []);
+  const paths = await storedFiles(page);
   const [path, ...others] = paths.filter((each) => each.endsWith('.json'));
   if (!path || others.length > 0) return '';
   const reading = page.evaluate(async (names) => {
