@@ -1,11 +1,9 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: Math.max(2, Math.floor(0.75 * availableParallelism())),
+  workers: '100%',
   // Without a GPU every shader runs in software, which is slow on a busy machine.
   timeout: 240_000,
   expect: { timeout: 45_000 },

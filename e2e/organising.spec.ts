@@ -118,7 +118,9 @@ test('documents are renamed by the rules, categorised, filtered, moved and found
 
   await tap(page, 'Folders and categories', 'New folder');
   await enterName(page, 'Home');
-  await tap(page, 'Delete Bills', 'Delete', 'Back', 'More for Café 100%', 'Move', 'Home');
+  await tap(page, 'Delete Bills', 'Delete', 'Back', 'More for Café 100%', 'Move');
+  // The folder's own row has the same name, until the sheet covers it.
+  await page.getByRole('dialog').getByRole('button', { name: 'Home' }).click();
   await expect(row(page, 'Café 100%')).toHaveCount(0);
   await expect(row(page, 'Café 100% (2)')).not.toContainText('Bills');
   await field(page, 'Search documents').fill('CAFE');
