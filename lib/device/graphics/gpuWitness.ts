@@ -16,10 +16,10 @@ export function watchGpu(skia: SkiaApi): () => boolean {
   const level = (lastLevel = (lastLevel % 255) + 1);
   const witness = drawPixel((canvas) => canvas.clear(Float32Array.of(level / 255, 0, 1, 1)));
   return () =>
-    disposing((keep) => {
-      keep(witness);
+    disposing((disposeLater) => {
+      disposeLater(witness);
       try {
-        const { rgba } = readPixels(keep(drawPixel((canvas) => canvas.drawImage(witness, 0, 0))));
+        const { rgba } = readPixels(disposeLater(drawPixel((canvas) => canvas.drawImage(witness, 0, 0))));
         return rgba.join() === [level, 0, 255, 255].join();
       } catch {
         return false;

@@ -1,7 +1,6 @@
 import { graphics } from '@/lib/device/graphics/graphics';
-import { UserError } from '@/lib/errors';
+import { TransientError, UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
-import { DrawingLost } from '@/lib/imaging/drawing/graphics';
 import { renderPage } from '@/lib/imaging/page';
 import { checkpoint, type Job } from '@/lib/job';
 import { JPEG_QUALITY, type Quality } from '@/lib/pdf/options';
@@ -15,7 +14,7 @@ export async function* finishPages(draft: Draft, quality: Quality, job: Job) {
   for (const [index, page] of draft.pages.entries()) {
     await checkpoint(job, index, draft.pages.length);
     const photo = await borrowPhoto(photoPath(draft, page.id)).catch((error: unknown) => {
-      throw error instanceof DrawingLost
+      throw error instanceof TransientError
         ? error
         : new UserError(say('pages.unreadable', { number: index + 1 }));
     });

@@ -1,7 +1,8 @@
 import { PdfName, PdfNumber, type PDF } from '@libpdf/core';
 import { PDFDocument } from 'pdf-lib';
 
-import { DrawingLost, MAX_TEXTURE_EDGE, type Graphics } from '@/lib/imaging/drawing/graphics';
+import { TransientError } from '@/lib/errors';
+import { MAX_TEXTURE_EDGE, type Graphics } from '@/lib/imaging/drawing/graphics';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import type { Size } from '@/lib/imaging/geometry';
 import { checkpoint, type Job } from '@/lib/job';
@@ -54,7 +55,7 @@ function shrink(
     const smaller = reencodeJpeg(graphics, file, edge, JPEG_QUALITY[level]);
     return smaller.jpeg.length < jpeg.stream.data.length * WORTHWHILE_SHARE ? smaller : null;
   } catch (error) {
-    if (error instanceof DrawingLost) throw error;
+    if (error instanceof TransientError) throw error;
     return null;
   }
 }

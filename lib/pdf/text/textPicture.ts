@@ -1,7 +1,8 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
+import { TransientError } from '@/lib/errors';
 import { disposing } from '@/lib/imaging/drawing/disposal';
-import { DrawingLost, type Graphics } from '@/lib/imaging/drawing/graphics';
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { fitInside } from '@/lib/imaging/geometry';
 import { openPhoto } from '@/lib/imaging/import/photo';
@@ -27,7 +28,7 @@ export async function decodePicture(graphics: Graphics, { base64, text }: Pictur
       disposing((disposeLater) => encodeJpeg(disposeLater(image), JPEG_QUALITY.high)),
     );
   } catch (error) {
-    if (error instanceof DrawingLost) throw error;
+    if (error instanceof TransientError) throw error;
     return null;
   }
 }
