@@ -11,7 +11,7 @@ import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { openPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
 import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
-import { JPEG_QUALITY, PAGE_SIZES, QUALITIES } from '@/lib/pdf/options';
+import { PAGE_QUALITY, PAGE_SIZES, QUALITIES } from '@/lib/pdf/options';
 import { headerRule, passwordRule } from '@/lib/pdf/rules';
 import { runCommand } from '@/scripts/support/command';
 import { nodeFonts } from '@/scripts/support/nodeFonts';
@@ -74,7 +74,7 @@ async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
       disposeLater(image);
       const found = request['full-image'] ? null : detectPage(graphics, image);
       const crop = { corners: found?.corners ?? FULL_FRAME, rotation: 0, focalLength } as const;
-      return renderPage(graphics, image, crop, look, JPEG_QUALITY[request.quality]).jpeg;
+      return renderPage(graphics, image, crop, look, PAGE_QUALITY[request.quality]).jpeg;
     });
   }
 }

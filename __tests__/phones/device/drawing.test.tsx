@@ -8,6 +8,7 @@ import * as skiaEnums from '@/lib/imaging/drawing/skiaEnums';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
+import { PAGE_QUALITY } from '@/lib/pdf/options';
 
 beforeEach(resetPhone);
 
@@ -22,7 +23,7 @@ const pageOf = (photo) =>
     photo,
     { corners: FULL_FRAME, rotation: 0, focalLength: null },
     { filter: 'original', brightness: 0, contrast: 0 },
-    95,
+    { ...PAGE_QUALITY.high, jpegQuality: 95 },
   ).jpeg;
 
 it('draws a page again when the GPU dropped it, and gives an error when it keeps doing so', () => {

@@ -6,6 +6,7 @@ import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
+import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 /** Collects every Skia object that is handed out from now on. */
@@ -37,7 +38,7 @@ test('importing, previewing and finishing a page leave no Skia object behind', a
   for (const filter of FILTERS) {
     const look = { filter, brightness: 10, contrast: 10 };
     applyLook(graphics, flat, look).dispose();
-    renderPage(graphics, image, crop, look, 85);
+    renderPage(graphics, image, crop, look, PAGE_QUALITY.high);
   }
   reencodeJpeg(graphics, jpeg, 50, 60);
   flat.dispose();

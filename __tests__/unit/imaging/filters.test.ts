@@ -16,6 +16,7 @@ import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { decodeImage } from '@/lib/imaging/import/decode';
 import { renderPage, renderThumbnail } from '@/lib/imaging/page';
+import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { seededRandom } from '@/scripts/scenes/random';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -159,7 +160,11 @@ describe('a preview looks like the finished page', () => {
     const crop = { ...WHOLE, corners: scene.corners };
     const overview = (image: SkImage) => takePixels(flatten(graphics, image, WHOLE, 34));
     const expected = overview(
-      decodeImage(graphics, renderPage(graphics, scene.image, crop, plain(filter), 90).jpeg),
+      decodeImage(
+        graphics,
+        renderPage(graphics, scene.image, crop, plain(filter), { ...PAGE_QUALITY.high, jpegQuality: 90 })
+          .jpeg,
+      ),
     );
     const flat = flatten(graphics, scene.image, crop, 1280);
     const thumbnail = decodeImage(graphics, renderThumbnail(graphics, flat, plain(filter), 200));

@@ -14,6 +14,7 @@ import type { Crop } from '@/lib/imaging/edits';
 import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME, mapQuad } from '@/lib/imaging/geometry';
 import { renderPage } from '@/lib/imaging/page';
+import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
@@ -97,7 +98,7 @@ test('re-encoding averages fine stripes out, never enlarges, and returns a buffe
 test('a finished page comes with a thumbnail of the same picture', () => {
   const photo = paintPicture(graphics, { width: 600, height: 800 }, (x) => (x < 300 ? [200, 30, 30] : 250));
   const look = { filter: 'original', brightness: 0, contrast: 0 } as const;
-  const { jpeg, thumbnail } = renderPage(graphics, photo, WHOLE, look, 85);
+  const { jpeg, thumbnail } = renderPage(graphics, photo, WHOLE, look, PAGE_QUALITY.high);
   const [page, small] = [jpeg, thumbnail].map((bytes) => decodePixels(graphics, bytes));
   expect([page.width, page.height, small.width, small.height]).toEqual([600, 800, 192, 256]);
   colourNear(small, 0.2, 0.5).forEach((level, i) =>

@@ -10,7 +10,7 @@ import type { Crop } from '@/lib/imaging/edits';
 import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
 import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
-import { JPEG_QUALITY } from '@/lib/pdf/options';
+import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { seededRandom } from '@/scripts/scenes/random';
 import { drawScene } from '@/scripts/scenes/scene';
 import { nodeFonts } from '@/scripts/support/nodeFonts';
@@ -48,7 +48,7 @@ afterAll(() => reader.terminate());
 
 async function printed(filter: 'light' | 'color'): Promise<RenderedPage> {
   async function* pages() {
-    yield renderPage(graphics, photo, crop, { filter, brightness: 0, contrast: 0 }, JPEG_QUALITY.high).jpeg;
+    yield renderPage(graphics, photo, crop, { filter, brightness: 0, contrast: 0 }, PAGE_QUALITY.high).jpeg;
   }
   const pdf = await buildScanPdf(pages(), { title: 'Lease', pageSize: 'A4', header: null }, nodeFonts);
   return renderPdfPage(pdf, { dpi: 300 });

@@ -3,7 +3,7 @@ import { TransientError, UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 import { renderPage } from '@/lib/imaging/page';
 import { checkpoint, type Job } from '@/lib/job';
-import { JPEG_QUALITY, type Quality } from '@/lib/pdf/options';
+import { PAGE_QUALITY, type Quality } from '@/lib/pdf/options';
 
 import type { Draft } from './draft';
 import { photoPath } from './draftFolder';
@@ -19,7 +19,7 @@ export async function* finishPages(draft: Draft, quality: Quality, job: Job) {
         : new UserError(say('pages.unreadable', { number: index + 1 }));
     });
     const rendered = await graphics
-      .whileAllowed(() => renderPage(graphics, photo.image, page.crop, page.look, JPEG_QUALITY[quality]))
+      .whileAllowed(() => renderPage(graphics, photo.image, page.crop, page.look, PAGE_QUALITY[quality]))
       .finally(photo.release);
     yield { page, index, ...rendered };
   }
