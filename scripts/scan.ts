@@ -20,7 +20,7 @@ import { writeOutput } from '@/scripts/support/output';
 
 const USAGE =
   `Usage: scan PHOTO... --out FILE.pdf [--filter ${FILTERS.join('|')}] [--page-size ${PAGE_SIZES.join('|')}] ` +
-  `[--quality ${QUALITIES.join('|')}] [--header TEXT] [--full-image] [--password TEXT]`;
+  `[--quality ${QUALITIES.join('|')}] [--header TEXT] [--fill] [--full-image] [--password TEXT]`;
 
 /** Nothing is stored and no GPU limits the size, so photos of up to 27 MP skip the app's shrinking pass. */
 const MAX_PHOTO_EDGE = 6000;
@@ -35,6 +35,7 @@ const requestRule = z.object({
   'page-size': choice('page-size', PAGE_SIZES).default('A4'),
   quality: choice('quality', QUALITIES).default('high'),
   header: headerRule.optional(),
+  fill: z.boolean().default(false),
   'full-image': z.boolean().default(false),
   password: passwordRule.optional(),
 });
@@ -50,6 +51,7 @@ function readRequest(): Request {
       'page-size': text,
       quality: text,
       header: text,
+      fill: { type: 'boolean' },
       'full-image': { type: 'boolean' },
       password: text,
     },
@@ -86,6 +88,7 @@ runCommand(async () => {
     title: parse(request.out).name,
     pageSize: request['page-size'],
     header: request.header || null,
+    fillPage: request.fill,
   };
   let pdf = await buildScanPdf(scanPages(request), options, nodeFonts);
   if (request.password)

@@ -20,3 +20,12 @@ export interface PdfOptions {
   pageSize: PageSize;
   header: string | null;
 }
+
+export interface ScanPdfOptions extends PdfOptions {
+  /** No margins. The picture keeps its shape, and is never cropped. */
+  fillPage?: boolean;
+  /** The sheet is not turned for a picture that is wider than it is tall. */
+  staysUpright?: boolean;
+}
+
+export type SheetOptions = Omit<ScanPdfOptions, 'title' | 'header'>;

@@ -43,13 +43,14 @@ test('by default each photo is cropped to its true shape on an A4 page', () => {
 
 test('every option takes effect', () => {
   const options =
-    '--filter light --page-size Letter --quality low --header Chem --full-image --password abcd';
+    '--filter light --page-size Letter --quality low --header Chem --fill --full-image --password abcd';
   expect(scan(photo, '--out', out, ...options.split(' ')).status).toBe(0);
   const password = 'abcd';
   expect(opensWith(out)).toEqual({ qpdf: false, poppler: false });
   expect(readPageSizes(out, { password })).toEqual([{ width: 612, height: 792 }]);
   expect(readText(out, { password })).toContain('Chem');
-  expect(readImages(out, { password })).toMatchObject([{ width: 600, height: 800 }]);
+  // 800 px over the 760 pt below the header.
+  expect(readImages(out, { password })).toMatchObject([{ width: 600, height: 800, dpi: 76 }]);
 });
 
 test.each([

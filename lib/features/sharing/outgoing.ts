@@ -2,7 +2,7 @@ import type { OutgoingFile } from '@/lib/device/outgoing/outgoingFile';
 import { pageImagePaths } from '@/lib/features/documents/documents';
 import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { checkpoint, type Job } from '@/lib/job';
-import type { PageSize } from '@/lib/pdf/options';
+import type { SheetOptions } from '@/lib/pdf/options';
 import { readFile } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';
 
@@ -25,13 +25,13 @@ export function imageFiles(name: string, paths: string[], job: Job): OutgoingFil
   }));
 }
 
-export function pdfOfImages(name: string, paths: string[], pageSize: PageSize, job: Job): OutgoingFile {
+export function pdfOfImages(name: string, paths: string[], sheet: SheetOptions, job: Job): OutgoingFile {
   async function* jpegs() {
     for (const image of imageFiles(name, paths, job)) yield await image.read();
   }
   return pdfFile(name, async () => {
     const { buildScanPdf, pdfFonts } = await loadPdfAndHtml();
-    return buildScanPdf(jpegs(), { title: name, pageSize, header: null }, pdfFonts);
+    return buildScanPdf(jpegs(), { title: name, header: null, ...sheet }, pdfFonts);
   });
 }
 
@@ -40,7 +40,7 @@ export async function documentAsPdf(
   job: Job,
 ): Promise<OutgoingFile> {
   if (format === 'pdf') return pdfFile(name, () => readFile(filePath));
-  return pdfOfImages(name, await pageImagePaths(id), pageSize, job);
+  return pdfOfImages(name, await pageImagePaths(id), { pageSize }, job);
 }
 
 export const documentAsImages = async ({ id, name }: Document, job: Job) =>

@@ -50,11 +50,13 @@ export async function shareDocument(document: Document, job: Job): Promise<void>
 }
 
 export function shareCard(card: WalletCard, format: Document['format'], job: Job): Promise<void> {
-  const { name, id } = card;
+  const { name, id, type } = card;
   const pageSize = useStoredSettings.getState().defaultPageSize;
+  // A copy of an ID is expected on an upright sheet, as from a photocopier. A certificate is a page like any other.
+  const staysUpright = type === 'id' || type === 'licence';
   const files =
     format === 'pdf'
-      ? [pdfOfImages(name, cardSides(card), pageSize, job)]
+      ? [pdfOfImages(name, cardSides(card), { pageSize, staysUpright }, job)]
       : imageFiles(name, cardSides(card), job);
   return shareAndRecord(name, files, format, { cardId: id });
 }

@@ -1,12 +1,16 @@
 import { printable } from '@/lib/pdf/text/characters';
 import type { Typesetter } from '@/lib/pdf/text/typesetter';
 
-import { MARGIN } from './pageLayout';
+import { HEADER_MARGIN, MARGIN } from './pageLayout';
 import type { Sheet } from './sheet';
 
 const STYLE = { size: 10, weight: 'regular' } as const;
 /** Room for 60 of the widest characters, so that a header never wraps. */
 const UNWRAPPED_WIDTH = 1300;
+/** Printers can cut off a sheet's outer 12 pt, and stacked accents rise a point above their line. */
+const TOP = 13;
+const GAP_BELOW = 4;
+const HEIGHT = HEADER_MARGIN - TOP - GAP_BELOW;
 
 export const headerText = (header: string | null): string =>
   printable(header ?? '')
@@ -18,7 +22,7 @@ export function setHeader(typesetter: Typesetter, text: string): (sheet: Sheet) 
   const [line] = typesetter.lines(text, STYLE, UNWRAPPED_WIDTH);
   const width = line.measure();
   return (sheet) => {
-    const scale = Math.min(1, (sheet.size.width - 2 * MARGIN) / width, MARGIN / line.height);
-    line.draw(sheet, (sheet.size.width - width * scale) / 2, (MARGIN - line.height * scale) / 2, scale);
+    const scale = Math.min(1, (sheet.size.width - 2 * MARGIN) / width, HEIGHT / line.height);
+    line.draw(sheet, (sheet.size.width - width * scale) / 2, TOP, scale);
   };
 }

@@ -1,20 +1,20 @@
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
-import type { PdfOptions } from '@/lib/pdf/options';
+import type { ScanPdfOptions } from '@/lib/pdf/options';
 import { charactersBeyondHelvetica } from '@/lib/pdf/text/characters';
 import type { FontSource } from '@/lib/pdf/text/fontSource';
 import { Typesetter } from '@/lib/pdf/text/typesetter';
 
 import { headerText, setHeader } from './header';
 import { describeJpeg } from './jpegHeader';
-import { centreInsideMargins, pageSizeFor } from './pageLayout';
+import { layOutImage } from './pageLayout';
 import { Sheet } from './sheet';
 import { Writer } from './writer';
 
 /** One page for each JPEG, stored as it is. A header that cannot be drawn fails before the first is pulled. */
 export async function buildScanPdf(
   jpegs: AsyncIterable<Uint8Array>,
-  options: PdfOptions,
+  options: ScanPdfOptions,
   fonts: FontSource,
 ): Promise<Uint8Array> {
   const writer = await Writer.start(options.title);
@@ -24,9 +24,10 @@ export async function buildScanPdf(
 
   for await (const bytes of jpegs) {
     const jpeg = await describeJpeg(bytes);
-    const sheet = new Sheet(pageSizeFor(options.pageSize, jpeg));
+    const layout = layOutImage(jpeg, options, header !== '');
+    const sheet = new Sheet(layout.sheet);
     drawHeader?.(sheet);
-    sheet.drawImage(writer.addJpeg(jpeg), centreInsideMargins(sheet.size, jpeg));
+    sheet.drawImage(writer.addJpeg(jpeg), layout.box);
     writer.addPage(sheet);
   }
   if (writer.pageCount === 0) throw new UserError(say('pdf.noPages'));

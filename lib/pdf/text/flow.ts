@@ -1,9 +1,7 @@
 import type { Size } from '@/lib/imaging/geometry';
-import { MARGIN } from '@/lib/pdf/build/pageLayout';
+import { HEADER_MARGIN, MARGIN } from '@/lib/pdf/build/pageLayout';
 import { Sheet } from '@/lib/pdf/build/sheet';
 import type { Writer } from '@/lib/pdf/build/writer';
-
-const GAP_BELOW_HEADER = 8;
 
 /** One column that runs down page after page. */
 export class Flow {
@@ -17,7 +15,7 @@ export class Flow {
     page: Size,
     private readonly drawHeader: ((sheet: Sheet) => void) | null,
   ) {
-    this.y = this.top = MARGIN + (drawHeader ? GAP_BELOW_HEADER : 0);
+    this.y = this.top = drawHeader ? HEADER_MARGIN : MARGIN;
     this.room = { width: page.width - 2 * MARGIN, height: page.height - MARGIN - this.top };
     this.sheet = this.startSheet(page);
   }
