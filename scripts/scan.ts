@@ -2,13 +2,16 @@ import { readFile, stat } from 'node:fs/promises';
 import { parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import type { SkImage } from '@shopify/react-native-skia';
 import { z } from 'zod';
 
+import { cutLongPicture, isLongPicture } from '@/lib/imaging/cut/longPicture';
 import { detectPage } from '@/lib/imaging/detect/detector';
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import { FILTERS } from '@/lib/imaging/edits';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { openPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
+import { readHeader } from '@/lib/imaging/import/photoFile';
 import { renderPage } from '@/lib/imaging/page';
 import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
 import { PAGE_QUALITY, PAGE_SIZES, QUALITIES } from '@/lib/pdf/options';
@@ -70,14 +73,23 @@ async function checkFile(path: string): Promise<void> {
 async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
   const graphics = await loadGraphics();
   const look = { filter: request.filter, brightness: 0, contrast: 0 };
-  for (const path of request.photos) {
-    const { image, focalLength } = await openPhoto(graphics, await readFile(path), path, MAX_PHOTO_EDGE);
-    yield disposing((disposeLater) => {
+  const scanImage = (image: SkImage, focalLength: number | null, isWhole: boolean) =>
+    disposing((disposeLater) => {
       disposeLater(image);
-      const found = request['full-image'] ? null : detectPage(graphics, image);
+      const found = isWhole ? null : detectPage(graphics, image);
       const crop = { corners: found?.corners ?? FULL_FRAME, rotation: 0, focalLength } as const;
       return renderPage(graphics, image, crop, look, PAGE_QUALITY[request.quality]).jpeg;
     });
+
+  for (const path of request.photos) {
+    const bytes = await readFile(path);
+    if (isLongPicture(readHeader(bytes, path))) {
+      for (const piece of await cutLongPicture(graphics, bytes, path))
+        yield scanImage(await piece(), null, true);
+    } else {
+      const { image, focalLength } = await openPhoto(graphics, bytes, path, MAX_PHOTO_EDGE);
+      yield scanImage(image, focalLength, request['full-image']);
+    }
   }
 }
 

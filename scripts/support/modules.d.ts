@@ -9,3 +9,7 @@ declare module 'canvaskit-wasm/bin/full/canvaskit' {
 declare module '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface' {
   export { JsiSkSurface } from '@shopify/react-native-skia/lib/typescript/src/skia/web/JsiSkSurface';
 }
+
+declare module 'pako/lib/inflate.js' {
+  export function inflate(data: Uint8Array): Uint8Array | undefined;
+}

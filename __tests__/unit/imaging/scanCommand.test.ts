@@ -3,6 +3,7 @@ import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { drawScreenshot, linesOfWords, THEMES } from '@/__tests__/support/longPictures';
 import {
   checkStructure,
   opensWith,
@@ -10,6 +11,7 @@ import {
   readPageSizes,
   readText,
 } from '@/__tests__/support/pdfReaders';
+import { readByOcr, shareOfWords } from '@/__tests__/support/readingBack';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -52,6 +54,17 @@ test('every option takes effect', () => {
   // 800 px over the 760 pt below the header.
   expect(readImages(out, { password })).toMatchObject([{ width: 600, height: 800, dpi: 76 }]);
 });
+
+test.each(['light', 'dark'])(
+  'a %s scrolling screenshot is read back from end to end, even on Low',
+  async (theme) => {
+    const [lines, long] = [linesOfWords(170, 4), join(folder, 'long.png')];
+    writeFileSync(long, drawScreenshot(await loadGraphics(), lines, 540, THEMES[theme]).encodeToBytes());
+    expect(scan(long, '--out', out, '--quality', 'low').status).toBe(0);
+    expect(new Set(readImages(out).map(({ width }) => width))).toEqual(new Set([540]));
+    expect(shareOfWords(lines, await readByOcr(out, 100))).toBeGreaterThanOrEqual(0.95);
+  },
+);
 
 test.each([
   ['a damaged photo', [photo, broken], 'broken.jpg'],

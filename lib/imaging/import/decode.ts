@@ -10,7 +10,7 @@ import { shrinkToEdge } from '@/lib/imaging/geometry';
 import { isSrgbJpeg, P3_TO_SRGB } from './colorSpace';
 
 /** Only the header is read here: Skia decodes the pixels again for every draw that misses its cache. */
-function openEncoded({ skia }: Graphics, bytes: Uint8Array): SkImage {
+export function openEncoded({ skia }: Graphics, bytes: Uint8Array): SkImage {
   // On phones Skia reads the whole underlying buffer, whatever the view.
   const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
   const image = disposing((disposeLater) =>
@@ -20,7 +20,12 @@ function openEncoded({ skia }: Graphics, bytes: Uint8Array): SkImage {
   return image;
 }
 
-function drawOnWhite(scope: DrawScope, image: SkImage, maxEdge: number, options?: SurfaceOptions): SkImage {
+export function drawOnWhite(
+  scope: DrawScope,
+  image: SkImage,
+  maxEdge: number,
+  options?: SurfaceOptions,
+): SkImage {
   const { graphics, disposeLater } = scope;
   const { size, shader } = imageLayer(scope, image, shrinkToEdge(sizeOf(image), maxEdge));
   const paint = disposeLater(graphics.skia.Paint());
@@ -32,10 +37,13 @@ function drawOnWhite(scope: DrawScope, image: SkImage, maxEdge: number, options?
   return graphics.render(size, draw, options);
 }
 
+export const fromP3 = (scope: DrawScope, image: SkImage): SkImage =>
+  drawLayer(scope.graphics, shaderLayer(scope, P3_TO_SRGB, [imageLayer(scope, image)]));
+
 /** Display P3 is the one surface on which a phone's Skia obeys a picture's profile, whatever that is. */
 function drawThroughP3(scope: DrawScope, image: SkImage, maxEdge: number): SkImage {
   const inP3 = scope.disposeLater(drawOnWhite(scope, image, maxEdge, { colorSpace: 'display-p3' }));
-  return drawLayer(scope.graphics, shaderLayer(scope, P3_TO_SRGB, [imageLayer(scope, inP3)]));
+  return fromP3(scope, inP3);
 }
 
 /** Upright, opaque pixels in main memory, with a long edge of at most `maxEdge`. The caller disposes them. */

@@ -29,13 +29,17 @@ export interface ImportedPhoto extends OpenedPhoto {
   jpeg: Uint8Array;
 }
 
-async function readPixelsOf(
-  graphics: Graphics,
+/**
+ * Checks a file, has the platform convert or shrink it if need be, and gives it to `decode`, along with the same
+ * without metadata if it is a JPEG within `maxEdge`. Whatever fails gives a UserError that names the file.
+ */
+export async function readPhotoFile<Decoded>(
   bytes: Uint8Array,
   name: string,
   maxEdge: number,
+  decode: (bytes: Uint8Array, jpeg: Uint8Array | null) => Promise<Decoded>,
   platformDecoder?: PlatformDecoder,
-): Promise<Pick<OpenedPhoto, 'image' | 'jpeg'>> {
+): Promise<Decoded> {
   const header = readHeader(bytes, name);
   const segments = header.type === 'jpg' ? splitJpeg(bytes) : undefined;
   if (segments === null || isCutShort(bytes, header)) throw new UserError(say('photo.cutShort', { name }));
@@ -43,10 +47,12 @@ async function readPixelsOf(
   const isLarge = Math.max(header.width, header.height) > maxEdge;
   try {
     if (platformDecoder && (needsPlatform || isLarge)) {
-      return await readPixelsOf(graphics, await platformDecoder(bytes, maxEdge), name, maxEdge);
+      return await readPhotoFile(await platformDecoder(bytes, maxEdge), name, maxEdge, decode);
     }
-    const jpeg = segments && !isLarge ? joinWithoutMetadata(segments, header.orientation) : null;
-    return { image: await decodeWhenAllowed(graphics, jpeg ?? bytes, maxEdge), jpeg };
+    return await decode(
+      bytes,
+      segments && !isLarge ? joinWithoutMetadata(segments, header.orientation) : null,
+    );
   } catch (cause) {
     if (cause instanceof TransientError) throw cause;
     const format = header.type?.toUpperCase() ?? '';
@@ -63,7 +69,11 @@ export async function openPhoto(
   maxEdge: number,
   platformDecoder?: PlatformDecoder,
 ): Promise<OpenedPhoto> {
-  const pixels = await readPixelsOf(graphics, bytes, name, maxEdge, platformDecoder);
+  const decode = async (file: Uint8Array, jpeg: Uint8Array | null) => ({
+    image: await decodeWhenAllowed(graphics, jpeg ?? file, maxEdge),
+    jpeg,
+  });
+  const pixels = await readPhotoFile(bytes, name, maxEdge, decode, platformDecoder);
   return { ...pixels, focalLength: await readFocalLength(bytes) };
 }
 

@@ -6,11 +6,12 @@ import { imageMeta, type ImageMeta } from 'image-meta';
 import { UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 
+import { findPngChunk } from './pngChunks';
+
 const MAX_MEGABYTES = 100;
 const MAX_MEGAPIXELS = 250;
 /** From fisheye to super-telephoto. Phones that do not know write 0. */
 const LENS_RANGE_MM = { min: 8, max: 1200 };
-const PNG_END = 0x49454e44;
 
 const SKIA_FORMATS = ['jpg', 'png', 'webp'];
 const PLATFORM_FORMATS = ['heic', 'avif'];
@@ -51,11 +52,7 @@ export function readHeader(bytes: Uint8Array, name: string): ImageMeta {
 export function isCutShort(bytes: Uint8Array, { type }: ImageMeta): boolean {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (type === 'webp') return 8 + view.getUint32(4, true) > bytes.length;
-  if (type !== 'png') return false;
-  for (let chunk = 8; chunk + 8 <= bytes.length; chunk += 12 + view.getUint32(chunk)) {
-    if (view.getUint32(chunk + 4) === PNG_END) return false;
-  }
-  return true;
+  return type === 'png' && !findPngChunk(bytes, 'IEND');
 }
 
 /** In 35 mm terms. Unreadable metadata is no reason to refuse a picture. */
