@@ -74,6 +74,11 @@ export function fitInside(content: Size, room: Size, maxScale = Infinity): Size 
   return { width: content.width * scale, height: content.height * scale };
 }
 
+export const scaled = ({ width, height }: Size, scale: number): Size => ({
+  width: scale * width,
+  height: scale * height,
+});
+
 export const inWholePixels = ({ width, height }: Size): Size => ({
   width: Math.max(1, Math.round(width)),
   height: Math.max(1, Math.round(height)),

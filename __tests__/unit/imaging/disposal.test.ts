@@ -6,6 +6,7 @@ import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
+import { surveyPage } from '@/lib/imaging/survey/survey';
 import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
@@ -14,7 +15,14 @@ function watchObjects() {
   const { Image, Surface, Shader, ColorFilter, RuntimeEffect } = CanvasKit as any;
   const kinds = [Image, Surface, Shader, ColorFilter];
   const made: { isDeleted(): boolean }[] = [];
-  for (const owner of [CanvasKit, ColorFilter, Image.prototype, Surface.prototype, RuntimeEffect.prototype]) {
+  for (const owner of [
+    CanvasKit,
+    ColorFilter,
+    Shader,
+    Image.prototype,
+    Surface.prototype,
+    RuntimeEffect.prototype,
+  ]) {
     for (const name of Object.keys(owner).filter((key) => /^make/i.test(key))) {
       const make = owner[name];
       owner[name] = function (...args: unknown[]) {
@@ -35,9 +43,10 @@ test('importing, previewing and finishing a page leave no Skia object behind', a
 
   const { image, jpeg } = await importPhoto(graphics, png, 'page.png');
   const flat = flatten(graphics, image, crop, 100);
+  const survey = surveyPage(graphics, image, crop);
   for (const filter of FILTERS) {
     const look = { filter, brightness: 10, contrast: 10 };
-    applyLook(graphics, flat, look).dispose();
+    applyLook(graphics, { image: flat, survey }, look).dispose();
     renderPage(graphics, image, crop, look, PAGE_QUALITY.high);
   }
   reencodeJpeg(graphics, jpeg, 50, 60);

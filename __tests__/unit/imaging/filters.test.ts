@@ -9,7 +9,7 @@ import {
   takePixels,
 } from '@/__tests__/support/pictures';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { FILTERS, type Filter } from '@/lib/imaging/edits';
+import { FILTERS, type Crop, type Filter } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
 import { toneMatrix } from '@/lib/imaging/filters/tone';
 import { flatten } from '@/lib/imaging/flatten/flatten';
@@ -17,6 +17,7 @@ import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { decodeImage } from '@/lib/imaging/import/decode';
 import { renderPage, renderThumbnail } from '@/lib/imaging/page';
 import { PAGE_QUALITY } from '@/lib/pdf/options';
+import { surveyPage } from '@/lib/imaging/survey/survey';
 import { seededRandom } from '@/scripts/scenes/random';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -30,8 +31,12 @@ beforeAll(async () => {
 });
 
 const plain = (filter: Filter) => ({ filter, brightness: 0, contrast: 0 });
+const previewOf = (photo: SkImage, crop: Crop = WHOLE) => ({
+  image: flatten(graphics, photo, crop, 1280),
+  survey: surveyPage(graphics, photo, crop),
+});
 const filtered = (page: SkImage, filter: Filter) =>
-  takePixels(applyLook(graphics, page, plain(filter), page.height()));
+  takePixels(applyLook(graphics, previewOf(page), plain(filter)));
 /** Rows of upright strokes in the top half of the page. */
 const isStroke = (x: number, y: number) =>
   x > 40 && x < 460 && y > 40 && y < 340 && y % 30 < 14 && x % 11 < 3;
@@ -135,7 +140,7 @@ test('Denoise removes specks, keeps hairlines and steepens edges', () => {
 test('the sliders do what their matrix says, after the filter', () => {
   const page = paintPicture(graphics, { width: 10, height: 10 }, () => 90);
   const level = (brightness: number, contrast: number) =>
-    takePixels(applyLook(graphics, page, { filter: 'original', brightness, contrast })).rgba[0];
+    takePixels(applyLook(graphics, previewOf(page), { filter: 'original', brightness, contrast })).rgba[0];
   const [gain, , , , offset] = toneMatrix(30, -40);
   expect(level(30, -40)).toBe(Math.round(90 * gain + 255 * offset));
   expect(level(0, 0)).toBe(90);
@@ -166,11 +171,10 @@ describe('a preview looks like the finished page', () => {
           .jpeg,
       ),
     );
-    const flat = flatten(graphics, scene.image, crop, 1280);
+    const flat = previewOf(scene.image, crop);
     const thumbnail = decodeImage(graphics, renderThumbnail(graphics, flat, plain(filter), 200));
     for (const preview of [applyLook(graphics, flat, plain(filter)), thumbnail]) {
-      // Auto boost's black point is a percentile of thin strokes, which are a little paler in any smaller copy.
-      expect(meanDifference(overview(preview), expected)).toBeLessThan(filter === 'auto' ? 16 : 8);
+      expect(meanDifference(overview(preview), expected)).toBeLessThan(8);
     }
   });
 });

@@ -8,7 +8,7 @@ import type { DraftPage } from '@/lib/features/scan/draft';
 import { flatPreview, thumbnailsOf } from '@/lib/features/scan/previews';
 import { disposeIfImage } from '@/lib/imaging/drawing/disposal';
 import { FILTERS } from '@/lib/imaging/edits';
-import { applyLook } from '@/lib/imaging/filters/applyLook';
+import { applyLook, type Preview } from '@/lib/imaging/filters/applyLook';
 
 const STRIP_EDGE = 200;
 
@@ -32,16 +32,16 @@ function soon<Result>(work: () => Result, show: (result: Result) => void): () =>
 
 /** The page in its filter, before the sliders, and a thumbnail of it in each filter. */
 export function useLookPreview({ id, look: { filter, brightness, contrast } }: DraftPage) {
-  const [flat, setFlat] = useState<SkImage>();
+  const [flat, setFlat] = useState<Preview>();
   const [filtered, setFiltered] = useState<SkImage>();
   const [thumbnails, setThumbnails] = useState<string[]>([]);
   const isShown = filtered !== undefined;
-  useDisposal(flat);
+  useDisposal(flat?.image);
   useDisposal(filtered);
 
   useEffect(() => {
     let wanted = true;
-    flatPreview(id).then((image) => (wanted ? setFlat(image) : image.dispose()), reportError);
+    flatPreview(id).then((preview) => (wanted ? setFlat(preview) : preview.image.dispose()), reportError);
     return () => {
       wanted = false;
     };

@@ -53,7 +53,7 @@ export async function confirmCrop(pageId: string): Promise<void> {
   }
   await changePage(pageId, () => ({ stage: 'confirmed' }));
   // Flattening now, while the photo is in memory, saves decoding it again for Enhance and Pages.
-  (await flatPreview(pageId)).dispose();
+  (await flatPreview(pageId)).image.dispose();
 }
 
 export const markEnhanced = () =>

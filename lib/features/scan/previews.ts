@@ -1,14 +1,16 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import type { SkImage } from '@shopify/react-native-skia';
 import pLimit from 'p-limit';
 
 import { graphics } from '@/lib/device/graphics/graphics';
 import { newId } from '@/lib/device/runtime/ids';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import type { Crop, Look } from '@/lib/imaging/edits';
+import type { Preview } from '@/lib/imaging/filters/applyLook';
 import { flatten } from '@/lib/imaging/flatten/flatten';
 import { decodeImage } from '@/lib/imaging/import/photo';
 import { renderThumbnail } from '@/lib/imaging/page';
+import { surveyPage, type Survey } from '@/lib/imaging/survey/survey';
+import { decodeSurvey, encodeSurvey } from '@/lib/imaging/survey/surveyFile';
 import { checkpoint } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 
@@ -20,33 +22,46 @@ import { withPhoto } from './photoSlot';
 const PREVIEW_EDGE = 1280;
 const PREVIEW_QUALITY = 90;
 
-async function keptPreview(page: DraftPage): Promise<SkImage | null> {
+const surveyPath = (preview: string) => `${preview}.survey`;
+
+// The copies on disk only save time, so failing to read or write them costs nothing else.
+
+/** The survey that the page's previews were drawn from, if it is on disk and of the crop that the page has now. */
+export async function keptSurvey(page: DraftPage): Promise<Survey | undefined> {
   const path = currentPreviewPath(page);
-  return path ? decodeImage(graphics, await readFile(path)) : null;
+  if (!path) return undefined;
+  return readFile(surveyPath(path))
+    .then(decodeSurvey)
+    .catch(() => undefined);
 }
 
-async function keepPreview({ id, crop }: DraftPage, flat: SkImage): Promise<void> {
+async function keptPreview(page: DraftPage): Promise<Preview | null> {
+  const [path, survey] = [currentPreviewPath(page), await keptSurvey(page)];
+  return path && survey ? { image: decodeImage(graphics, await readFile(path)), survey } : null;
+}
+
+async function keepPreview({ id, crop }: DraftPage, { image, survey }: Preview): Promise<void> {
   const draft = currentDraft();
   const path = previewPath(draft, newId());
-  await writeIntoDraft(draft, path, encodeJpeg(flat, PREVIEW_QUALITY));
+  await writeIntoDraft(draft, path, encodeJpeg(image, PREVIEW_QUALITY));
+  await writeIntoDraft(draft, surveyPath(path), encodeSurvey(survey));
   await changePage(id, () => ({ preview: { path, crop: JSON.stringify(crop) } }));
 }
 
-/** The page flattened at screen size with no filter, which the caller disposes. */
-export async function flatPreview(pageId: string): Promise<SkImage> {
+/** The caller disposes its image. */
+export async function flatPreview(pageId: string): Promise<Preview> {
   const page = draftPage(pageId);
-  // The copy on disk only saves time, so failing to read or write it costs nothing else.
   const kept = await keptPreview(page).catch(() => null);
   if (kept) return kept;
-  const flat = await withPhoto(photoPath(currentDraft(), pageId), (photo) =>
-    flatten(graphics, photo, page.crop, PREVIEW_EDGE),
-  );
-  await keepPreview(page, flat).catch(() => {});
-  return flat;
+  const path = photoPath(currentDraft(), pageId);
+  const survey = await withPhoto(path, (photo) => surveyPage(graphics, photo, page.crop));
+  const image = await withPhoto(path, (photo) => flatten(graphics, photo, page.crop, PREVIEW_EDGE));
+  await keepPreview(page, { image, survey }).catch(() => {});
+  return { image, survey };
 }
 
 /** A small picture of a flattened page in each look, as data URIs. */
-export function thumbnailsOf(flat: SkImage, edge: number, looks: Look[]): string[] {
+export function thumbnailsOf(flat: Preview, edge: number, looks: Look[]): string[] {
   return looks.map(
     (look) => `data:image/jpeg;base64,${toBase64(renderThumbnail(graphics, flat, look, edge))}`,
   );
@@ -70,7 +85,7 @@ export function drawThumbnail(pageId: string, signal: AbortSignal): Promise<stri
     const flat = await flatPreview(pageId);
     const [uri] = await graphics
       .whileAllowed(() => thumbnailsOf(flat, GRID_EDGE, [look]))
-      .finally(() => flat.dispose());
+      .finally(() => flat.image.dispose());
     gridThumbnails.set(crop, { look, uri });
     return uri;
   });

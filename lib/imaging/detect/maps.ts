@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { inDrawScope, shrunk } from '@/lib/imaging/drawing/layer';
+import { drawToImage, imageLayer, inDrawScope, shrunk } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { scaleToEdge, type Size } from '@/lib/imaging/geometry';
 import { LUMA } from '@/lib/imaging/luma';
@@ -90,7 +90,9 @@ export function readMaps(graphics: Graphics, photo: SkImage): Maps {
   const panels = (shaders: string[], uniforms: number[]) => shaders.map((shader) => ({ shader, uniforms }));
   return inDrawScope(graphics, (scope) => {
     const isLarge = Math.max(photo.width(), photo.height()) > LARGEST_SAMPLED;
-    const source = isLarge ? shrunk(scope, photo, 4 * MAP_EDGE) : photo;
+    const source = isLarge
+      ? drawToImage(scope, imageLayer(scope, photo, scaleToEdge(sizeOf(photo), 4 * MAP_EDGE)))
+      : photo;
     const scale = [source.width() / size.width, source.height() / size.height];
     const first = renderPanels(scope, source, size, panels([RANGE, COLOR], scale));
     const second = panels([GRADIENT, INK, COPY_COLOR], [size.width, size.height]);

@@ -1,10 +1,10 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
-import { shrinkToEdge, type Size } from '@/lib/imaging/geometry';
+import { scaled, shrinkToEdge, type Size } from '@/lib/imaging/geometry';
 
 import { disposing, type DisposeLater } from './disposal';
 import type { Graphics } from './graphics';
-import { sizeOf } from './pixels';
+import { imageFromPixels, sizeOf, type Pixels } from './pixels';
 import { BlendMode, FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 /** Up to this much shrinking, bilinear sampling still reads every pixel, and a GPU would use no mipmap. */
@@ -38,13 +38,14 @@ export function warpedLayer(
   size: Size,
   matrix: number[],
   shrinking: number,
+  beyond: keyof typeof TileMode = 'Clamp',
 ): Layer {
   const mipmaps = shrinking > MOST_SHRINKING_WITHOUT_MIPMAPS ? MipmapMode.Linear : MipmapMode.None;
   const placement = disposeLater(graphics.skia.Matrix(matrix));
   return {
     size,
     shader: disposeLater(
-      image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmaps, placement),
+      image.makeShaderOptions(TileMode[beyond], TileMode[beyond], FilterMode.Linear, mipmaps, placement),
     ),
   };
 }
@@ -54,6 +55,18 @@ export function imageLayer(scope: DrawScope, image: SkImage, size = sizeOf(image
   const [across, down] = [size.width / image.width(), size.height / image.height()];
   return warpedLayer(scope, image, size, [across, 0, 0, 0, down, 0, 0, 0, 1], 1 / Math.min(across, down));
 }
+
+/** The mean of each four pixels, which one bilinear sample gives. */
+export const halvedLayer = (scope: DrawScope, image: SkImage) =>
+  warpedLayer(scope, image, scaled(sizeOf(image), 0.5), [0.5, 0, 0, 0, 0.5, 0, 0, 0, 1], 1);
+
+/** The image, moved by whole pixels. */
+export const shiftedLayer = (scope: DrawScope, image: SkImage, x: number, y: number) =>
+  warpedLayer(scope, image, sizeOf(image), [1, 0, x, 0, 1, y, 0, 0, 1], 1);
+
+/** The pixels, stretched to `size`. */
+export const pixelsLayer = (scope: DrawScope, pixels: Pixels, size?: Size) =>
+  imageLayer(scope, scope.disposeLater(imageFromPixels(scope.graphics, pixels)), size);
 
 /** An SkSL shader over layers of one size. Their colour matrices are not applied. */
 export function shaderLayer(
@@ -66,6 +79,25 @@ export function shaderLayer(
   const shader = scope.graphics.effect(source).makeShaderWithChildren(uniforms, children);
   return { size: inputs[0].size, shader: scope.disposeLater(shader) };
 }
+
+/** `top`, a layer or a colour, blended onto `base`. On the CPU this costs about half of the same sum in SkSL. */
+export function blendedLayer(
+  { graphics: { skia }, disposeLater }: DrawScope,
+  base: Layer,
+  mode: keyof typeof BlendMode,
+  top: Layer | number[],
+): Layer {
+  const source = Array.isArray(top)
+    ? disposeLater(skia.Shader.MakeColor(Float32Array.from(top)))
+    : top.shader;
+  return {
+    size: base.size,
+    shader: disposeLater(skia.Shader.MakeBlend(BlendMode[mode], base.shader, source)),
+  };
+}
+
+export const negativeOf = (scope: DrawScope, layer: Layer) =>
+  blendedLayer(scope, layer, 'Difference', [1, 1, 1, 1]);
 
 /** The caller disposes the result. At a smaller `size` it is a sparse sample, not an average. */
 export function drawLayer(graphics: Graphics, layer: Layer, size = layer.size): SkImage {
@@ -90,9 +122,4 @@ export function drawLayer(graphics: Graphics, layer: Layer, size = layer.size): 
 /** The layer drawn into an image that lasts as long as the scope. */
 export function drawToImage({ graphics, disposeLater }: DrawScope, layer: Layer, size = layer.size): SkImage {
   return disposeLater(drawLayer(graphics, layer, size));
-}
-
-/** A smaller copy, averaged so that fine patterns leave no moiré. Never larger than it was. */
-export function shrunk(scope: DrawScope, image: SkImage, maxEdge: number): SkImage {
-  return drawToImage(scope, imageLayer(scope, image, shrinkToEdge(sizeOf(image), maxEdge)));
 }

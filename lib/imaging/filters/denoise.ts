@@ -5,10 +5,10 @@ import {
   type Layer,
   type DrawScope,
 } from '@/lib/imaging/drawing/layer';
-import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
+import { shrinkToEdge } from '@/lib/imaging/geometry';
 
-/** In pixels of an A4 page at 300 dpi: it takes out specks up to 2 px wide, and 8 pt print has strokes of 3. */
-const REACH = 2;
+/** A4 at 175 dpi. A speck of 2 px at 300 dpi is one pixel there, and the strokes of 8 pt print are two. */
+const WORKING_EDGE = 2048;
 const SHARPENING = 0.8;
 
 // The median of a pixel and four around it in a cross, which spares the hairlines of rules and serifs.
@@ -36,15 +36,13 @@ half4 main(float2 at) {
 
 /** A median filter, then sharpening. A preview of a page that will be `fullEdge` long reaches less far. */
 export function denoise(scope: DrawScope, page: Layer, fullEdge: number): Layer {
-  const { width, height } = page.size;
-  const fullReach = Math.max(1, (REACH * fullEdge) / MAX_PAGE_EDGE);
-  const reach = (fullReach * Math.max(width, height)) / fullEdge;
-  const cleaned = drawToImage(scope, shaderLayer(scope, MEDIAN, [page], [reach]));
+  const size = shrinkToEdge(page.size, WORKING_EDGE);
+  const reach = Math.max(size.width, size.height) / Math.min(fullEdge, WORKING_EDGE);
+  const noisy = imageLayer(scope, drawToImage(scope, page, size));
+  const cleaned = drawToImage(scope, shaderLayer(scope, MEDIAN, [noisy], [reach]));
   const blur = 1 + 1.5 * reach;
-  const small = { width: Math.ceil(width / blur), height: Math.ceil(height / blur) };
-  const blurred = drawToImage(scope, imageLayer(scope, cleaned, small));
-  return shaderLayer(scope, UNSHARP_MASK, [
-    imageLayer(scope, cleaned),
-    imageLayer(scope, blurred, page.size),
-  ]);
+  const small = { width: Math.ceil(size.width / blur), height: Math.ceil(size.height / blur) };
+  const blurred = drawToImage(scope, imageLayer(scope, cleaned), small);
+  const inputs = [imageLayer(scope, cleaned), imageLayer(scope, blurred, size)];
+  return imageLayer(scope, drawToImage(scope, shaderLayer(scope, UNSHARP_MASK, inputs)), page.size);
 }

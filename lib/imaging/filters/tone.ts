@@ -4,7 +4,7 @@ const MOST_BRIGHTNESS = 0.4;
 const MOST_CONTRAST = 2.5;
 
 /** The 4×5 colour matrix for `gain × channel + offset`, with levels from 0 to 1. */
-export function levelsMatrix(gain: number, offset: number): number[] {
+function levelsMatrix(gain: number, offset: number): number[] {
   'worklet';
   return [gain, 0, 0, 0, offset, 0, gain, 0, 0, offset, 0, 0, gain, 0, offset, 0, 0, 0, 1, 0];
 }
@@ -14,4 +14,10 @@ export function toneMatrix(brightness: number, contrast: number): number[] {
   'worklet';
   const gain = MOST_CONTRAST ** (contrast / 100);
   return levelsMatrix(gain, (1 - gain) / 2 + (MOST_BRIGHTNESS * brightness) / 100);
+}
+
+/** The 4×5 colour matrix that turns white into the colour `ground`, and black into the level `ink`. */
+export function groundMatrix(ground: number[], ink: number): number[] {
+  const [red, green, blue] = ground.map((level) => level - ink);
+  return [red, 0, 0, 0, ink, 0, green, 0, 0, ink, 0, 0, blue, 0, ink, 0, 0, 0, 1, 0];
 }

@@ -1,15 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import {
-  drawLayer,
-  inDrawScope,
-  shrunk,
-  warpedLayer,
-  type Layer,
-  type DrawScope,
-} from '@/lib/imaging/drawing/layer';
+import { drawLayer, inDrawScope, warpedLayer, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
+import { shrunk } from '@/lib/imaging/drawing/shrink';
 import type { Crop } from '@/lib/imaging/edits';
 import { distance, inWholePixels, type Size } from '@/lib/imaging/geometry';
 

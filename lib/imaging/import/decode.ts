@@ -3,9 +3,8 @@ import type { SkCanvas, SkImage, SurfaceOptions } from '@shopify/react-native-sk
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { drawLayer, imageLayer, inDrawScope, shaderLayer, type DrawScope } from '@/lib/imaging/drawing/layer';
-import { sizeOf } from '@/lib/imaging/drawing/pixels';
+import { shrunkLayer } from '@/lib/imaging/drawing/shrink';
 import { AlphaType, ColorType } from '@/lib/imaging/drawing/skiaEnums';
-import { shrinkToEdge } from '@/lib/imaging/geometry';
 
 import { isSrgbJpeg, P3_TO_SRGB } from './colorSpace';
 
@@ -27,7 +26,7 @@ export function drawOnWhite(
   options?: SurfaceOptions,
 ): SkImage {
   const { graphics, disposeLater } = scope;
-  const { size, shader } = imageLayer(scope, image, shrinkToEdge(sizeOf(image), maxEdge));
+  const { size, shader } = shrunkLayer(scope, image, maxEdge);
   const paint = disposeLater(graphics.skia.Paint());
   paint.setShader(shader);
   const draw = (canvas: SkCanvas) => {

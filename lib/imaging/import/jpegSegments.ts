@@ -1,3 +1,5 @@
+import { joinBytes } from '@/lib/bytes';
+
 const MARKER = 0xff;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
@@ -67,12 +69,5 @@ function exifWithOnly(orientation: number): Uint8Array {
 export function joinWithoutMetadata(segments: Uint8Array[], orientation = UPRIGHT): Uint8Array {
   const kept = segments.filter(shapesPixels);
   if (orientation !== UPRIGHT) kept.splice(kept[0][1] === JFIF ? 1 : 0, 0, exifWithOnly(orientation));
-  const parts = [Uint8Array.of(MARKER, 0xd8), ...kept, Uint8Array.of(MARKER, END_OF_IMAGE)];
-  const jpeg = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    jpeg.set(part, at);
-    at += part.length;
-  }
-  return jpeg;
+  return joinBytes([Uint8Array.of(MARKER, 0xd8), ...kept, Uint8Array.of(MARKER, END_OF_IMAGE)]);
 }

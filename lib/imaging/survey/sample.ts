@@ -1,10 +1,5 @@
-import { drawToImage, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
-import { readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
-import { scaleToEdge } from '@/lib/imaging/geometry';
+import type { Pixels } from '@/lib/imaging/drawing/pixels';
 import { LUMA } from '@/lib/imaging/luma';
-
-/** About 18,000 samples: enough for a 1st percentile, and few enough to loop over without a JIT. */
-const SAMPLE_EDGE = 160;
 
 export interface Sample extends Pixels {
   luma: Uint8Array;
@@ -20,10 +15,11 @@ export function withLuma(pixels: Pixels): Sample {
   return { ...pixels, luma };
 }
 
-/** Pixels picked on a grid. Averaging would turn thin black strokes grey. */
-export function samplePage(scope: DrawScope, page: Layer): Sample {
-  return withLuma(readPixels(drawToImage(scope, page, scaleToEdge(page.size, SAMPLE_EDGE))));
-}
+export const colorAt = ({ rgba }: Pixels, cell: number) => [
+  rgba[4 * cell],
+  rgba[4 * cell + 1],
+  rgba[4 * cell + 2],
+];
 
 /** The level that this share of the values does not exceed. */
 export function percentile(values: Uint8Array, share: number): number {

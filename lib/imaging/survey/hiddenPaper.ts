@@ -1,10 +1,7 @@
 import type { Pixels } from '@/lib/imaging/drawing/pixels';
 
-import { floodPaper } from './floodPaper';
-import { colorBetween, type Sample } from './levels';
-
-/** Filters turn the last tenth of the range white. Brighter paper under a picture saves its pale tones. */
-const HEADROOM = 1.06;
+import { eachLine, regionsOf } from './grid';
+import { colorBetween, type Sample } from './sample';
 
 /** For each hidden cell, the colours of the nearest bare cell in four directions, weighted, and the weight. */
 function gatherBarePaper({ width, height, rgba }: Pixels, bare: Uint8Array): Float32Array {
@@ -21,22 +18,17 @@ function gatherBarePaper({ width, height, rgba }: Pixels, bare: Uint8Array): Flo
       }
     }
   }
-  for (let y = 0; y < height; y++) {
-    sweep(y * width, 1, width);
-    sweep((y + 1) * width - 1, -1, width);
-  }
-  for (let x = 0; x < width; x++) {
-    sweep(x, width, height);
-    sweep((height - 1) * width + x, -width, height);
-  }
+  eachLine({ width, height }, sweep);
   return sums;
 }
 
-/** The paper's likely colour where a picture or a block of colour hides it, and transparent where it shows. */
-export function hiddenPaper(cells: Sample): Pixels {
+/**
+ * The paper's likely colour where a picture or a block of colour hides it, and transparent where it shows.
+ * Under the desk it is black, beside which anything is white.
+ */
+export function hiddenPaper(cells: Sample, bare: Uint8Array, desk: Uint8Array): Pixels {
   const { width, height, rgba } = cells;
   const usual = colorBetween(cells, 0.6, 0.95);
-  const bare = floodPaper(cells, usual);
   const sums = gatherBarePaper(cells, bare);
   const patch = new Uint8Array(rgba);
   for (let cell = 0; cell < bare.length; cell++) patch[4 * cell + 3] = 0;
@@ -45,7 +37,7 @@ export function hiddenPaper(cells: Sample): Pixels {
     const weight = sums[4 * cell + 3];
     for (let channel = 0; channel < 3; channel++) {
       const level = weight ? sums[4 * cell + channel] / weight : 255 * usual[channel];
-      patch[4 * cell + channel] = Math.min(255, HEADROOM * level);
+      patch[4 * cell + channel] = desk[cell] ? 0 : level;
     }
     // The block's edge may lie in a neighbour, so those are covered too, each in its own colour.
     const x = cell % width;
@@ -55,4 +47,23 @@ export function hiddenPaper(cells: Sample): Pixels {
     }
   }
   return { width, height, rgba: patch };
+}
+
+/** Bold print hides a few cells too, but has fewer than this that are hidden on every side. */
+const LEAST_BLOCK = 8;
+
+/** White where there is a picture or a block of colour, and black elsewhere. */
+export function blocksOf(cells: Sample, bare: Uint8Array): Pixels {
+  const { width, height } = cells;
+  const rgba = new Uint8Array(4 * bare.length);
+  const isInner = (cell: number) =>
+    !(bare[cell - 1] | bare[cell + 1] | bare[cell - width] | bare[cell + width]);
+  for (const region of regionsOf(
+    cells,
+    bare.map((shows) => 1 - shows),
+  )) {
+    if (region.filter(isInner).length < LEAST_BLOCK) continue;
+    for (const cell of region) rgba.fill(255, 4 * cell, 4 * cell + 4);
+  }
+  return { width, height, rgba };
 }

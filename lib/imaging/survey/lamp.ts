@@ -1,0 +1,48 @@
+import type { Cells } from './maps';
+import { percentile } from './sample';
+
+/** A channel that gets less of the light than this, beside the strongest, holds more noise than colour. */
+const WEAKEST_CHANNEL = 0.45;
+const MOST_GREYING = 0.8;
+const DARKER_THAN_PAPER = 0.65;
+/** Added to the square of each tint, so that a nearly white lamp explains nothing and blue ink stays blue. */
+const SLIGHT_TINT = 0.02;
+const MOST_CAST = 0.4;
+
+/** What a tinted lamp has done to the page, beyond what dividing by the paper's colour undoes. */
+export interface Lamp {
+  /** How far the page must move towards grey, from 0 to 1, for every channel to show the ink. */
+  greying: number;
+  /** The share of the lamp's tint that black ink still has after that. */
+  cast: number;
+}
+
+function greyingFor({ ground: { rgba } }: Cells, bare: Uint8Array): number {
+  const balance = new Uint8Array(bare.length).fill(255);
+  for (let cell = 0, at = 0; cell < bare.length; cell++, at += 4) {
+    if (!bare[cell]) continue;
+    const weakest = Math.min(rgba[at], rgba[at + 1], rgba[at + 2]);
+    balance[cell] = (255 * (weakest + 8)) / (Math.max(rgba[at], rgba[at + 1], rgba[at + 2]) + 8);
+  }
+  return MOST_GREYING * Math.max(0, 1 - percentile(balance, 0.05) / 255 / WEAKEST_CHANNEL);
+}
+
+export function measureLamp(cells: Cells, bare: Uint8Array): Lamp {
+  const { sample, ground } = cells;
+  const greying = greyingFor(cells, bare);
+  let [together, tints] = [0, SLIGHT_TINT];
+  for (let cell = 0; cell < bare.length; cell++) {
+    const inkLuma = sample.luma[cell] + 1;
+    const paperLuma = ground.luma[cell] + 1;
+    if (!bare[cell] || inkLuma > DARKER_THAN_PAPER * paperLuma) continue;
+    tints += SLIGHT_TINT;
+    for (let at = 4 * cell; at < 4 * cell + 3; at++) {
+      const ink = (1 - greying) * (sample.rgba[at] + 1) + greying * inkLuma;
+      const paper = (1 - greying) * (ground.rgba[at] + 1) + greying * paperLuma;
+      const tint = paper / paperLuma - 1;
+      together += tint * (ink / paper - inkLuma / paperLuma);
+      tints += tint * tint;
+    }
+  }
+  return { greying, cast: Math.min(MOST_CAST, Math.max(-MOST_CAST, together / tints)) };
+}

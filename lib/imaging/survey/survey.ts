@@ -1,0 +1,84 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { Graphics } from '@/lib/imaging/drawing/graphics';
+import { inDrawScope, negativeOf, warpedLayer } from '@/lib/imaging/drawing/layer';
+import { sizeOf, type Pixels } from '@/lib/imaging/drawing/pixels';
+import type { Crop } from '@/lib/imaging/edits';
+import { flattenedSize } from '@/lib/imaging/flatten/flatten';
+import { photoToPage } from '@/lib/imaging/flatten/perspective';
+
+import { findBarePaper } from './barePaper';
+import { blocksOf } from './hiddenPaper';
+import { measureInk } from './ink';
+import { measureLamp, type Lamp } from './lamp';
+import { hasLightWriting } from './lightWriting';
+import { mapPage, overviewOf, sampleOutside, samplePage } from './maps';
+import { isPicture } from './picture';
+import { colorBetween, percentile } from './sample';
+import { yellowStock } from './stock';
+import { whitePointsOf } from './whitePoints';
+
+/** A light design on anything brighter than this is a cover, and not chalk. */
+const BRIGHTEST_BOARD = 150;
+
+/** All that the filters need to know about one crop of one photo, at whatever size they draw it. */
+export interface Survey extends Lamp {
+  /** The long edge of the page at full size. */
+  fullEdge: number;
+  isPicture: boolean;
+  /** The 1st and 99th percentile of the brightness as it was photographed, from 0 to 1. */
+  range: number[];
+  /** The colour of a board that is darker than its writing, or null. The levels below are then its negative's. */
+  board: number[] | null;
+  /** The paper's own colour, where no lamp could have given it, or null. */
+  stock: number[] | null;
+  /** The level of the ink as a share of the paper's. */
+  black: number;
+  maps: {
+    /** The colour that turns white. */
+    white: Pixels;
+    /** The darkest stroke nearby in red, and the mean nearby in green, as shares of the paper. */
+    ink: Pixels;
+    /** Opaque where a picture or a block of colour hides the paper. */
+    blocks: Pixels;
+  };
+}
+
+export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Survey {
+  const size = flattenedSize(sizeOf(photo), crop);
+  const fullEdge = Math.max(size.width, size.height);
+  const warp = photoToPage(sizeOf(photo), crop, size);
+  return inDrawScope(graphics, (scope) => {
+    const flat = warpedLayer(scope, photo, size, warp, 1);
+    const sample = samplePage(scope, flat);
+    const isLightOnDark = hasLightWriting(sample);
+    const isBoard = isLightOnDark && percentile(sample.luma, 0.5) < BRIGHTEST_BOARD;
+    const page = isBoard ? negativeOf(scope, flat) : flat;
+    const overview = overviewOf(scope, page);
+    const samples = {
+      sample: isBoard ? samplePage(scope, page) : sample,
+      outside: sampleOutside(scope, warpedLayer(scope, photo, size, warp, 1, 'Decal')),
+    };
+    function read(strokes: 'sharp' | 'faint') {
+      const { cells, ground } = mapPage(scope, overview, samples, strokes);
+      const bare = findBarePaper(cells);
+      return { cells, ground, bare, ink: measureInk(cells, bare, fullEdge) };
+    }
+    const sharp = read('sharp');
+    const { cells, ground, bare, ink } = sharp.ink.isFaint ? read('faint') : sharp;
+    return {
+      ...measureLamp(cells, bare),
+      fullEdge,
+      isPicture: (isLightOnDark && !isBoard) || isPicture(sharp.cells, sharp.bare),
+      range: [0.01, 0.99].map((share) => percentile(sample.luma, share) / 255),
+      board: isBoard ? colorBetween(sample, 0.25, 0.6) : null,
+      stock: isBoard ? null : yellowStock(cells.ground),
+      black: ink.black,
+      maps: {
+        white: whitePointsOf(scope, ground, cells, bare, ink.white),
+        ink: ink.local,
+        blocks: blocksOf(cells.ground, bare),
+      },
+    };
+  });
+}
