@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { drawToImage, imageLayer, inDrawScope, shrunk } from '@/lib/imaging/drawing/layer';
+import { drawToImage, imageLayer, inDrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { scaleToEdge, type Size } from '@/lib/imaging/geometry';
 import { LUMA } from '@/lib/imaging/luma';

@@ -13,6 +13,8 @@ import { pageCorners, photoToPage, trueAspect } from './perspective';
 export const MAX_PAGE_EDGE = 3508;
 /** Previews shrink further, and are averaged down first: on the CPU, Skia uses no mipmaps under perspective. */
 const MOST_SHRINKING_IN_ONE_STEP = 2.5;
+/** The warp averages nothing, so little shrinking is left to it. */
+const LAST_STEP = 1.2;
 
 /** The longer of the page's two widths in the photo, and the longer of its two heights. */
 function extentInPhoto(photo: Size, crop: Crop): Size {
@@ -38,11 +40,7 @@ export function flatLayer(scope: DrawScope, photo: SkImage, crop: Crop, maxEdge?
   const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
   if (shrinking < MOST_SHRINKING_IN_ONE_STEP)
     return warpedLayer(scope, photo, size, photoToPage(photoSize, crop, size), shrinking);
-  const smaller = shrunk(
-    scope,
-    photo,
-    (Math.max(photoSize.width, photoSize.height) * Math.SQRT2) / shrinking,
-  );
+  const smaller = shrunk(scope, photo, (Math.max(photoSize.width, photoSize.height) * LAST_STEP) / shrinking);
   return warpedLayer(scope, smaller, size, photoToPage(sizeOf(smaller), crop, size), 1);
 }
 
