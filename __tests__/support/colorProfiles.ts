@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { crc32, deflateSync } from 'node:zlib';
 
 import { joinWithoutMetadata, splitJpeg } from '@/lib/imaging/import/jpegSegments';
 
@@ -41,4 +42,11 @@ export function withProfile(jpeg, primaries) {
   const segment = Buffer.concat([Buffer.of(0xff, 0xe2), words(body.length + 2).subarray(2), body]);
   const [first, ...others] = splitJpeg(jpeg).filter((each) => each[1] !== 0xe2);
   return joinWithoutMetadata([first, new Uint8Array(segment), ...others]);
+}
+
+/** The same for a PNG. */
+export function pngWithProfile(png, primaries) {
+  const body = Buffer.concat([text('iCCPICC\0\0'), deflateSync(profileOf(primaries))]);
+  const [header, pixels] = [png.subarray(0, 33), png.subarray(Buffer.from(png).indexOf('IDAT') - 4)];
+  return new Uint8Array(Buffer.concat([header, words(body.length - 4), body, words(crc32(body)), pixels]));
 }

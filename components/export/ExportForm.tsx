@@ -21,6 +21,7 @@ import { DOCUMENT_FORMATS, type Document } from '@/lib/storage/records';
 import { ACCENTS } from '@/lib/theme/colors';
 
 import { PAGE_SIZE_CHOICES, QUALITY_CHOICES } from './choices';
+import { FillPageField } from './FillPageField';
 import { PlaceFields } from './PlaceFields';
 
 const FORMAT_CHOICES = DOCUMENT_FORMATS.map((value) => ({ value, label: say(`export.format.${value}`) }));
@@ -106,6 +107,7 @@ export function ExportForm({ subtitle, initial, keeper, hasImages, passwordCavea
               value={pageSize}
               onChange={(value) => setValue('pageSize', value)}
             />
+            {hasImages && <FillPageField control={control} />}
             <FormText
               control={control}
               name="header"

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { ask } from '@/components/ui/overlays/ask';
 import type { DraftName } from '@/lib/features/scan/draftFolder';
 import { closeDraft, currentDraft, discardDraft } from '@/lib/features/scan/draftStore';
-import { removePage } from '@/lib/features/scan/editing';
+import { removePhoto } from '@/lib/features/scan/editing';
 import { say } from '@/lib/i18n';
 
 const HOME_TABS = { scan: '/', card: '/wallet', text: '/tools' } as const;
@@ -27,7 +27,7 @@ export async function offerToDiscardPhoto(pageId: string): Promise<boolean> {
     answers: [{ value: 'discard', label: say('scan.dropPhoto'), kind: 'danger' }, KEEP],
   });
   if (answer === 'keep') await keepForLater();
-  if (answer === 'discard') await removePage(pageId);
+  if (answer === 'discard') await removePhoto(pageId);
   return answer === 'discard';
 }
 

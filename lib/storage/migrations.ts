@@ -139,6 +139,10 @@ const MIGRATIONS = [
 
   CREATE TABLE typedExport (id TEXT PRIMARY KEY, fields TEXT NOT NULL);
   `,
+  `
+  ALTER TABLE settings ADD COLUMN fillPage INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE document ADD COLUMN fillPage INTEGER NOT NULL DEFAULT 0;
+  `,
 ];
 
 export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Promise<void> {

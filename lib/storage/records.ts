@@ -33,6 +33,7 @@ export interface Document {
   sizeBytes: number;
   pageCount: number;
   pageSize: PageSize;
+  fillPage: boolean;
   headerText: string | null;
   isProtected: boolean;
   quality: Quality;
@@ -113,4 +114,6 @@ export interface Settings {
   autoBoost: boolean;
   torchDefault: boolean;
   liveOutline: boolean;
+  /** As the switch on Export was last left. */
+  fillPage: boolean;
 }

@@ -26,7 +26,7 @@ export type Repository = ReturnType<typeof createRepository>;
 export function createRepository(sql: SqlConnection) {
   const documents = openTable<Document>(sql, 'document', {
     order: 'createdAt DESC',
-    booleans: ['isProtected'],
+    booleans: ['isProtected', 'fillPage'],
   });
   const column = async (source: string, ...params: SqlValue[]) =>
     (await sql.getAllAsync<{ value: string }>(source, params)).map((row) => row.value);
@@ -43,7 +43,7 @@ export function createRepository(sql: SqlConnection) {
     shares: openTable<ShareRecord>(sql, 'shareRecord', { order: 'sharedAt DESC' }),
     settings: openTable<Settings & { id: string }>(sql, 'settings', {
       order: 'id',
-      booleans: ['autoBoost', 'torchDefault', 'liveOutline'],
+      booleans: ['autoBoost', 'torchDefault', 'liveOutline', 'fillPage'],
     }),
 
     /** The newest `limit` matches. */

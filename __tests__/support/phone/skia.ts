@@ -18,6 +18,7 @@ function ignoreProfiles() {
   const [JsiSkImage, JsiSkPaint] = [fromWeb('JsiSkImage'), fromWeb('JsiSkPaint')];
   const { makeShaderOptions } = JsiSkImage.prototype;
   JsiSkImage.prototype.makeShaderOptions = function (...args) {
+    requireTexture(this.width(), this.height());
     const managed = makeShaderOptions.apply(this, args);
     const { SRGB, Equals } = CanvasKit.ColorSpace;
     const colorSpace = this.ref.getColorSpace();
@@ -36,7 +37,27 @@ function ignoreProfiles() {
   };
 }
 
+/** A phone's `readPixels` names no colour space, so it gives an image's numbers as they are. */
+function readStoredNumbers() {
+  const { prototype } = fromWeb('JsiSkImage');
+  const { readPixels } = prototype;
+  prototype.readPixels = function (x, y, layout) {
+    const colorSpace = this.ref.getColorSpace();
+    const { ColorSpace, ColorType, AlphaType } = CanvasKit;
+    if (!colorSpace || ColorSpace.Equals(colorSpace, ColorSpace.SRGB))
+      return readPixels.call(this, x, y, layout);
+    const types = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+    return this.ref.readPixels(x, y, { ...layout, ...types, colorSpace });
+  };
+}
+
+/** The least that a phone's GPU takes. It would draw nothing, where this throws. */
+function requireTexture(width: number, height: number) {
+  if (Math.max(width, height) > 4096) throw new Error(`No texture can be ${width} × ${height}`);
+}
+
 function makeOffscreen(width: number, height: number, options?: { colorSpace: string }) {
+  requireTexture(width, height);
   phone.onDraw({ width, height });
   const { ColorSpace, ColorType, AlphaType } = CanvasKit;
   const isP3 = options?.colorSpace === 'display-p3';
@@ -74,6 +95,7 @@ export function nativeSkia() {
   Data.fromBytes = (bytes: Uint8Array) => fromBytes(new Uint8Array(bytes.buffer));
   Surface.MakeOffscreen = makeOffscreen;
   ignoreProfiles();
+  readStoredNumbers();
   // The views draw nothing here, but the pictures meant for them are really recorded.
   globalThis.SkiaViewApi = { setJsiProperty: (_view, _name, picture) => picture && phone.picturesDrawn++ };
   return skia;

@@ -46,7 +46,9 @@ test('the protected PDF, the images, the card and the note open', async () => {
   expect(readPageSizes(await (await documentAsPdf(await find('photo'), {})).read())).toHaveLength(1);
   const [card] = await listCards();
   expect(card).toMatchObject({ name: 'Driving', type: 'licence' });
-  expect(readPageSizes(await pdfOfImages(card.name, cardSides(card), 'A4', {}).read())).toHaveLength(2);
+  expect(
+    readPageSizes(await pdfOfImages(card.name, cardSides(card), { pageSize: 'A4' }, {}).read()),
+  ).toHaveLength(2);
   expect(await listNotes(9)).toMatchObject([{ title: 'Shopping', body: 'Tea\nRice' }]);
 });
 

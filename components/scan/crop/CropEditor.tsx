@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/content/EmptyState';
 import { Label } from '@/components/ui/content/Label';
 import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
+import { isPiece } from '@/lib/features/scan/pageIds';
 import { say } from '@/lib/i18n';
 import type { Size } from '@/lib/imaging/geometry';
 import { GUTTER, SPACE } from '@/lib/theme/metrics';
@@ -22,8 +23,9 @@ interface CropEditorProps {
   onEdit: EditCrop;
 }
 
-function advice({ detection, stage }: DraftPage, hasLooked: boolean) {
+function advice({ id, detection, stage }: DraftPage, hasLooked: boolean) {
   if (!hasLooked) return 'crop.looking';
+  if (isPiece(id) && stage === 'fresh') return 'crop.piece';
   if (detection?.sure || stage === 'confirmed') return 'crop.sure';
   return detection ? 'crop.unsure' : 'crop.notFound';
 }

@@ -46,6 +46,7 @@ export async function addPdf(file: PickedFile, folderId: string | null, job: Job
         thumbnailPath,
         pageCount,
         pageSize: 'Fit',
+        fillPage: false,
         headerText: null,
         isProtected,
         quality: 'high',

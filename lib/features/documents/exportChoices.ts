@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { clipName, documentNameRule, NAME_LIMITS } from '@/lib/features/names';
 import { useStoredSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
-import { PAGE_SIZES, QUALITIES, type PdfOptions } from '@/lib/pdf/options';
+import { PAGE_SIZES, QUALITIES, type ScanPdfOptions } from '@/lib/pdf/options';
 import { headerRule, passwordRule } from '@/lib/pdf/rules';
 import { DOCUMENT_FORMATS, type TypedFields } from '@/lib/storage/records';
 
@@ -30,6 +30,7 @@ export const exportRule = typedPasswords
     categoryId: z.string().nullable(),
     format: z.enum(DOCUMENT_FORMATS),
     pageSize: z.enum(PAGE_SIZES),
+    fillPage: z.boolean(),
     header: z.string().trim(),
     quality: z.enum(QUALITIES),
     /** One was typed before the form was closed, and is gone, since passwords are never stored. */
@@ -46,7 +47,7 @@ export const exportRule = typedPasswords
 export type ExportChoices = z.infer<typeof exportRule>;
 
 export function defaultChoices(folderId: string | null, name = ''): ExportChoices {
-  const { defaultPageSize, defaultQuality } = useStoredSettings.getState();
+  const { defaultPageSize, defaultQuality, fillPage } = useStoredSettings.getState();
   return {
     name:
       clipName(name.trim(), NAME_LIMITS.document) ||
@@ -55,6 +56,7 @@ export function defaultChoices(folderId: string | null, name = ''): ExportChoice
     categoryId: null,
     format: 'pdf',
     pageSize: defaultPageSize,
+    fillPage,
     header: '',
     quality: defaultQuality,
     password: '',
@@ -74,8 +76,8 @@ export function whyUnprotected({ format, password, confirmation, hadPassword }: 
   return hadPassword && !password ? 'forgotten' : null;
 }
 
-export function pdfOptions({ name, pageSize, header }: ExportChoices): PdfOptions {
-  return { title: name, pageSize, header: header || null };
+export function pdfOptions({ name, pageSize, fillPage, header }: ExportChoices): ScanPdfOptions {
+  return { title: name, pageSize, fillPage, header: header || null };
 }
 
 /** The columns of a document that come from the Export form. The password is not among them. */
@@ -85,11 +87,22 @@ export function documentFields({
   categoryId,
   format,
   pageSize,
+  fillPage,
   header,
   quality,
   password,
 }: ExportChoices) {
   const isProtected = format === 'pdf' && password !== '';
   const headerText = format === 'pdf' && !isProtected && header ? header : null;
-  return { name, folderId, categoryId, format, pageSize, quality, isProtected, headerText };
+  return {
+    name,
+    folderId,
+    categoryId,
+    format,
+    pageSize,
+    fillPage: format === 'pdf' && fillPage,
+    quality,
+    isProtected,
+    headerText,
+  };
 }

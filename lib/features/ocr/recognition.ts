@@ -6,7 +6,7 @@ import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
 import { currentDraft } from '@/lib/features/scan/draftStore';
 import { finishPages } from '@/lib/features/scan/finishing';
 import { say } from '@/lib/i18n';
-import type { Job } from '@/lib/job';
+import { partOf, type Job } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';
 
@@ -19,14 +19,16 @@ async function recognise(jpeg: Uint8Array, job: Job): Promise<string> {
 /** The result takes the draft's id, and its place: the photo is about to go, so the text cannot be had again. */
 export async function readDraftText(job: Job): Promise<void> {
   const draft = currentDraft();
-  for await (const { jpeg } of finishPages(draft, 'high', job)) {
-    const text = await recognise(jpeg, job);
-    const title = say('ocr.title');
-    await openNewText(
-      { id: draft.id, title, text, safeText: '', documentId: null, createdAt: Date.now() },
-      true,
-    );
-  }
+  const count = draft.pages.length;
+  const texts: string[] = [];
+  for await (const { jpeg, index } of finishPages(draft, 'high', job))
+    texts.push(await recognise(jpeg, partOf(job, index / count, (index + 1) / count)));
+  const text = texts.filter(Boolean).join('\n');
+  const title = say('ocr.title');
+  await openNewText(
+    { id: draft.id, title, text, safeText: '', documentId: null, createdAt: Date.now() },
+    true,
+  );
 }
 
 export async function readPageText(

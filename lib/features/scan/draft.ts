@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { FILTERS, ROTATIONS } from '@/lib/imaging/edits';
 import { SIDES } from '@/lib/storage/records';
 
+import { captureOf } from './pageIds';
+
 export const MAX_PAGES = 100;
 
 export const CAPTURE_MODES = ['single', 'batch', 'frontBack'] as const;
@@ -77,13 +79,17 @@ export function emptyDraft(id: string, purpose: Purpose): Draft {
 const CAPACITY: Record<Purpose, number> = { scan: MAX_PAGES, card: 2, text: 1 };
 
 /** How many more photos the draft takes. */
-export const roomLeft = (draft: Draft) => CAPACITY[draft.purpose] - draft.pages.length;
+export const roomLeft = (draft: Draft) => Math.max(0, CAPACITY[draft.purpose] - draft.pages.length);
+
+/** The page, and any others that were cut from the same picture. */
+export const pagesOfSamePhoto = ({ pages }: Draft, pageId: string) =>
+  pages.filter(({ id }) => captureOf(id) === captureOf(pageId));
 
 export const nextToCrop = (draft: Draft) => draft.pages.find((page) => page.stage !== 'confirmed');
 
 /** The names of the picked photos that are not among `arrivedIds`. */
 export const missingFromPick = ({ picked }: Pick<Draft, 'picked'>, arrivedIds: string[]) =>
-  picked.filter(({ pageId }) => !arrivedIds.includes(pageId)).map(({ name }) => name);
+  picked.filter(({ pageId }) => !arrivedIds.some((id) => captureOf(id) === pageId)).map(({ name }) => name);
 
 /** The page's flattened preview on disk, if it shows the crop that the page has now. */
 export const currentPreviewPath = ({ preview, crop }: DraftPage) =>

@@ -2,6 +2,7 @@ import { writeIfItFits } from '@/lib/storage/freeSpace';
 import { discardFiles, library } from '@/lib/storage/library';
 
 import { draftSchema, PURPOSES, type Draft } from './draft';
+import { inCaptureOrder } from './pageIds';
 
 export type DraftName = Pick<Draft, 'id' | 'purpose'>;
 
@@ -34,7 +35,7 @@ async function namesMatching(draft: DraftName, pattern: RegExp): Promise<string[
 
 /** The page ids of the photos on disk, in the order they were taken. */
 export async function listPhotoIds(draft: DraftName): Promise<string[]> {
-  return [...new Set(await namesMatching(draft, PHOTO))].sort((a, b) => parseInt(a, 10) - parseInt(b, 10));
+  return [...new Set(await namesMatching(draft, PHOTO))].sort(inCaptureOrder);
 }
 
 /** When the draft's last photo was taken or picked. One with no photo yet has the time of its manifest. */

@@ -1,11 +1,11 @@
 import { graphics } from '@/lib/device/graphics/graphics';
 import { TransientError } from '@/lib/errors';
 import { detectPage } from '@/lib/imaging/detect/detector';
-import type { Look, Rotation } from '@/lib/imaging/edits';
+import { isSameCrop, type Look, type Rotation } from '@/lib/imaging/edits';
 import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
 import { discardFiles } from '@/lib/storage/library';
 
-import type { DraftPage } from './draft';
+import { pagesOfSamePhoto, type DraftPage } from './draft';
 import { photoPath } from './draftFolder';
 import { changeDraft, changePage, draftPage, currentDraft } from './draftStore';
 import { withPhoto } from './photoSlot';
@@ -51,7 +51,12 @@ export async function confirmCrop(pageId: string): Promise<void> {
       if (error instanceof TransientError) throw error;
     });
   }
-  await changePage(pageId, () => ({ stage: 'confirmed' }));
+  // One Confirm does for all the pieces of a long picture, unless this one was cropped or turned.
+  const { crop } = draftPage(pageId);
+  const alike = pagesOfSamePhoto(currentDraft(), pageId).filter((page) => isSameCrop(page.crop, crop));
+  await changeDraft(({ pages }) => ({
+    pages: pages.map((page) => (alike.includes(page) ? { ...page, stage: 'confirmed' } : page)),
+  }));
   // Flattening now, while the photo is in memory, saves decoding it again for Enhance and Pages.
   (await flatPreview(pageId)).image.dispose();
 }
@@ -73,16 +78,22 @@ export function movePage(pageId: string, toIndex: number): Promise<void> {
   });
 }
 
-export async function removePage(pageId: string): Promise<void> {
+async function removePages(removed: DraftPage[]): Promise<void> {
   const draft = currentDraft();
-  const { side } = draftPage(pageId);
-  const pages = draft.pages.filter(({ id }) => id !== pageId);
-  const wasLast = draft.pages[pages.length].id === pageId;
+  const ids = removed.map(({ id }) => id);
+  const last = draft.pages[draft.pages.length - 1];
   await changeDraft(() => ({
-    pages,
-    removedIds: [...draft.removedIds, pageId],
+    pages: draft.pages.filter((page) => !removed.includes(page)),
+    removedIds: [...draft.removedIds, ...ids],
     // Retaking either side of a pair asks for that same side again.
-    awaitsBack: wasLast ? draft.mode === 'frontBack' && side === 'back' : draft.awaitsBack,
+    awaitsBack: removed.includes(last)
+      ? draft.mode === 'frontBack' && last.side === 'back'
+      : draft.awaitsBack,
   }));
-  await discardFiles([photoPath(draft, pageId)]);
+  await discardFiles(ids.map((id) => photoPath(draft, id)));
 }
+
+export const removePage = async (pageId: string) => removePages([draftPage(pageId)]);
+
+/** Removes a page, and any others that were cut from the same picture. */
+export const removePhoto = async (pageId: string) => removePages(pagesOfSamePhoto(currentDraft(), pageId));

@@ -3,7 +3,7 @@ import { say } from '@/lib/i18n';
 import { checkpoint, type Job } from '@/lib/job';
 import { discardFiles, library, query } from '@/lib/storage/library';
 
-import { describeMissing, storeOriginal, withNewPage } from './capture';
+import { describeMissing, withNewPages } from './capture';
 import { currentPreviewPath, emptyDraft, missingFromPick, type Draft } from './draft';
 import {
   capturePath,
@@ -16,6 +16,8 @@ import {
   type DraftName,
 } from './draftFolder';
 import { changeDraft, useDraftStore } from './draftStore';
+import { storeOriginals } from './originals';
+import { captureOf, isPiece } from './pageIds';
 
 export interface UnsavedDraft extends DraftName {
   pageCount: number;
@@ -28,8 +30,16 @@ export interface UnsavedDraft extends DraftName {
 
 async function survey(name: DraftName) {
   const manifest = await readManifest(name);
-  const photoIds = (await listPhotoIds(name)).filter((id) => !manifest?.removedIds.includes(id));
-  return { manifest, photoIds };
+  const onDisk = await listPhotoIds(name);
+  const removedIds = manifest?.removedIds ?? [];
+  const listedIds = [...(manifest?.pages.map(({ id }) => id) ?? []), ...removedIds];
+  // A long picture is its capture until a manifest lists its pieces, and its pieces from then on.
+  const cutIds = listedIds.filter(isPiece).map(captureOf);
+  const halfCutIds = onDisk.filter(
+    (id) => isPiece(id) && !listedIds.includes(id) && onDisk.includes(captureOf(id)),
+  );
+  const passedOver = new Set([...removedIds, ...cutIds, ...halfCutIds]);
+  return { manifest, onDisk, halfCutIds, photoIds: onDisk.filter((id) => !passedOver.has(id)) };
 }
 
 const wasSaved = ({ id }: DraftName) =>
@@ -68,15 +78,17 @@ export async function findUnsavedDrafts(): Promise<UnsavedDraft[]> {
 async function adopt(draft: Draft, pageId: string): Promise<Draft> {
   const { files } = library();
   const capture = capturePath(draft, pageId);
-  const focalLength = (await files.exists(capture))
-    ? await storeOriginal(draft, pageId, await files.read(capture), say('scan.recoveredPhoto'))
-    : null;
-  return { ...draft, ...withNewPage(draft, pageId, focalLength) };
+  const name = say('scan.recoveredPhoto');
+  const originals = (await files.exists(capture))
+    ? await storeOriginals(draft, { id: pageId, name, bytes: await files.read(capture) })
+    : [{ pageId, focalLength: null }];
+  return { ...draft, ...withNewPages(draft, originals) };
 }
 
 /** Opens a draft from disk with every photo that can be had, and returns what the user should know. */
 export async function resumeDraft(name: DraftName, job: Job = {}): Promise<string[]> {
-  const { manifest, photoIds } = await survey(name);
+  const { manifest, onDisk, halfCutIds, photoIds } = await survey(name);
+  await discardFiles(halfCutIds.map((id) => photoPath(name, id)));
   const known = manifest?.pages ?? [];
   const pages = known.filter(({ id }) => photoIds.includes(id));
   const strays = photoIds.filter((id) => !known.some((page) => page.id === id));
@@ -107,7 +119,7 @@ export async function resumeDraft(name: DraftName, job: Job = {}): Promise<strin
     () => false,
   );
   const stalePhotos = draft.removedIds.map((id) => photoPath(draft, id));
-  if (wasStored) await discardFiles([...photoIds.map((id) => capturePath(draft, id)), ...stalePhotos]);
+  if (wasStored) await discardFiles([...onDisk.map((id) => capturePath(draft, id)), ...stalePhotos]);
   return [
     ...(missing.length > 0 ? [describeMissing(missing)] : []),
     ...(lost > 0 ? [say('scan.photosLost', { count: lost })] : []),

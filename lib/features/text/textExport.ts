@@ -66,6 +66,7 @@ export function saveTextPdf(
       id: newId(),
       kind: origin,
       pageCount,
+      fillPage: false,
       thumbnailPath: null,
     };
     return commit(async (repository) => {

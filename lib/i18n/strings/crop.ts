@@ -12,6 +12,7 @@ export const crop = {
   'crop.preview': 'The flattened page',
   'crop.looking': 'Looking for the page…',
   'crop.sure': 'Drag a corner or a side to adjust.',
+  'crop.piece': 'This long picture was cut into pages. Confirm this one as it is to accept them all.',
   'crop.unsure': 'Not sure of the edges. Check the corners.',
   'crop.notFound': 'No page edges found. Drag the corners to crop.',
   'crop.unreadable': 'This photo cannot be read',

@@ -26,6 +26,8 @@ export const documents = {
   'export.quality.high': 'High',
   'export.quality.medium': 'Medium',
   'export.quality.low': 'Low',
+  'export.fillPage': 'Fill the page',
+  'export.fillPageDetail': 'No margins, and nothing is cropped.',
   'export.header': 'Header (optional)',
   'export.headerHint': 'Printed at the top of every page.',
   'export.password': 'Password (optional)',

@@ -2,6 +2,10 @@ export const scan = {
   'scan.action': 'Scan',
   'scan.adding': 'Adding photos…',
   'scan.noRoomFor': '“{name}” was not added: there is no room for another page.',
+  'scan.noRoomForPieces':
+    '“{name}” was not added: its {count} pages would take this scan past {max}. Add it to a new scan.',
+  'scan.tooLong': '“{name}” was not added: it would make {count} pages, and a document holds at most {max}.',
+  'scan.tooLongForCard': '“{name}” is too long for a card. Use Images to PDF, which cuts it into pages.',
   'scan.notAdded': '“{name}” was not added. {reason}',
   'scan.didNotArrive': 'Adding photos was interrupted, and these did not arrive: {names}.',
   'scan.changeNotStored':

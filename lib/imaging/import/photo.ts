@@ -77,6 +77,8 @@ export async function openPhoto(
   return { ...pixels, focalLength: await readFocalLength(bytes) };
 }
 
+export const encodeOriginal = (image: SkImage) => encodeJpeg(image, STORED_QUALITY);
+
 /** Opens a file, and gives the JPEG to store as the page's original. */
 export async function importPhoto(
   graphics: Graphics,
@@ -86,7 +88,7 @@ export async function importPhoto(
 ): Promise<ImportedPhoto> {
   const photo = await openPhoto(graphics, bytes, name, MAX_TEXTURE_EDGE, platformDecoder);
   try {
-    return { ...photo, jpeg: photo.jpeg ?? encodeJpeg(photo.image, STORED_QUALITY) };
+    return { ...photo, jpeg: photo.jpeg ?? encodeOriginal(photo.image) };
   } catch (error) {
     photo.image.dispose();
     throw error;
