@@ -111,8 +111,10 @@ test('checks 3 and 4: page 3 dragged to the front is first, and the header tops 
   for (const number of [1, 2, 3]) {
     const words = readWords(pdf, { page: number });
     expect(words.map((word) => word.text)).toEqual(['Chem', 'notes']);
-    expect(words[0].bottom).toBeLessThan(24);
-    expect(countInk(renderPage(pdf, { page: number }), { bottom: 23 })).toBeGreaterThan(50);
+    const [sheet, { bottom }] = [renderPage(pdf, { page: number }), words[0]];
+    expect(countInk(sheet, { bottom: 12 })).toBe(0);
+    expect(countInk(sheet, { bottom: 23 })).toBeGreaterThan(50);
+    expect(countInk(sheet, { top: bottom + 1, bottom: bottom + 5 })).toBe(0);
   }
 });
 
