@@ -10,7 +10,7 @@ import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 beforeEach(resetPhone);
 
 /** Longer than any texture, and three pages long. */
-const longPicture = (colour) => paintPicture(graphics, { width: 1000, height: 4200 }, () => colour);
+const longPicture = () => paintPicture(graphics, { width: 1000, height: 4200 }, (x) => (x < 20 ? 0 : 200));
 const smallOne = (colour) => paintPicture(graphics, { width: 256, height: 1100 }, () => colour);
 
 it.each([
@@ -33,7 +33,7 @@ it('draws a piece again when the GPU dropped it, and does not blame the picture'
 });
 
 it('reads every piece of a picture that is longer than a texture, after one Confirm', async () => {
-  phone.photosToPick = [{ name: 'chat.png', bytes: longPicture(200).encodeToBytes() }];
+  phone.photosToPick = [{ name: 'chat.png', bytes: longPicture().encodeToBytes() }];
   phone.recognisedLines = ['Some words'];
   const user = startAsUser();
   await user.openTool('Image to text');

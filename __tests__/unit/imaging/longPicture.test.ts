@@ -96,8 +96,18 @@ test('a picture on its side is cut into landscape sheets', async () => {
   expect(pieces[0]).toMatchObject({ width: 424, height: 300 });
 });
 
+const endingInDot = (dot) =>
+  paintPicture(graphics, { width: 300, height: 2000 }, (x, y) =>
+    x === 9 && y === 1999 ? dot : [20, 30, 40],
+  ).encodeToBytes();
+
+test('an empty end makes no page, and one with the faintest mark does', async () => {
+  expect(await piecesOf(endingInDot([20, 30, 40]))).toHaveLength(4);
+  expect(await piecesOf(endingInDot([24, 34, 44]))).toHaveLength(5);
+});
+
 test('a short last piece is made up to a sheet in its own colour, and transparency is white', async () => {
-  const last = (await piecesOf(blank(300, 2000, [20, 30, 40]))).at(-1);
+  const last = (await piecesOf(endingInDot([99, 99, 99]))).at(-1);
   expect([last.height, colourNear(last, 0.5, 0.99)]).toEqual([424, [20, 30, 40]]);
   expect(colourNear((await piecesOf(blank(300, 2000, [0, 0, 0, 0])))[0], 0.5, 0.5)).toEqual([255, 255, 255]);
 });

@@ -7,8 +7,8 @@ import { drawStretch, type Stretch, type Strip } from './strip';
 const PIXELS_TO_A_CELL = 64;
 /** How much of a row's print still counts one row further on. */
 const FADING = 0.5;
-/** What is left of a line's print some 15 rows away. Gaps with more room than that are equally good. */
-const CLEAR = 1e-5;
+/** What is left of a line's print some 10 rows away. Gaps with more room than that are equally good. */
+const CLEAR = 1e-3;
 
 // Print is where neighbours differ, be it dark on light or light on dark. Squaring drowns grain and wallpaper,
 // and the root keeps faint print within eight bits.
@@ -43,6 +43,9 @@ function printByRow(graphics: Graphics, strip: Strip, stretch: Stretch): number[
     return print;
   });
 }
+
+export const isBlank = (graphics: Graphics, strip: Strip, stretch: Stretch) =>
+  printByRow(graphics, strip, stretch).every((print) => print === 0);
 
 /** The place in a stretch that is clearest of print, and of those that are equally clear, the last. */
 export function findGap(graphics: Graphics, strip: Strip, stretch: Stretch): number {

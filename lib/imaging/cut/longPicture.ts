@@ -7,7 +7,7 @@ import type { Size } from '@/lib/imaging/geometry';
 import { readPhotoFile, type PlatformDecoder } from '@/lib/imaging/import/photo';
 import { readHeader } from '@/lib/imaging/import/photoFile';
 
-import { findGap } from './gaps';
+import { findGap, isBlank } from './gaps';
 import { drawPiece } from './piece';
 import { decodeStrip, type Stretch, type Strip } from './strip';
 
@@ -52,7 +52,8 @@ function findStretches(graphics: Graphics, strip: Strip): Stretch[] {
     stretches.push({ start, end });
     start = end;
   }
-  return [...stretches, { start, end: strip.length }];
+  const rest = { start, end: strip.length };
+  return start > 0 && isBlank(graphics, strip, rest) ? stretches : [...stretches, rest];
 }
 
 /** Cuts a long picture between its lines. The pieces are drawn on demand, so only one need be in memory. */
