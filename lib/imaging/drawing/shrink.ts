@@ -19,13 +19,16 @@ half4 main(float2 at) {
   return (picture.eval(at - down) + picture.eval(at + down) + picture.eval(at - up) + picture.eval(at + up)) / 4;
 }`;
 
+export const smoothlyHalved = (scope: DrawScope, layer: Layer) =>
+  shaderLayer(scope, TENT, [halvedLayer(scope, drawToImage(scope, layer))]);
+
 /** The image, averaged down so that fine patterns leave no moiré. Never larger than it was. */
 export function shrunkLayer(scope: DrawScope, image: SkImage, maxEdge: number): Layer {
   const size = shrinkToEdge(sizeOf(image), maxEdge);
   const needsTent = image.width() > MOST_SHRINKING_BY_MIPMAPS * size.width && 2 * maxEdge <= MAX_TEXTURE_EDGE;
-  if (!needsTent) return imageLayer(scope, image, size);
-  const doubled = drawToImage(scope, imageLayer(scope, image, scaled(size, 2)));
-  return shaderLayer(scope, TENT, [halvedLayer(scope, doubled)]);
+  return needsTent
+    ? smoothlyHalved(scope, imageLayer(scope, image, scaled(size, 2)))
+    : imageLayer(scope, image, size);
 }
 
 export const shrunk = (scope: DrawScope, image: SkImage, maxEdge: number) =>

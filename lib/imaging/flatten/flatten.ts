@@ -3,9 +3,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { drawLayer, inDrawScope, warpedLayer, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
-import { shrunk } from '@/lib/imaging/drawing/shrink';
+import { shrunk, smoothlyHalved } from '@/lib/imaging/drawing/shrink';
 import type { Crop } from '@/lib/imaging/edits';
-import { distance, inWholePixels, type Size } from '@/lib/imaging/geometry';
+import { distance, inWholePixels, scaled, type Size } from '@/lib/imaging/geometry';
 
 import { pageCorners, photoToPage, trueAspect } from './perspective';
 
@@ -13,8 +13,8 @@ import { pageCorners, photoToPage, trueAspect } from './perspective';
 export const MAX_PAGE_EDGE = 3508;
 /** Previews shrink further, and are averaged down first: on the CPU, Skia uses no mipmaps under perspective. */
 const MOST_SHRINKING_IN_ONE_STEP = 2.5;
-/** The warp averages nothing, so little shrinking is left to it. */
-const LAST_STEP = 1.2;
+/** The warp itself averages nothing, so a page that is smaller still is drawn at twice its size first. */
+const MOST_SHRINKING_IN_TWO_STEPS = 4;
 
 /** The longer of the page's two widths in the photo, and the longer of its two heights. */
 function extentInPhoto(photo: Size, crop: Crop): Size {
@@ -33,16 +33,24 @@ export function flattenedSize(photo: Size, crop: Crop, maxEdge = MAX_PAGE_EDGE):
   return inWholePixels({ width: longEdge * Math.min(1, aspect), height: longEdge / Math.max(1, aspect) });
 }
 
-export function flatLayer(scope: DrawScope, photo: SkImage, crop: Crop, maxEdge?: number): Layer {
+function pageAtSize(scope: DrawScope, photo: SkImage, crop: Crop, size: Size): Layer {
   const photoSize = sizeOf(photo);
-  const size = flattenedSize(photoSize, crop, maxEdge);
   const extent = extentInPhoto(photoSize, crop);
   const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
   if (shrinking < MOST_SHRINKING_IN_ONE_STEP)
     return warpedLayer(scope, photo, size, photoToPage(photoSize, crop, size), shrinking);
-  const smaller = shrunk(scope, photo, (Math.max(photoSize.width, photoSize.height) * LAST_STEP) / shrinking);
+  if (shrinking > MOST_SHRINKING_IN_TWO_STEPS)
+    return smoothlyHalved(scope, pageAtSize(scope, photo, crop, scaled(size, 2)));
+  const smaller = shrunk(
+    scope,
+    photo,
+    (Math.max(photoSize.width, photoSize.height) * Math.SQRT2) / shrinking,
+  );
   return warpedLayer(scope, smaller, size, photoToPage(sizeOf(smaller), crop, size), 1);
 }
+
+export const flatLayer = (scope: DrawScope, photo: SkImage, crop: Crop, maxEdge?: number) =>
+  pageAtSize(scope, photo, crop, flattenedSize(sizeOf(photo), crop, maxEdge));
 
 /** The page seen straight on, ready for the screen. The caller disposes it. */
 export function flatten(graphics: Graphics, photo: SkImage, crop: Crop, maxEdge?: number): SkImage {

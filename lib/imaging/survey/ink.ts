@@ -11,8 +11,6 @@ const PALEST_SHARP_INK = 0.68;
 const MOST_GRAIN = 0.14;
 /** On a smaller page, print has blurred to a grey that must be neither blackened nor bleached. */
 const LEGIBLE_EDGE = 480;
-/** What is this much fainter than the writing is taken for a crease, or for print on the back. */
-const GHOST_SHARE = 0.06;
 /** In cells. Three tiles span a few lines of print. */
 const TILE = 3;
 
@@ -84,10 +82,9 @@ export function measureInk(cells: Cells, bare: Uint8Array, pageEdge: number): In
   const grain = Math.min(MOST_GRAIN, 0.01 + 2 * Math.max(0, 1 - floor));
   const marks = shares.filter((share) => share < (1 - grain - LEAST_MARK) * PAPER_LEVEL);
   const black = Math.min(levelAt(shares, 0.01), levelAt(marks, 0.15));
-  const ghosts = GHOST_SHARE * (1 - black);
   const detail = Math.min(1, pageEdge / LEGIBLE_EDGE);
   return {
-    white: 1 - (grain + ghosts) * detail,
+    white: 1 - grain * detail,
     black: black * detail,
     local: localLevels(cells, bare, detail),
     isFaint: black > PALEST_SHARP_INK || detail < 1,

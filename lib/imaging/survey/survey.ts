@@ -75,7 +75,7 @@ export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Surv
       stock: isBoard ? null : yellowStock(cells.ground),
       black: ink.black,
       maps: {
-        white: whitePointsOf(scope, ground, cells, bare, ink.white),
+        white: whitePointsOf(scope, ground, cells, bare, ink),
         ink: ink.local,
         blocks: blocksOf(cells.ground, bare),
       },
