@@ -1,7 +1,10 @@
+import { JsiSkImage } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkImage';
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import type { CanvasKit, GrDirectContext } from 'canvaskit-wasm';
 
 import { createGraphics, type Graphics, type SkiaApi } from '@/lib/imaging/drawing/graphics';
+
+import { copyWithinHeap } from './copyWithinHeap';
 
 interface SharedContext {
   skia: GrDirectContext | null;
@@ -27,6 +30,8 @@ export function createGraphicsOnWebGl(skia: SkiaApi, canvasKit: CanvasKit): Grap
       const surface = shared.skia && canvasKit.MakeRenderTarget(shared.skia, width, height);
       return surface && new JsiSkSurface(canvasKit, surface);
     },
+    copyToMemory: (image) =>
+      new JsiSkImage(canvasKit, copyWithinHeap(canvasKit, JsiSkImage.fromValue(image))),
     // Browsers take a context away at any moment. It is replaced only here, so that no work spans two.
     watch() {
       if (shared?.isLost()) shared = undefined;

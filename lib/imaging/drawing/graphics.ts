@@ -28,6 +28,7 @@ export class DrawingLost extends TransientError {
 /** How one platform's surfaces differ from Node's, which are on the CPU and never fail. */
 export interface Backend {
   makeSurface(size: Size, options?: SurfaceOptions): SkSurface | null;
+  copyToMemory(image: SkImage): SkImage | null;
   /** Whether a picture with a colour profile is converted to sRGB as it is drawn. */
   managesColor: boolean;
   /** Called before a piece of work. What it returns says, after the work, whether the GPU did all of it. */
@@ -64,8 +65,9 @@ export interface Graphics extends Pick<Backend, 'managesColor' | 'whileAllowed'>
 const DRAWING_ATTEMPTS = 2;
 
 export function createGraphics(skia: SkiaApi, differences: Partial<Backend> = {}): Graphics {
-  const { makeSurface, managesColor, watch, whileAllowed }: Backend = {
+  const { makeSurface, copyToMemory, managesColor, watch, whileAllowed }: Backend = {
     makeSurface: ({ width, height }, options) => skia.Surface.MakeOffscreen(width, height, options),
+    copyToMemory: (image) => image.makeNonTextureImage(),
     managesColor: true,
     watch: () => () => true,
     whileAllowed: async (work) => work(),
@@ -113,7 +115,7 @@ export function createGraphics(skia: SkiaApi, differences: Partial<Backend> = {}
     render: (size, draw, options) => drawOn(makeSurface(size, options), draw),
     toMemory(image) {
       try {
-        const copy = image.makeNonTextureImage();
+        const copy = copyToMemory(image);
         if (!copy) throw new Error('Skia could not read an image');
         return copy;
       } finally {
