@@ -1,48 +1,55 @@
 import {
-  imageLayer,
   drawToImage,
+  halvedLayer,
+  imageLayer,
   shaderLayer,
-  type Layer,
   type DrawScope,
+  type Layer,
 } from '@/lib/imaging/drawing/layer';
-import { shrinkToEdge } from '@/lib/imaging/geometry';
+import { MAX_PAGE_EDGE } from '@/lib/imaging/flatten/flatten';
+import { inWholePixels, scaled } from '@/lib/imaging/geometry';
 
-/** A4 at 175 dpi. A speck of 2 px at 300 dpi is one pixel there, and the strokes of 8 pt print are two. */
-const WORKING_EDGE = 2048;
-const SHARPENING = 0.8;
+/** In pixels of an A4 page at 300 dpi: it takes out specks up to 2 px wide, and 8 pt print has strokes of 3. */
+const REACH = 2;
+const SHARPENING = 1;
+/** A pixel whose colour is this near to the mean around it is grain. */
+const GRAIN = 0.05;
 
-// The median of a pixel and four around it in a cross, which spares the hairlines of rules and serifs.
-const MEDIAN = `
-uniform shader page;
-uniform float reach;
-
-half4 main(float2 at) {
-  half4 a = page.eval(at + float2(-reach, 0));
-  half4 b = page.eval(at + float2(reach, 0));
-  half4 c = page.eval(at + float2(0, -reach));
-  half4 d = page.eval(at + float2(0, reach));
-  half4 second = max(min(a, b), min(c, d));
-  half4 third = min(max(a, b), max(c, d));
-  return clamp(page.eval(at), min(second, third), max(second, third));
-}`;
-
-const UNSHARP_MASK = `
+// The median is of a cross, which spares the hairlines of rules and serifs. The mean still holds the specks, so
+// sharpening goes no lighter than the cross, and stops where the median has overruled the pixel.
+// On even ground a median of five only halves the grain. A mean does that too, and `noinline` lets the CPU skip the rest.
+const DENOISED = `
 uniform shader page;
 uniform shader blurred;
+uniform float reach;
+
+noinline half3 sharpenedMedian(float2 at, half3 here, half3 mean) {
+  half3 a = page.eval(at - float2(reach, 0)).rgb;
+  half3 b = page.eval(at + float2(reach, 0)).rgb;
+  half3 c = page.eval(at - float2(0, reach)).rgb;
+  half3 d = page.eval(at + float2(0, reach)).rgb;
+  half3 highAcross = max(a, b);
+  half3 highDown = max(c, d);
+  half3 second = max(min(a, b), min(c, d));
+  half3 third = min(highAcross, highDown);
+  half3 median = clamp(here, min(second, third), max(second, third));
+  half3 detail = median - mean;
+  half gain = half(dot(detail, here - mean) > 0) * ${SHARPENING};
+  return min(median + gain * detail, max(highAcross, highDown));
+}
 
 half4 main(float2 at) {
-  return saturate(mix(page.eval(at), blurred.eval(at), ${-SHARPENING}));
+  half3 here = page.eval(at).rgb;
+  half3 mean = blurred.eval(at).rgb;
+  return (distance(here, mean) > ${GRAIN} ? sharpenedMedian(at, here, mean) : 0.5 * (here + mean)).rgb1;
 }`;
 
 /** A median filter, then sharpening. A preview of a page that will be `fullEdge` long reaches less far. */
 export function denoise(scope: DrawScope, page: Layer, fullEdge: number): Layer {
-  const size = shrinkToEdge(page.size, WORKING_EDGE);
-  const reach = Math.max(size.width, size.height) / Math.min(fullEdge, WORKING_EDGE);
-  const noisy = imageLayer(scope, drawToImage(scope, page, size));
-  const cleaned = drawToImage(scope, shaderLayer(scope, MEDIAN, [noisy], [reach]));
-  const blur = 1 + 1.5 * reach;
-  const small = { width: Math.ceil(size.width / blur), height: Math.ceil(size.height / blur) };
-  const blurred = drawToImage(scope, imageLayer(scope, cleaned), small);
-  const inputs = [imageLayer(scope, cleaned), imageLayer(scope, blurred, size)];
-  return imageLayer(scope, drawToImage(scope, shaderLayer(scope, UNSHARP_MASK, inputs)), page.size);
+  const fullReach = Math.max(1, (REACH * fullEdge) / MAX_PAGE_EDGE);
+  const reach = (fullReach * Math.max(page.size.width, page.size.height)) / fullEdge;
+  const small = inWholePixels(scaled(page.size, 1 / Math.max(2, 1 + 1.5 * reach)));
+  const sampled = drawToImage(scope, page, scaled(small, 2));
+  const blurred = imageLayer(scope, drawToImage(scope, halvedLayer(scope, sampled)), page.size);
+  return shaderLayer(scope, DENOISED, [page, blurred], [reach]);
 }
