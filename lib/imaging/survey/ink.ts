@@ -79,7 +79,7 @@ export function measureInk(cells: Cells, bare: Uint8Array, pageEdge: number): In
     cells.darkest.filter((_, cell) => bare[cell]),
     0.7,
   );
-  const grain = Math.min(MOST_GRAIN, 0.01 + 2 * Math.max(0, 1 - floor));
+  const grain = Math.min(MOST_GRAIN, 0.01 + 1.7 * Math.max(0, 1 - floor));
   const marks = shares.filter((share) => share < (1 - grain - LEAST_MARK) * PAPER_LEVEL);
   const black = Math.min(levelAt(shares, 0.01), levelAt(marks, 0.15));
   const detail = Math.min(1, pageEdge / LEGIBLE_EDGE);

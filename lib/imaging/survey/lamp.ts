@@ -1,13 +1,16 @@
 import type { Cells } from './maps';
-import { percentile } from './sample';
+import { colorBetween, percentile } from './sample';
 
 /** A channel that gets less of the light than this, beside the strongest, holds more noise than colour. */
-const WEAKEST_CHANNEL = 0.45;
+const WEAKEST_CHANNEL = 0.6;
 const MOST_GREYING = 0.8;
 const DARKER_THAN_PAPER = 0.65;
 /** Added to the square of each tint, so that a nearly white lamp explains nothing and blue ink stays blue. */
 const SLIGHT_TINT = 0.02;
-const MOST_CAST = 0.4;
+const MOST_CAST = 0.6;
+/** From candlelight to blue shade, green stays this near to midway between red and blue. */
+const NATURAL_TINT = 0.08;
+const DEEPEST_DYE = 0.06;
 
 /** What a tinted lamp has done to the page, beyond what dividing by the paper's colour undoes. */
 export interface Lamp {
@@ -17,19 +20,18 @@ export interface Lamp {
   cast: number;
 }
 
-function greyingFor({ ground: { rgba } }: Cells, bare: Uint8Array): number {
+/** From 0 to 1: how badly one channel is starved of light. */
+function starvation({ ground: { rgba } }: Cells, bare: Uint8Array): number {
   const balance = new Uint8Array(bare.length).fill(255);
   for (let cell = 0, at = 0; cell < bare.length; cell++, at += 4) {
     if (!bare[cell]) continue;
     const weakest = Math.min(rgba[at], rgba[at + 1], rgba[at + 2]);
     balance[cell] = (255 * (weakest + 8)) / (Math.max(rgba[at], rgba[at + 1], rgba[at + 2]) + 8);
   }
-  return MOST_GREYING * Math.max(0, 1 - percentile(balance, 0.05) / 255 / WEAKEST_CHANNEL);
+  return Math.max(0, 1 - percentile(balance, 0.05) / 255 / WEAKEST_CHANNEL);
 }
 
-export function measureLamp(cells: Cells, bare: Uint8Array): Lamp {
-  const { sample, ground } = cells;
-  const greying = greyingFor(cells, bare);
+function castOnInk({ sample, ground }: Cells, bare: Uint8Array, greying: number): number {
   let [together, tints] = [0, SLIGHT_TINT];
   for (let cell = 0; cell < bare.length; cell++) {
     const inkLuma = sample.luma[cell] + 1;
@@ -44,5 +46,17 @@ export function measureLamp(cells: Cells, bare: Uint8Array): Lamp {
       tints += tint * tint;
     }
   }
-  return { greying, cast: Math.min(MOST_CAST, Math.max(-MOST_CAST, together / tints)) };
+  return Math.min(MOST_CAST, Math.max(-MOST_CAST, together / tints));
+}
+
+/** From 0 to 1: how deeply a magenta or green lamp has dyed the ink. Pink paper in white light has not. */
+function dyeing(cells: Cells, bare: Uint8Array): number {
+  const [red, green, blue] = colorBetween(cells.ground, 0.3, 0.9);
+  const excess = Math.abs(green - (red + blue) / 2) / Math.max(red, green, blue) - NATURAL_TINT;
+  return excess > 0 ? Math.min(1, (excess * castOnInk(cells, bare, 0)) / DEEPEST_DYE) : 0;
+}
+
+export function measureLamp(cells: Cells, bare: Uint8Array): Lamp {
+  const greying = MOST_GREYING * Math.max(starvation(cells, bare), dyeing(cells, bare));
+  return { greying, cast: castOnInk(cells, bare, greying) };
 }
