@@ -1,6 +1,6 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
-import { scaled, shrinkToEdge, type Size } from '@/lib/imaging/geometry';
+import { scaled, type Size } from '@/lib/imaging/geometry';
 
 import { disposing, type DisposeLater } from './disposal';
 import type { Graphics } from './graphics';
@@ -31,38 +31,59 @@ export function inDrawScope<Result>(graphics: Graphics, work: (scope: DrawScope)
   return graphics.checked(() => disposing((disposeLater) => work({ graphics, disposeLater })));
 }
 
-/** The image through a 3×3 matrix, which shrinks no part of it more than `shrinking` times. */
+const SAMPLINGS = {
+  nearest: [FilterMode.Nearest, MipmapMode.None],
+  bilinear: [FilterMode.Linear, MipmapMode.None],
+  mipmaps: [FilterMode.Linear, MipmapMode.Linear],
+} as const;
+type Sampling = keyof typeof SAMPLINGS;
+
+/** For a picture of which no part shrinks more than `shrinking` times. */
+export const samplingFor = (shrinking: number): Sampling =>
+  shrinking > MOST_SHRINKING_WITHOUT_MIPMAPS ? 'mipmaps' : 'bilinear';
+
+/** The image through a 3×3 matrix. */
 export function warpedLayer(
   { graphics, disposeLater }: DrawScope,
   image: SkImage,
   size: Size,
   matrix: number[],
-  shrinking: number,
+  sampling: Sampling = 'bilinear',
   beyond: keyof typeof TileMode = 'Clamp',
 ): Layer {
-  const mipmaps = shrinking > MOST_SHRINKING_WITHOUT_MIPMAPS ? MipmapMode.Linear : MipmapMode.None;
+  const [filter, mipmaps] = SAMPLINGS[sampling];
   const placement = disposeLater(graphics.skia.Matrix(matrix));
   return {
     size,
     shader: disposeLater(
-      image.makeShaderOptions(TileMode[beyond], TileMode[beyond], FilterMode.Linear, mipmaps, placement),
+      image.makeShaderOptions(TileMode[beyond], TileMode[beyond], filter, mipmaps, placement),
     ),
   };
 }
 
 /** The image, stretched to `size`. */
-export function imageLayer(scope: DrawScope, image: SkImage, size = sizeOf(image)): Layer {
+export function imageLayer(
+  scope: DrawScope,
+  image: SkImage,
+  size = sizeOf(image),
+  sampling?: Sampling,
+): Layer {
   const [across, down] = [size.width / image.width(), size.height / image.height()];
-  return warpedLayer(scope, image, size, [across, 0, 0, 0, down, 0, 0, 0, 1], 1 / Math.min(across, down));
+  const matrix = [across, 0, 0, 0, down, 0, 0, 0, 1];
+  return warpedLayer(scope, image, size, matrix, sampling ?? samplingFor(1 / Math.min(across, down)));
 }
+
+/** The same with no pixels mixed, which costs the CPU a third as much. */
+export const nearestLayer = (scope: DrawScope, image: SkImage, size?: Size) =>
+  imageLayer(scope, image, size, 'nearest');
 
 /** The mean of each four pixels, which one bilinear sample gives. */
 export const halvedLayer = (scope: DrawScope, image: SkImage) =>
-  warpedLayer(scope, image, scaled(sizeOf(image), 0.5), [0.5, 0, 0, 0, 0.5, 0, 0, 0, 1], 1);
+  warpedLayer(scope, image, scaled(sizeOf(image), 0.5), [0.5, 0, 0, 0, 0.5, 0, 0, 0, 1]);
 
 /** The image, moved by whole pixels. */
 export const shiftedLayer = (scope: DrawScope, image: SkImage, x: number, y: number) =>
-  warpedLayer(scope, image, sizeOf(image), [1, 0, x, 0, 1, y, 0, 0, 1], 1);
+  warpedLayer(scope, image, sizeOf(image), [1, 0, x, 0, 1, y, 0, 0, 1], 'nearest');
 
 /** The pixels, stretched to `size`. */
 export const pixelsLayer = (scope: DrawScope, pixels: Pixels, size?: Size) =>

@@ -1,7 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { drawLayer, inDrawScope, warpedLayer, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
+import {
+  drawLayer,
+  inDrawScope,
+  samplingFor,
+  warpedLayer,
+  type Layer,
+  type DrawScope,
+} from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { shrunk, smoothlyHalved } from '@/lib/imaging/drawing/shrink';
 import type { Crop } from '@/lib/imaging/edits';
@@ -38,7 +45,7 @@ function pageAtSize(scope: DrawScope, photo: SkImage, crop: Crop, size: Size): L
   const extent = extentInPhoto(photoSize, crop);
   const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
   if (shrinking < MOST_SHRINKING_IN_ONE_STEP)
-    return warpedLayer(scope, photo, size, photoToPage(photoSize, crop, size), shrinking);
+    return warpedLayer(scope, photo, size, photoToPage(photoSize, crop, size), samplingFor(shrinking));
   if (shrinking > MOST_SHRINKING_IN_TWO_STEPS)
     return smoothlyHalved(scope, pageAtSize(scope, photo, crop, scaled(size, 2)));
   const smaller = shrunk(
@@ -46,7 +53,7 @@ function pageAtSize(scope: DrawScope, photo: SkImage, crop: Crop, size: Size): L
     photo,
     (Math.max(photoSize.width, photoSize.height) * Math.SQRT2) / shrinking,
   );
-  return warpedLayer(scope, smaller, size, photoToPage(sizeOf(smaller), crop, size), 1);
+  return warpedLayer(scope, smaller, size, photoToPage(sizeOf(smaller), crop, size));
 }
 
 export const flatLayer = (scope: DrawScope, photo: SkImage, crop: Crop, maxEdge?: number) =>

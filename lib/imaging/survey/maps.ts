@@ -4,14 +4,14 @@ import {
   blendedLayer,
   drawToImage,
   halvedLayer,
-  imageLayer,
+  nearestLayer,
   shaderLayer,
   shiftedLayer,
   type DrawScope,
   type Layer,
 } from '@/lib/imaging/drawing/layer';
 import { readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
-import { scaled, scaleToEdge, type Size } from '@/lib/imaging/geometry';
+import { scaled, shrinkToEdge, type Size } from '@/lib/imaging/geometry';
 import { SKSL_LUMA } from '@/lib/imaging/luma';
 
 import { withLuma, type Sample } from './sample';
@@ -31,13 +31,19 @@ type Spread = [mode: 'Lighten' | 'Darken', offsets: number[]];
 
 // A closing erases strokes and leaves a shadow's edge where it was. Shadows are then widened by two pixels:
 // paper that is taken for too dark stays white, while the opposite error draws a grey line.
-const OVER_INK: Spread = ['Lighten', [-2, -1, 0, 1, 2]];
-const BACK: Spread = ['Darken', [-4, -3, -2, -1, 0, 1, 2, 3, 4]];
+const OVER_INK: Spread[] = [
+  ['Lighten', [-1, 0, 1]],
+  ['Lighten', [-1, 1]],
+];
+const BACK: Spread[] = [
+  ['Darken', [-3, 0, 3]],
+  ['Darken', [-1, 0, 1]],
+];
 
 /** Sharp strokes up to 2.5 mm wide on A4 are ink. Faint or blurred ones run together, so there it is 9 mm. */
 const CLOSINGS = {
-  sharp: [OVER_INK, BACK],
-  faint: [OVER_INK, ['Lighten', [-5, 0, 5]], ['Darken', [-5, 0, 5]], BACK],
+  sharp: [...OVER_INK, ...BACK],
+  faint: [...OVER_INK, ['Lighten', [-5, 0, 5]], ['Darken', [-5, 0, 5]], ...BACK],
 } satisfies Record<string, Spread[]>;
 
 // A step counts for what it rises beyond the slopes before and after it, so a shadow's soft edge counts for nothing.
@@ -98,20 +104,22 @@ export interface Cells extends Size {
 
 export const seesOutside = ({ outside }: Cells, cell: number) => outside.rgba[4 * cell + 3] === 255;
 
+const gridOf = (page: Size) => shrinkToEdge(page, CELLS_EDGE);
+
 /** Pixels picked on a grid. Averaging would turn thin black strokes grey. */
 export const samplePage = (scope: DrawScope, page: Layer) =>
-  withLuma(readPixels(drawToImage(scope, page, scaleToEdge(page.size, CELLS_EDGE))));
+  withLuma(readPixels(drawToImage(scope, page, gridOf(page.size))));
 
 /** `surroundings` is the page, going on beyond its sides as far as the photo does. */
 export function sampleOutside(scope: DrawScope, surroundings: Layer): Pixels {
   const { size } = surroundings;
   const wider = shaderLayer(scope, ZOOMED_OUT, [surroundings], [size.width, size.height]);
-  return readPixels(drawToImage(scope, wider, scaleToEdge(size, CELLS_EDGE)));
+  return readPixels(drawToImage(scope, wider, gridOf(size)));
 }
 
 /** The page at twice the size of its maps, where strokes are still dark. */
 export function overviewOf(scope: DrawScope, page: Layer): SkImage {
-  return drawToImage(scope, page, scaled(scaleToEdge(page.size, CELLS_EDGE), 2 * MAP_PIXELS_TO_A_CELL));
+  return drawToImage(scope, page, scaled(gridOf(page.size), 2 * MAP_PIXELS_TO_A_CELL));
 }
 
 function spread(scope: DrawScope, map: SkImage, [mode, offsets]: Spread): SkImage {
@@ -142,11 +150,13 @@ export function mapPage(
   const read = (layer: Layer) => readPixels(drawToImage(scope, layer, grid));
   // Four samples to a pixel even out grain and the camera's halos.
   const page = halvedLayer(scope, overview);
-  const ground = imageLayer(
+  const ground = nearestLayer(
     scope,
     CLOSINGS[strokes].reduce((map, each) => spread(scope, map, each), drawToImage(scope, page)),
   );
-  const measures = read(shaderLayer(scope, CELL_MEASURES, [ground, page]));
+  const measures = read(
+    shaderLayer(scope, CELL_MEASURES, [ground, nearestLayer(scope, overview, page.size)]),
+  );
   const [step, darkest, mean] = [0, 1, 2].map((channel) => channelOf(measures, channel));
   return { ground, cells: { ...grid, ...samples, ground: withLuma(read(ground)), step, darkest, mean } };
 }

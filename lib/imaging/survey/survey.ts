@@ -49,7 +49,7 @@ export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Surv
   const fullEdge = Math.max(size.width, size.height);
   const warp = photoToPage(sizeOf(photo), crop, size);
   return inDrawScope(graphics, (scope) => {
-    const flat = warpedLayer(scope, photo, size, warp, 1);
+    const flat = warpedLayer(scope, photo, size, warp);
     const sample = samplePage(scope, flat);
     const isLightOnDark = hasLightWriting(sample);
     const isBoard = isLightOnDark && percentile(sample.luma, 0.5) < BRIGHTEST_BOARD;
@@ -57,7 +57,7 @@ export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Surv
     const overview = overviewOf(scope, page);
     const samples = {
       sample: isBoard ? samplePage(scope, page) : sample,
-      outside: sampleOutside(scope, warpedLayer(scope, photo, size, warp, 1, 'Decal')),
+      outside: sampleOutside(scope, warpedLayer(scope, photo, size, warp, 'bilinear', 'Decal')),
     };
     function read(strokes: 'sharp' | 'faint') {
       const { cells, ground } = mapPage(scope, overview, samples, strokes);

@@ -25,14 +25,20 @@ uniform half white;
 
 half most(half3 levels) { return max(levels.r, max(levels.g, levels.b)); }
 
+noinline half3 nearBlock(half3 bare, half3 own, half4 hidden) {
+  half3 paper = hidden.rgb / hidden.a;
+  half block = hidden.a * smoothstep(0.03, 0.06, most(paper - own) / (most(paper) + 0.05));
+  half desk = step(0.9, hidden.a) * step(most(paper), 0.5 * most(own));
+  return mix(bare, paper * 0.99, block) * (1 - desk);
+}
+
 half4 main(float2 at) {
   half3 own = ground.eval(at).rgb;
   half4 hidden = hiddenPaper.eval(at);
-  half3 paper = hidden.rgb / max(hidden.a, 0.004);
-  half block = hidden.a * smoothstep(0.03, 0.06, most(paper - own) / (most(paper) + 0.05));
   half ghosts = ${GHOST_SHARE} * (1 - inks.eval(at).r);
-  half desk = step(0.9, hidden.a) * step(most(paper), 0.5 * most(own));
-  return half4(saturate(mix(own * (white - ghosts) - 0.006, paper * 0.99, block)) * (1 - desk), 1);
+  half3 point = own * (white - ghosts) - 0.006;
+  if (hidden.a > 0.004) point = nearBlock(point, own, hidden);
+  return point.rgb1;
 }`;
 
 /** The colour that turns white at each place. */
