@@ -4,8 +4,8 @@ import type { Survey } from '@/lib/imaging/survey/survey';
 import { evenPaper } from './evenPaper';
 import { groundMatrix } from './tone';
 
-/** The black point stays below the ink, or dark blue and dark red would turn black too. */
-export const BELOW_INK = '0.9 * ink';
+/** The black point stays below dark ink, or blue and red would turn black too. Faint ink needs all of the gain. */
+export const BELOW_INK = 'ink * (0.85 + 0.2 * ink)';
 const BOARD_DIMMING = 0.6;
 
 /** Divides by the local paper colour: shadows go, paper turns white and ink keeps its colour. */

@@ -52,7 +52,8 @@ function isShadeOf(shade: number[], lit: number[]): boolean {
 export function findBarePaper(cells: Cells): Uint8Array {
   const { luma } = cells.ground;
   const smooth = smoothCells(cells);
-  for (const row of findShadedRows(cells, smooth)) row.forEach((cell) => (smooth[cell] = 0));
+  const shaded = findShadedRows(cells, smooth);
+  for (const cell of shaded) smooth[cell] = 0;
   const canBePaper = (region: number[]) =>
     region.some((cell) => depthOf(cells, cell) === 0)
       ? region.length > SMALLEST_SHADOW
@@ -68,5 +69,7 @@ export function findBarePaper(cells: Cells): Uint8Array {
   });
   const bare = new Uint8Array(luma.length);
   for (const region of [chief ?? [], ...shadows]) region.forEach((cell) => (bare[cell] = 1));
-  return grownToSteps(cells, grownToSteps(cells, bare));
+  const grown = grownToSteps(cells, grownToSteps(cells, bare));
+  for (const cell of shaded) grown[cell] = 0;
+  return grown;
 }

@@ -4,16 +4,20 @@ import { eachLine, regionsOf } from './grid';
 import { colorBetween, type Sample } from './sample';
 
 /** For each hidden cell, the colours of the nearest bare cell in four directions, weighted, and the weight. */
-function gatherBarePaper({ width, height, rgba }: Pixels, bare: Uint8Array): Float32Array {
+function gatherBarePaper({ width, height, rgba, luma }: Sample, bare: Uint8Array): Float32Array {
   const sums = new Float32Array(rgba.length);
   function sweep(start: number, stride: number, count: number): void {
     let last = -1;
+    let paper = -1;
     for (let cell = start; cell !== start + stride * count; cell += stride) {
-      if (bare[cell]) last = cell;
-      else if (last >= 0) {
+      if (bare[cell]) {
+        // The last bare cell may be part of the way down the block's edge.
+        paper = last >= 0 && last === cell - stride && luma[last] > luma[cell] ? last : cell;
+        last = cell;
+      } else if (last >= 0) {
         const weight = (stride / (cell - last)) ** 2;
         for (let channel = 0; channel < 3; channel++)
-          sums[4 * cell + channel] += weight * rgba[4 * last + channel];
+          sums[4 * cell + channel] += weight * rgba[4 * paper + channel];
         sums[4 * cell + 3] += weight;
       }
     }

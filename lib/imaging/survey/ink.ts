@@ -3,8 +3,10 @@ import type { Pixels } from '@/lib/imaging/drawing/pixels';
 import { PAPER_LEVEL, type Cells } from './maps';
 import { percentile } from './sample';
 
-/** Faint ink is strengthened up to here and no further, so that an empty page stays empty. */
+/** Faint ink is strengthened up to here and no further. */
 const FAINTEST_INK = 0.8;
+/** Where the maps show no mark the gain is less, so that an empty page stays empty. */
+const UNSEEN_INK = 0.6;
 /** How far below the paper a pixel must be to count as a mark at all. */
 const LEAST_MARK = 0.045;
 const PALEST_SHARP_INK = 0.68;
@@ -39,10 +41,15 @@ function sharesOf({ sample, ground }: Cells, bare: Uint8Array): Uint8Array {
   return shares.subarray(0, count);
 }
 
-function localLevels({ width, height, darkest, mean }: Cells, bare: Uint8Array, detail: number): Pixels {
+function localLevels(
+  { width, height, darkest, mean }: Cells,
+  bare: Uint8Array,
+  detail: number,
+  palestMark: number,
+): Pixels {
   const across = Math.ceil(width / TILE) + 2;
   const tileOf = (x: number, y: number) => (Math.floor(y / TILE) + 1) * across + Math.floor(x / TILE) + 1;
-  const inks = new Float32Array(across * (Math.ceil(height / TILE) + 2)).fill(FAINTEST_INK * PAPER_LEVEL);
+  const inks = new Float32Array(across * (Math.ceil(height / TILE) + 2)).fill(PAPER_LEVEL);
   const cover = new Float32Array(inks.length);
   for (let y = 0, cell = 0; y < height; y++) {
     for (let x = 0; x < width; x++, cell++) {
@@ -63,7 +70,7 @@ function localLevels({ width, height, darkest, mean }: Cells, bare: Uint8Array, 
         ink = Math.min(ink, inks[tile + near[i]]);
         covered += cover[tile + near[i]];
       }
-      rgba[at] = (255 * detail * ink) / PAPER_LEVEL;
+      rgba[at] = 255 * detail * (ink < palestMark ? Math.min(FAINTEST_INK, ink / PAPER_LEVEL) : UNSEEN_INK);
       rgba[at + 1] = 255 * (1 - covered / (near.length * TILE * TILE * PAPER_LEVEL));
     }
   }
@@ -80,13 +87,14 @@ export function measureInk(cells: Cells, bare: Uint8Array, pageEdge: number): In
     0.7,
   );
   const grain = Math.min(MOST_GRAIN, 0.01 + 1.7 * Math.max(0, 1 - floor));
-  const marks = shares.filter((share) => share < (1 - grain - LEAST_MARK) * PAPER_LEVEL);
+  const palestMark = (1 - grain - LEAST_MARK) * PAPER_LEVEL;
+  const marks = shares.filter((share) => share < palestMark);
   const black = Math.min(levelAt(shares, 0.01), levelAt(marks, 0.15));
   const detail = Math.min(1, pageEdge / LEGIBLE_EDGE);
   return {
     white: 1 - grain * detail,
     black: black * detail,
-    local: localLevels(cells, bare, detail),
+    local: localLevels(cells, bare, detail, palestMark),
     isFaint: black > PALEST_SHARP_INK || detail < 1,
   };
 }

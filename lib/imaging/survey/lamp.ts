@@ -28,7 +28,8 @@ function starvation({ ground: { rgba } }: Cells, bare: Uint8Array): number {
     const weakest = Math.min(rgba[at], rgba[at + 1], rgba[at + 2]);
     balance[cell] = (255 * (weakest + 8)) / (Math.max(rgba[at], rgba[at + 1], rgba[at + 2]) + 8);
   }
-  return Math.max(0, 1 - percentile(balance, 0.05) / 255 / WEAKEST_CHANNEL);
+  const lack = WEAKEST_CHANNEL - percentile(balance, 0.05) / 255;
+  return Math.min(1, Math.max(0, 2 * lack));
 }
 
 function castOnInk({ sample, ground }: Cells, bare: Uint8Array, greying: number): number {

@@ -1,4 +1,4 @@
-import { boundsOf, cellBeyond, depthOf, regionsOf } from './grid';
+import { boundsOf, cellBeyond, depthOf, eachNeighbor, regionsOf } from './grid';
 import type { Cells } from './maps';
 import { isDarker, withEdgesClosed } from './steps';
 
@@ -22,9 +22,18 @@ function isWalled(cells: Cells, region: number[], way: number): boolean {
   return walled.length > LEAST_WALLED * outermost.size;
 }
 
-/** Strips between two straight steps. They are print, though they reach the border or their outline has gaps. */
-export function findShadedRows(cells: Cells, smooth: Uint8Array): number[][] {
-  return regionsOf(cells, withEdgesClosed(cells, smooth)).filter((region) => {
+function withFeetOfWalls(cells: Cells, inner: number[]): number[] {
+  const all = new Set(inner);
+  const visit = (next: number, cell: number) => {
+    if (!all.has(next) && !isDarker(cells, cell, next)) all.add(next);
+  };
+  for (const cell of inner) eachNeighbor(cells, cell, visit);
+  return [...all];
+}
+
+/** The cells of strips between two straight steps. They are print, though they reach the border or have gaps. */
+export function findShadedRows(cells: Cells, smooth: Uint8Array): number[] {
+  const rows = regionsOf(cells, withEdgesClosed(cells, smooth)).filter((region) => {
     if (region.length < FEWEST_CELLS) return false;
     const { width, height, fill } = boundsOf(cells, region);
     const across = width >= height ? cells.width : 1;
@@ -34,4 +43,5 @@ export function findShadedRows(cells: Cells, smooth: Uint8Array): number[][] {
       [across, -across].every((way) => isWalled(cells, region, way))
     );
   });
+  return withFeetOfWalls(cells, rows.flat());
 }

@@ -14,6 +14,7 @@ import { measureLamp, type Lamp } from './lamp';
 import { hasLightWriting } from './lightWriting';
 import { mapPage, overviewOf, sampleOutside, samplePage } from './maps';
 import { isPicture } from './picture';
+import { rangeOf } from './range';
 import { colorBetween, percentile } from './sample';
 import { yellowStock } from './stock';
 import { whitePointsOf } from './whitePoints';
@@ -26,7 +27,7 @@ export interface Survey extends Lamp {
   /** The long edge of the page at full size. */
   fullEdge: number;
   isPicture: boolean;
-  /** The 1st and 99th percentile of the brightness as it was photographed, from 0 to 1. */
+  /** The two levels between which a picture is stretched. */
   range: number[];
   /** The colour of a board that is darker than its writing, or null. The levels below are then its negative's. */
   board: number[] | null;
@@ -70,7 +71,7 @@ export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Surv
       ...measureLamp(cells, bare),
       fullEdge,
       isPicture: (isLightOnDark && !isBoard) || isPicture(sharp.cells, sharp.bare),
-      range: [0.01, 0.99].map((share) => percentile(sample.luma, share) / 255),
+      range: rangeOf(sample),
       board: isBoard ? colorBetween(sample, 0.25, 0.6) : null,
       stock: isBoard ? null : yellowStock(cells.ground),
       black: ink.black,
