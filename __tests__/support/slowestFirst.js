@@ -4,6 +4,7 @@ const SLOWEST = [
   /hermes/,
   /flows\/app/,
   /detector/,
+  /paperUnderLight/,
   /filters/,
   /compress/,
   /phones\/camera\./,

@@ -1,7 +1,7 @@
 import type { SkShader } from '@shopify/react-native-skia';
 
 import { FilterMode, MipmapMode, TileMode } from '@/lib/imaging/drawing/skiaEnums';
-import type { Size } from '@/lib/imaging/geometry';
+import type { Point, Size } from '@/lib/imaging/geometry';
 
 import type { Pen } from './pen';
 import type { Random } from './random';
@@ -19,6 +19,7 @@ export interface Shadow {
 }
 
 const CLAMP = 0;
+const MULTIPLY = 24;
 const NOISE_TILE = 251;
 
 function cover(pen: Pen, shader: SkShader): void {
@@ -40,6 +41,27 @@ export function castShadow(pen: Pen, photo: Size, { depth, softness, direction, 
   const colors = [0, 0.1, 0.35, 0.65, 0.9, 1].map((share) => Float32Array.of(0, 0, 0.03, depth * share));
   const [from, to] = [at(offset - softness / 2), at(offset + softness / 2)];
   cover(pen, pen.skia.Shader.MakeLinearGradient(from, to, colors, null, CLAMP));
+}
+
+/** Everything takes the colour of the light. */
+export function tintByLamp(pen: Pen, color: string): void {
+  pen.withPaint(color, (paint) => {
+    paint.setBlendMode(MULTIPLY);
+    pen.canvas.drawPaint(paint);
+  });
+}
+
+/** A lamp's reflection, which lifts the ink at its centre by the share `strength` of the way to white. */
+export function addGlare(pen: Pen, { x, y }: Point, radius: number, strength: number): void {
+  const colors = [1, 0.85, 0.5, 0.15, 0].map((share) => Float32Array.of(1, 1, 1, strength * share));
+  cover(pen, pen.skia.Shader.MakeRadialGradient(pen.skia.Point(x, y), radius, colors, null, CLAMP));
+}
+
+/** The shading below a fold at the height `y`, which fades out over `reach`. */
+export function shadeFold(pen: Pen, y: number, reach: number, depth: number): void {
+  const colors = [0, depth, 0].map((alpha) => Float32Array.of(0, 0, 0, alpha));
+  const [from, to] = [pen.skia.Point(0, y), pen.skia.Point(0, y + reach)];
+  cover(pen, pen.skia.Shader.MakeLinearGradient(from, to, colors, [0, 0.01, 1], CLAMP));
 }
 
 /** Sensor grain of up to `level` grey levels. */

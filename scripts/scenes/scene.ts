@@ -5,7 +5,7 @@ import { toFractions, type Quad, type Size } from '@/lib/imaging/geometry';
 
 import { aimCamera, type Camera } from './camera';
 import { drawDesk, type Desk } from './desk';
-import { addNoise, castShadow, type Shadow } from './light';
+import { addNoise, castShadow, tintByLamp, type Shadow } from './light';
 import { SHEET_MILLIMETRES, layPaper, type Paper } from './paper';
 import { createPen, type Pen } from './pen';
 import { seededRandom } from './random';
@@ -23,6 +23,8 @@ export interface SceneOptions {
   under?: (pen: Pen) => void;
   over?: (pen: Pen) => void;
   shadows?: Shadow[];
+  /** The colour of the light. */
+  lamp?: string;
   /** Sensor grain, in grey levels. */
   noise?: number;
 }
@@ -56,6 +58,7 @@ export function drawScene(graphics: Graphics, options: SceneOptions = {}): Scene
     options.over?.(pen);
     canvas.restore();
     for (const shadow of options.shadows ?? []) castShadow(pen, size, shadow);
+    if (options.lamp) tintByLamp(pen, options.lamp);
     if (options.noise) addNoise(pen, options.noise, random);
   });
   return { image, corners: toFractions(view.corners, size) };

@@ -16,8 +16,8 @@ import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { decodeImage } from '@/lib/imaging/import/decode';
 import { renderPage, renderThumbnail } from '@/lib/imaging/page';
-import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { surveyPage } from '@/lib/imaging/survey/survey';
+import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { seededRandom } from '@/scripts/scenes/random';
 import { drawScene } from '@/scripts/scenes/scene';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -135,6 +135,11 @@ test('Denoise removes specks, keeps hairlines and steepens edges', () => {
   expect(colourNear(page, 0.5, 300.5 / 700)[0]).toBeLessThanOrEqual(80);
   const edge = levelsIn(page, 0.4, 0.7, 0.6, 0.73);
   expect(levelAt(edge, 1) - edge[0]).toBeGreaterThan(115);
+});
+
+test('Denoise calms grain', () => {
+  const levels = levelsIn(filtered(grainy(150, 6), 'denoise'));
+  expect(levelAt(levels, 0.95) - levelAt(levels, 0.05)).toBeLessThanOrEqual(7);
 });
 
 test('the sliders do what their matrix says, after the filter', () => {

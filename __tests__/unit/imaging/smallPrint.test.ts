@@ -1,12 +1,10 @@
-import { dirname, join } from 'node:path';
-
 import type { SkImage } from '@shopify/react-native-skia';
-import { createWorker, OEM, type Worker } from 'tesseract.js';
 
 import { colourAt, renderPage as renderPdfPage, type RenderedPage } from '@/__tests__/support/pdfReaders';
+import { readByOcr, shareOfWords } from '@/__tests__/support/readingBack';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
-import type { Crop } from '@/lib/imaging/edits';
+import type { Crop, Filter } from '@/lib/imaging/edits';
 import { importPhoto } from '@/lib/imaging/import/photo';
 import { renderPage } from '@/lib/imaging/page';
 import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
@@ -27,7 +25,6 @@ const LINES = Array.from({ length: 24 }, () => Array.from({ length: 18 }, () => 
 let graphics: Graphics;
 let photo: SkImage;
 let crop: Crop;
-let reader: Worker;
 
 beforeAll(async () => {
   graphics = await loadGraphics();
@@ -41,31 +38,16 @@ beforeAll(async () => {
   });
   photo = (await importPhoto(graphics, encodeJpeg(image, 90), 'lease.jpg')).image;
   crop = { corners, rotation: 0, focalLength: null };
-  const langPath = join(dirname(require.resolve('@tesseract.js-data/eng')), '4.0.0_best_int');
-  reader = await createWorker('eng', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
 });
-afterAll(() => reader.terminate());
 
-async function printed(filter: 'light' | 'color'): Promise<RenderedPage> {
+function printed(filter: Filter): Promise<Uint8Array> {
   async function* pages() {
     yield renderPage(graphics, photo, crop, { filter, brightness: 0, contrast: 0 }, PAGE_QUALITY.high).jpeg;
   }
-  const pdf = await buildScanPdf(pages(), { title: 'Lease', pageSize: 'A4', header: null }, nodeFonts);
-  return renderPdfPage(pdf, { dpi: 300 });
+  return buildScanPdf(pages(), { title: 'Lease', pageSize: 'A4', header: null }, nodeFonts);
 }
 
-/** The share of the printed words that OCR gives back exactly and in order. */
-async function shareReadBack({ width, height, rgb }: RenderedPage): Promise<number> {
-  const { data } = await reader.recognize(Buffer.concat([Buffer.from(`P6\n${width} ${height}\n255\n`), rgb]));
-  const [expected, read] = [LINES.flat(), data.text.split(/\s+/)];
-  let common = Array(read.length + 1).fill(0);
-  for (const word of expected) {
-    const next = [0];
-    read.forEach((found, i) => next.push(found === word ? common[i] + 1 : Math.max(common[i + 1], next[i])));
-    common = next;
-  }
-  return common[read.length] / expected.length;
-}
+const shareReadBack = async (pdf: Uint8Array) => shareOfWords(LINES.flat(), await readByOcr(pdf, 300));
 
 function coloursBetween(page: RenderedPage, top: number, bottom: number): number[][] {
   const colours = [];
@@ -80,13 +62,17 @@ describe('8 pt print under a hard shadow, in a 12 MP photo', () => {
     expect(await shareReadBack(await printed('light'))).toBeGreaterThanOrEqual(0.95);
   });
 
-  test('is read back from the Colour PDF, whose paper is white and whose signature is blue', async () => {
-    const page = await printed('color');
-    expect(await shareReadBack(page)).toBeGreaterThanOrEqual(0.95);
-    expect(coloursBetween(page, 0.5, 0.75).filter((colour) => Math.min(...colour) < 245)).toEqual([]);
-    const signature = coloursBetween(page, 0.78, 0.92).filter(([red]) => red < 100);
-    expect(signature.length).toBeGreaterThan(500);
-    const blue = signature.filter(([red, green, level]) => level > Math.max(red, green) + 60);
-    expect(blue.length / signature.length).toBeGreaterThan(0.95);
-  });
+  test.each(['auto', 'color'] as const)(
+    'is read back in %s, on white and with a blue signature',
+    async (filter) => {
+      const pdf = await printed(filter);
+      expect(await shareReadBack(pdf)).toBeGreaterThanOrEqual(0.95);
+      const page = renderPdfPage(pdf, { dpi: 300 });
+      expect(coloursBetween(page, 0.5, 0.75).filter((colour) => Math.min(...colour) < 245)).toEqual([]);
+      const signature = coloursBetween(page, 0.78, 0.92).filter(([red]) => red < 100);
+      expect(signature.length).toBeGreaterThan(500);
+      const blue = signature.filter(([red, green, level]) => level > Math.max(red, green) + 60);
+      expect(blue.length / signature.length).toBeGreaterThan(0.95);
+    },
+  );
 });
