@@ -19,6 +19,8 @@ export interface Layer {
   shader: SkShader;
   /** 4×5 colour matrices, applied in order after the shader. */
   colorMatrices?: number[][];
+  /** A GPU cannot choose a mipmap within a branch, so such a layer must not be sampled there. */
+  hasMipmaps?: boolean;
 }
 
 /** What one piece of drawing work needs: Skia, and somewhere to leave what it allocates. */
@@ -55,6 +57,7 @@ export function warpedLayer(
   const placement = disposeLater(graphics.skia.Matrix(matrix));
   return {
     size,
+    hasMipmaps: sampling === 'mipmaps',
     shader: disposeLater(
       image.makeShaderOptions(TileMode[beyond], TileMode[beyond], filter, mipmaps, placement),
     ),

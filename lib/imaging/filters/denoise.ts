@@ -45,7 +45,8 @@ half4 main(float2 at) {
 }`;
 
 /** A median filter, then sharpening. A preview of a page that will be `fullEdge` long reaches less far. */
-export function denoise(scope: DrawScope, page: Layer, fullEdge: number): Layer {
+export function denoise(scope: DrawScope, flat: Layer, fullEdge: number): Layer {
+  const page = flat.hasMipmaps ? imageLayer(scope, drawToImage(scope, flat)) : flat;
   const fullReach = Math.max(1, (REACH * fullEdge) / MAX_PAGE_EDGE);
   const reach = (fullReach * Math.max(page.size.width, page.size.height)) / fullEdge;
   const small = inWholePixels(scaled(page.size, 1 / Math.max(2, 1 + 1.5 * reach)));
