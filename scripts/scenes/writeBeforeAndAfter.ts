@@ -1,0 +1,45 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { detectPage } from '@/lib/imaging/detect/detector';
+import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { decodeImage } from '@/lib/imaging/import/decode';
+import { renderPage } from '@/lib/imaging/page';
+import { PAGE_QUALITY } from '@/lib/pdf/options';
+import { runCommand } from '@/scripts/support/command';
+import { loadGraphics } from '@/scripts/support/nodeGraphics';
+
+import { SAMPLE_PAGES } from './samplePages';
+import { drawScene } from './scene';
+
+const FILE = join(__dirname, '../../docs/photo-and-page.jpg');
+const HEIGHT = 900;
+const GAP = 24;
+
+runCommand(async () => {
+  const graphics = await loadGraphics();
+  const { image } = drawScene(graphics, {
+    ...SAMPLE_PAGES['page-3.jpg'],
+    size: { width: 3024, height: 4032 },
+    shadows: [{ depth: 0.58, softness: 0.04, direction: 35, offset: 0.01 }],
+    lamp: '#F0D2A5',
+  });
+  const corners = detectPage(graphics, image)?.corners ?? FULL_FRAME;
+  const look = { filter: 'auto', brightness: 0, contrast: 0 } as const;
+  const { jpeg } = renderPage(
+    graphics,
+    image,
+    { corners, rotation: 0, focalLength: null },
+    look,
+    PAGE_QUALITY.high,
+  );
+  const [photo, page] = [encodeJpeg(image, 95), jpeg].map((bytes) => decodeImage(graphics, bytes, HEIGHT));
+  const size = { width: photo.width() + page.width() + 3 * GAP, height: HEIGHT + 2 * GAP };
+  const pair = graphics.render(size, (canvas) => {
+    canvas.clear(graphics.skia.Color('#D9DDE3'));
+    canvas.drawImage(photo, GAP, GAP);
+    canvas.drawImage(page, photo.width() + 2 * GAP, GAP);
+  });
+  writeFileSync(FILE, encodeJpeg(pair, 82));
+});
