@@ -23,25 +23,25 @@ uniform shader page;
 uniform shader blurred;
 uniform float reach;
 
-noinline half3 sharpenedMedian(float2 at, half3 here, half3 mean) {
-  half3 a = page.eval(at - float2(reach, 0)).rgb;
-  half3 b = page.eval(at + float2(reach, 0)).rgb;
-  half3 c = page.eval(at - float2(0, reach)).rgb;
-  half3 d = page.eval(at + float2(0, reach)).rgb;
-  half3 highAcross = max(a, b);
-  half3 highDown = max(c, d);
-  half3 second = max(min(a, b), min(c, d));
-  half3 third = min(highAcross, highDown);
-  half3 median = clamp(here, min(second, third), max(second, third));
-  half3 detail = median - mean;
+noinline half4 sharpenedMedian(float2 at, half4 here, half4 mean) {
+  half4 a = page.eval(at - float2(reach, 0));
+  half4 b = page.eval(at + float2(reach, 0));
+  half4 c = page.eval(at - float2(0, reach));
+  half4 d = page.eval(at + float2(0, reach));
+  half4 highAcross = max(a, b);
+  half4 highDown = max(c, d);
+  half4 second = max(min(a, b), min(c, d));
+  half4 third = min(highAcross, highDown);
+  half4 median = clamp(here, min(second, third), max(second, third));
+  half4 detail = median - mean;
   half gain = half(dot(detail, here - mean) > 0) * ${SHARPENING};
   return min(median + gain * detail, max(highAcross, highDown));
 }
 
 half4 main(float2 at) {
-  half3 here = page.eval(at).rgb;
-  half3 mean = blurred.eval(at).rgb;
-  return (distance(here, mean) > ${GRAIN} ? sharpenedMedian(at, here, mean) : 0.5 * (here + mean)).rgb1;
+  half4 here = page.eval(at);
+  half4 mean = blurred.eval(at);
+  return distance(here, mean) > ${GRAIN} ? sharpenedMedian(at, here, mean) : mix(here, mean, 0.5);
 }`;
 
 /** A median filter, then sharpening. A preview of a page that will be `fullEdge` long reaches less far. */
