@@ -17,7 +17,7 @@ const GRAIN = 0.05;
 
 // The median is of a cross, which spares the hairlines of rules and serifs. The mean still holds the specks, so
 // sharpening goes no lighter than the cross, and stops where the median has overruled the pixel.
-// On even ground a median of five only halves the grain. A mean does that too, and `noinline` lets the CPU skip the rest.
+// On even ground the median would only halve the grain, as the mean does. `noinline` lets the CPU skip it there.
 const DENOISED = `
 uniform shader page;
 uniform shader blurred;
