@@ -5,7 +5,7 @@ export const settings = {
   'settings.quality': 'Default quality',
   'settings.scanning': 'Scanning',
   'settings.autoBoost': 'Auto boost',
-  'settings.autoBoostDetail': 'Stretch the contrast of new pages',
+  'settings.autoBoostDetail': 'Lift shadows and whiten the paper of new pages',
   'settings.torch': 'Torch on',
   'settings.torchDetail': 'Start the camera with the torch lit',
   'settings.privacy': 'Privacy',
