@@ -16,7 +16,7 @@ import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 const PAPER_FILTERS = ['auto', 'color', 'light'] as const;
 const IN_COLOUR = ['auto', 'color'] as const;
-/** The lightest that the heart of a stroke may come out. Glare leaves print as pale as pencil. */
+/** The lightest that the heart of a stroke may come out. */
 const [SOLID, FAINT] = [110, 170];
 const paper = { decorate: drawMarks };
 const LIGHTS: Record<string, SceneOptions> = {
@@ -50,7 +50,7 @@ describe.each(Object.keys(LIGHTS))('under %s', (light) => {
     });
 
     test.each([
-      ['print', light === 'glare' ? FAINT : SOLID],
+      ['print', SOLID],
       ['highlighted', SOLID],
       ['table', SOLID],
       ['pencil', FAINT],
@@ -104,7 +104,7 @@ test.each([
   const scans = scanScene(graphics, { paper: { decorate }, lamp }, IN_COLOUR);
   for (const scan of Object.values(scans)) {
     const ink = scan(AREAS.print).filter((colour) => lumaOf(colour) < 140);
-    expect(chromaOf(meanColour(ink))).toBeLessThan(20);
+    expect(chromaOf(meanColour(ink))).toBeLessThan(15);
     expect(whiteShare(AREAS.blank.flatMap(scan))).toBeGreaterThan(0.998);
   }
 });

@@ -15,6 +15,8 @@ const MOST_GRAIN = 0.14;
 const LEGIBLE_EDGE = 480;
 /** In cells. Three tiles span a few lines of print. */
 const TILE = 3;
+/** From one tile to the next. A larger step leads to another kind of mark, or to none. */
+const STEEPEST_PALING = 0.16;
 
 /** Levels as shares of the local paper's brightness. */
 export interface InkLevels {
@@ -44,8 +46,7 @@ function sharesOf({ sample, ground }: Cells, bare: Uint8Array): Uint8Array {
 function localLevels(
   { width, height, darkest, mean }: Cells,
   bare: Uint8Array,
-  detail: number,
-  palestMark: number,
+  levelOf: (darkest: number) => number,
 ): Pixels {
   const across = Math.ceil(width / TILE) + 2;
   const tileOf = (x: number, y: number) => (Math.floor(y / TILE) + 1) * across + Math.floor(x / TILE) + 1;
@@ -62,18 +63,29 @@ function localLevels(
   const size = { width: across - 2, height: Math.ceil(height / TILE) };
   const rgba = new Uint8Array(4 * size.width * size.height).fill(255);
   const near = [-across, 0, across].flatMap((row) => [row - 1, row, row + 1]);
-  for (let y = 0, at = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++, at += 4) {
-      const tile = tileOf(x * TILE, y * TILE);
-      let [ink, covered] = [255, 0];
-      for (let i = 0; i < near.length; i++) {
-        ink = Math.min(ink, inks[tile + near[i]]);
-        covered += cover[tile + near[i]];
-      }
-      rgba[at] = 255 * detail * (ink < palestMark ? Math.min(FAINTEST_INK, ink / PAPER_LEVEL) : UNSEEN_INK);
-      rgba[at + 1] = 255 * (1 - covered / (near.length * TILE * TILE * PAPER_LEVEL));
+  const tiles = Array.from({ length: size.width * size.height }, (_, at) =>
+    tileOf((at % size.width) * TILE, Math.floor(at / size.width) * TILE),
+  );
+  const darkestNear = new Uint8Array(inks.length).fill(PAPER_LEVEL);
+  tiles.forEach((tile, at) => {
+    let [ink, covered] = [255, 0];
+    for (let i = 0; i < near.length; i++) {
+      ink = Math.min(ink, inks[tile + near[i]]);
+      covered += cover[tile + near[i]];
     }
-  }
+    darkestNear[tile] = ink;
+    rgba[4 * at + 1] = 255 * (1 - covered / (near.length * TILE * TILE * PAPER_LEVEL));
+  });
+  // Where print pales towards a glare, the darkest stroke nearby is darker than the tile's own. This moves it back.
+  tiles.forEach((tile, at) => {
+    let ink = darkestNear[tile];
+    const palest = Math.min(ink + STEEPEST_PALING * PAPER_LEVEL, FAINTEST_INK * PAPER_LEVEL);
+    for (let i = 0; i < near.length; i++) {
+      const beside = darkestNear[tile + near[i]];
+      if (beside > ink && beside < palest) ink = beside;
+    }
+    rgba[4 * at] = 255 * levelOf(ink);
+  });
   return { ...size, rgba };
 }
 
@@ -91,10 +103,14 @@ export function measureInk(cells: Cells, bare: Uint8Array, pageEdge: number): In
   const marks = shares.filter((share) => share < palestMark);
   const black = Math.min(levelAt(shares, 0.01), levelAt(marks, 0.15));
   const detail = Math.min(1, pageEdge / LEGIBLE_EDGE);
+  const white = 1 - grain * detail;
+  // The filters divide by the white point first, which lifts the ink as well.
+  const levelOf = (darkest: number) =>
+    detail * (darkest < palestMark ? Math.min(FAINTEST_INK, darkest / PAPER_LEVEL / white) : UNSEEN_INK);
   return {
-    white: 1 - grain * detail,
+    white,
     black: black * detail,
-    local: localLevels(cells, bare, detail, palestMark),
+    local: localLevels(cells, bare, levelOf),
     isFaint: black > PALEST_SHARP_INK || detail < 1,
   };
 }

@@ -32,17 +32,21 @@ function starvation({ ground: { rgba } }: Cells, bare: Uint8Array): number {
   return Math.min(1, Math.max(0, 2 * lack));
 }
 
-function castOnInk({ sample, ground }: Cells, bare: Uint8Array, greying: number): number {
-  let [together, tints] = [0, SLIGHT_TINT];
+function castOnInk({ sample, ground }: Cells, bare: Uint8Array, black: number, greying: number): number {
+  // Greying weakens every tint, but makes the lamp no whiter.
+  const slightTint = SLIGHT_TINT * (1 - greying) ** 2;
+  let [together, tints] = [0, slightTint];
   for (let cell = 0; cell < bare.length; cell++) {
     const inkLuma = sample.luma[cell] + 1;
     const paperLuma = ground.luma[cell] + 1;
     if (!bare[cell] || inkLuma > DARKER_THAN_PAPER * paperLuma) continue;
-    tints += SLIGHT_TINT;
+    // A pixel at a stroke's edge is partly paper, and shows only a part of the cast.
+    const cover = (1 - inkLuma / paperLuma) / (1 - Math.min(black, DARKER_THAN_PAPER));
+    tints += slightTint * cover ** 2;
     for (let at = 4 * cell; at < 4 * cell + 3; at++) {
       const ink = (1 - greying) * (sample.rgba[at] + 1) + greying * inkLuma;
       const paper = (1 - greying) * (ground.rgba[at] + 1) + greying * paperLuma;
-      const tint = paper / paperLuma - 1;
+      const tint = cover * (paper / paperLuma - 1);
       together += tint * (ink / paper - inkLuma / paperLuma);
       tints += tint * tint;
     }
@@ -51,13 +55,13 @@ function castOnInk({ sample, ground }: Cells, bare: Uint8Array, greying: number)
 }
 
 /** From 0 to 1: how deeply a magenta or green lamp has dyed the ink. Pink paper in white light has not. */
-function dyeing(cells: Cells, bare: Uint8Array): number {
+function dyeing(cells: Cells, bare: Uint8Array, black: number): number {
   const [red, green, blue] = colorBetween(cells.ground, 0.3, 0.9);
   const excess = Math.abs(green - (red + blue) / 2) / Math.max(red, green, blue) - NATURAL_TINT;
-  return excess > 0 ? Math.min(1, (excess * castOnInk(cells, bare, 0)) / DEEPEST_DYE) : 0;
+  return excess > 0 ? Math.min(1, (excess * castOnInk(cells, bare, black, 0)) / DEEPEST_DYE) : 0;
 }
 
-export function measureLamp(cells: Cells, bare: Uint8Array): Lamp {
-  const greying = MOST_GREYING * Math.max(starvation(cells, bare), dyeing(cells, bare));
-  return { greying, cast: castOnInk(cells, bare, greying) };
+export function measureLamp(cells: Cells, bare: Uint8Array, black: number): Lamp {
+  const greying = MOST_GREYING * Math.max(starvation(cells, bare), dyeing(cells, bare, black));
+  return { greying, cast: castOnInk(cells, bare, black, greying) };
 }

@@ -68,7 +68,7 @@ export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Surv
     const sharp = read('sharp');
     const { cells, ground, bare, ink } = sharp.ink.isFaint ? read('faint') : sharp;
     return {
-      ...measureLamp(cells, bare),
+      ...measureLamp(cells, bare, ink.black),
       fullEdge,
       isPicture: (isLightOnDark && !isBoard) || isPicture(sharp.cells, sharp.bare),
       range: rangeOf(sample),
