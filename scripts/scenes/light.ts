@@ -1,6 +1,6 @@
 import type { SkShader } from '@shopify/react-native-skia';
 
-import { FilterMode, MipmapMode, TileMode } from '@/lib/imaging/drawing/skiaEnums';
+import { BlendMode, FilterMode, MipmapMode, TileMode } from '@/lib/imaging/drawing/skiaEnums';
 import type { Point, Size } from '@/lib/imaging/geometry';
 
 import type { Pen } from './pen';
@@ -19,7 +19,6 @@ export interface Shadow {
 }
 
 const CLAMP = 0;
-const MULTIPLY = 24;
 const NOISE_TILE = 251;
 
 function cover(pen: Pen, shader: SkShader): void {
@@ -46,7 +45,7 @@ export function castShadow(pen: Pen, photo: Size, { depth, softness, direction, 
 /** Everything takes the colour of the light. */
 export function tintByLamp(pen: Pen, color: string): void {
   pen.withPaint(color, (paint) => {
-    paint.setBlendMode(MULTIPLY);
+    paint.setBlendMode(BlendMode.Multiply);
     pen.canvas.drawPaint(paint);
   });
 }

@@ -76,7 +76,7 @@ export function imageLayer(
   return warpedLayer(scope, image, size, matrix, sampling ?? samplingFor(1 / Math.min(across, down)));
 }
 
-/** The same with no pixels mixed, which costs the CPU a third as much. */
+/** The same with no pixels mixed, which is cheaper on the CPU. */
 export const nearestLayer = (scope: DrawScope, image: SkImage, size?: Size) =>
   imageLayer(scope, image, size, 'nearest');
 

@@ -8,6 +8,7 @@ export const BlendMode = {
   ColorDodge: 18,
   ColorBurn: 19,
   Difference: 22,
+  Multiply: 24,
   Color: 27,
 } as const;
 export const ColorType = { RGBA_8888: 4, BGRA_8888: 6 } as const;

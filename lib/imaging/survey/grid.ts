@@ -81,9 +81,7 @@ export function cellBeyond({ width, height }: Size, from: number, next: number, 
   );
 }
 
-export interface Bounds extends Size {
-  left: number;
-  top: number;
+interface Bounds extends Size {
   /** The share of the box that the cells cover. */
   fill: number;
 }
@@ -99,5 +97,5 @@ export function boundsOf(grid: Size, cells: number[]): Bounds {
     if (y > bottom) bottom = y;
   }
   const [width, height] = [right - left + 1, bottom - top + 1];
-  return { left, top, width, height, fill: cells.length / (width * height) };
+  return { width, height, fill: cells.length / (width * height) };
 }

@@ -56,7 +56,7 @@ export function hiddenPaper(cells: Sample, bare: Uint8Array, desk: Uint8Array): 
 /** Bold print hides a few cells too, but has fewer than this that are hidden on every side. */
 const LEAST_BLOCK = 8;
 
-/** White where there is a picture or a block of colour, and black elsewhere. */
+/** Opaque where there is a picture or a block of colour, and transparent elsewhere. */
 export function blocksOf(cells: Sample, bare: Uint8Array): Pixels {
   const { width, height } = cells;
   const rgba = new Uint8Array(4 * bare.length);
