@@ -1,3 +1,4 @@
+import type { Bend } from './bend/bend';
 import { distance, type Quad } from './geometry';
 
 export const FILTERS = ['original', 'auto', 'color', 'light', 'denoise'] as const;
@@ -13,6 +14,8 @@ export interface Crop {
   rotation: Rotation;
   /** The lens in 35 mm terms, when the photo's EXIF named it. */
   focalLength: number | null;
+  /** Absent for a page that is only seen in perspective. */
+  bend?: Bend;
 }
 
 /** How a flattened page is cleaned up. Brightness and contrast run from -100 to 100. */
@@ -23,4 +26,6 @@ export interface Look {
 }
 
 export const isSameCrop = (a: Crop, b: Crop) =>
-  a.rotation === b.rotation && a.corners.every((corner, index) => distance(corner, b.corners[index]) < 1e-6);
+  a.rotation === b.rotation &&
+  a.bend?.shifts === b.bend?.shifts &&
+  a.corners.every((corner, index) => distance(corner, b.corners[index]) < 1e-6);

@@ -36,7 +36,7 @@ export function pageCorners(photo: Size, crop: Crop): Quad {
 }
 
 /** Row-major, from the unit square to the quadrilateral. */
-function fromUnitSquare([a, b, c, d]: Quad): number[] {
+export function fromUnitSquare([a, b, c, d]: Quad): number[] {
   'worklet';
   const farCorner = crossProduct(b, c, d);
   const [depthAtB, depthAtD] = [crossProduct(a, c, d) / farCorner, crossProduct(a, b, c) / farCorner];
@@ -48,7 +48,14 @@ function fromUnitSquare([a, b, c, d]: Quad): number[] {
   ];
 }
 
-function invert([a, b, c, d, e, f, g, h, i]: number[]): number[] {
+/** The point through a row-major 3×3 matrix. */
+export function project(m: number[], { x, y }: Point): Point {
+  'worklet';
+  const depth = m[6] * x + m[7] * y + m[8];
+  return { x: (m[0] * x + m[1] * y + m[2]) / depth, y: (m[3] * x + m[4] * y + m[5]) / depth };
+}
+
+export function invert([a, b, c, d, e, f, g, h, i]: number[]): number[] {
   'worklet';
   const determinant = a * (e * i - f * h) - b * (d * i - f * g) + c * (d * h - e * g);
   // prettier-ignore
