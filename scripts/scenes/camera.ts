@@ -1,4 +1,4 @@
-import { FULL_FRAME, mapQuad, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
+import { FULL_FRAME, mapQuad, toPixels, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
 
 /** A pinhole camera above a desk. Angles are in degrees. */
 export interface Camera {
@@ -16,14 +16,21 @@ export interface Camera {
   shift: Point;
 }
 
+/** Millimetres along the desk from the flat paper's top left, and above it. */
+export interface Place extends Point {
+  rise: number;
+}
+
 export interface View {
   /** Row-major 3×3, from millimetres on the paper to pixels. */
   matrix: number[];
   /** The paper's corners in pixels, from its own top left. */
   corners: Quad;
+  /** The pixel at which a place is seen. */
+  project(place: Place): Point;
 }
 
-const radians = (degrees: number) => (degrees * Math.PI) / 180;
+export const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
 function rotate([x, y, z]: number[], { spin, tilt, pan }: Camera): number[] {
   const swing = (a: number, b: number, degrees: number) => {
@@ -41,18 +48,17 @@ function viewFrom(range: number, camera: Camera, paper: Size, photo: Size): View
   const [across, down] = [rotate([1, 0, 0], camera), rotate([0, 1, 0], camera)];
   const centre = [(camera.shift.x * photo.width) / focal, (camera.shift.y * photo.height) / focal, 1];
   const origin = centre.map((ray, i) => ray * range - (across[i] * paper.width + down[i] * paper.height) / 2);
-  const columns = [across, down, origin];
-  const m = [
-    ...columns.map(([x, , z]) => focal * x + (photo.width / 2) * z),
-    ...columns.map(([, y, z]) => focal * y + (photo.height / 2) * z),
-    ...columns.map(([, , z]) => z),
-  ].map((value) => value / range);
-  const corners = mapQuad(FULL_FRAME, (corner) => {
-    const [x, y] = [corner.x * paper.width, corner.y * paper.height];
-    const depth = m[6] * x + m[7] * y + m[8];
-    return { x: (m[0] * x + m[1] * y + m[2]) / depth, y: (m[3] * x + m[4] * y + m[5]) / depth };
-  });
-  return { matrix: m, corners };
+  const throughLens = ([x, y, z]: number[]) =>
+    [focal * x + (photo.width / 2) * z, focal * y + (photo.height / 2) * z, z].map((value) => value / range);
+  const columns = [across, down, origin].map(throughLens);
+  const up = throughLens(rotate([0, 0, -1], camera));
+  const rows = [0, 1, 2].map((row) => columns.map((column) => column[row]));
+  const project = (place: Place) => {
+    const [x, y, depth] = rows.map(([a, b, c], row) => a * place.x + b * place.y + c + up[row] * place.rise);
+    return { x: x / depth, y: y / depth };
+  };
+  const corners = mapQuad(toPixels(FULL_FRAME, paper), (corner) => project({ ...corner, rise: 0 }));
+  return { matrix: rows.flat(), corners, project };
 }
 
 /** Stands the camera at the range that gives the asked fill. */

@@ -33,6 +33,7 @@ export interface Paper {
   decorate?: (pen: Pen) => void;
 }
 
+export const USUAL_LIFT = 0.2;
 const INK = '#1C1E24';
 const MM_PER_POINT = 25.4 / 72;
 
@@ -62,7 +63,7 @@ function print(pen: Pen, paper: Paper): void {
   paper.decorate?.(pen);
 }
 
-function outlineOf({ size: { width, height }, radius = 0, curl = [0, 0, 0, 0] }: Paper): Point[] {
+export function outlineOf({ size: { width, height }, radius = 0, curl = [0, 0, 0, 0] }: Paper): Point[] {
   return curl.flatMap((bow, side) => {
     const [length, breadth] = side % 2 ? [height, width] : [width, height];
     const [cos, sin] = [Math.cos((side * Math.PI) / 2), Math.sin((side * Math.PI) / 2)];
@@ -81,7 +82,14 @@ function outlineOf({ size: { width, height }, radius = 0, curl = [0, 0, 0, 0] }:
   });
 }
 
-/** Draws the paper, its shadow and its print, in millimetres from its top left. */
+/** Draws the paper and its print, in millimetres from its top left. */
+export function drawSheet(pen: Pen, paper: Paper): void {
+  const outline = outlineOf(paper);
+  pen.shape(paper.color, outline);
+  pen.within(outline, () => print(pen, paper));
+}
+
+/** The same, lying flat on its shadow. */
 export function layPaper(pen: Pen, paper: Paper): void {
   const { width, height } = paper.size;
   const outline = outlineOf(paper);
@@ -91,8 +99,7 @@ export function layPaper(pen: Pen, paper: Paper): void {
       x: x + spread * ((1.2 * x) / width - 1 / 3),
       y: y + (spread * y) / height,
     }));
-    pen.shape(`rgba(0,0,0,${((paper.lift ?? 0.2) / 6).toFixed(3)})`, shadow);
+    pen.shape(`rgba(0,0,0,${((paper.lift ?? USUAL_LIFT) / 6).toFixed(3)})`, shadow);
   }
-  pen.shape(paper.color, outline);
-  pen.within(outline, () => print(pen, paper));
+  drawSheet(pen, paper);
 }
