@@ -38,7 +38,7 @@ const SAMPLINGS = {
   bilinear: [FilterMode.Linear, MipmapMode.None],
   mipmaps: [FilterMode.Linear, MipmapMode.Linear],
 } as const;
-type Sampling = keyof typeof SAMPLINGS;
+export type Sampling = keyof typeof SAMPLINGS;
 
 /** For a picture of which no part shrinks more than `shrinking` times. */
 export const samplingFor = (shrinking: number): Sampling =>

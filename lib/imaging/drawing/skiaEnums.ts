@@ -18,3 +18,4 @@ export const ImageFormat = { JPEG: 3, PNG: 4, WEBP: 6 } as const;
 export const MipmapMode = { None: 0, Linear: 2 } as const;
 export const TextDirection = { RTL: 0, LTR: 1 } as const;
 export const TileMode = { Clamp: 0, Repeat: 1, Decal: 3 } as const;
+export const VertexMode = { Triangles: 0 } as const;

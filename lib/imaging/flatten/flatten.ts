@@ -1,20 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import {
-  drawLayer,
-  inDrawScope,
-  samplingFor,
-  warpedLayer,
-  type Layer,
-  type DrawScope,
-} from '@/lib/imaging/drawing/layer';
+import { drawLayer, inDrawScope, samplingFor, type Layer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { shrunk, smoothlyHalved } from '@/lib/imaging/drawing/shrink';
 import type { Crop } from '@/lib/imaging/edits';
 import { distance, inWholePixels, scaled, type Size } from '@/lib/imaging/geometry';
 
-import { pageCorners, photoToPage, trueAspect } from './perspective';
+import { pageCorners, trueAspect } from './perspective';
+import { warpedPage } from './warp';
 
 /** A4 at 300 dpi. */
 export const MAX_PAGE_EDGE = 3508;
@@ -45,7 +39,7 @@ function pageAtSize(scope: DrawScope, photo: SkImage, crop: Crop, size: Size): L
   const extent = extentInPhoto(photoSize, crop);
   const shrinking = Math.max(extent.width / size.width, extent.height / size.height);
   if (shrinking < MOST_SHRINKING_IN_ONE_STEP)
-    return warpedLayer(scope, photo, size, photoToPage(photoSize, crop, size), samplingFor(shrinking));
+    return warpedPage(scope, photo, crop, size, samplingFor(shrinking));
   if (shrinking > MOST_SHRINKING_IN_TWO_STEPS)
     return smoothlyHalved(scope, pageAtSize(scope, photo, crop, scaled(size, 2)));
   const smaller = shrunk(
@@ -53,7 +47,7 @@ function pageAtSize(scope: DrawScope, photo: SkImage, crop: Crop, size: Size): L
     photo,
     (Math.max(photoSize.width, photoSize.height) * Math.SQRT2) / shrinking,
   );
-  return warpedLayer(scope, smaller, size, photoToPage(sizeOf(smaller), crop, size));
+  return warpedPage(scope, smaller, crop, size);
 }
 
 export const flatLayer = (scope: DrawScope, photo: SkImage, crop: Crop, maxEdge?: number) =>

@@ -20,18 +20,23 @@ const MOST_FORESHORTENING = 3;
 const TRIM = 0.004;
 const ON_FRAME = 1e-4;
 
-/** The corners in pixels, clockwise from the one that ends up at the top left of the finished page. */
-export function pageCorners(photo: Size, crop: Crop): Quad {
+/** Which of the crop's corners ends up at the top left of the finished page. */
+export function firstCorner(photo: Size, crop: Crop): number {
   'worklet';
-  const quad = toPixels(crop.corners, photo);
   // The way that the page's rows run, plus the way that its columns run turned a quarter back.
-  const [a, b, c, d] = quad;
+  const [a, b, c, d] = toPixels(crop.corners, photo);
   const [across, down] = [
     Math.atan2(b.y - a.y + c.y - d.y, b.x - a.x + c.x - d.x),
     Math.atan2(a.x - d.x + b.x - c.x, d.y - a.y + c.y - b.y),
   ];
   const slant = Math.atan2(Math.sin(across) + Math.sin(down), Math.cos(across) + Math.cos(down));
-  const first = 8 - Math.round(slant / (Math.PI / 2)) - crop.rotation / 90;
+  return (8 - Math.round(slant / (Math.PI / 2)) - crop.rotation / 90) % 4;
+}
+
+/** The corners in pixels, clockwise from that one. */
+export function pageCorners(photo: Size, crop: Crop): Quad {
+  'worklet';
+  const [quad, first] = [toPixels(crop.corners, photo), firstCorner(photo, crop)];
   return mapQuad(quad, (_, index) => quad[(first + index) % 4]);
 }
 
@@ -66,12 +71,14 @@ export function invert([a, b, c, d, e, f, g, h, i]: number[]): number[] {
   ].map((value) => value / determinant);
 }
 
-/** Width over height of the real page, after its rotation, found by undoing the camera (Zhang and He). */
-export function trueAspect(photo: Size, crop: Crop): number {
+export function focalInPixels(photo: Size, focalLength: number | null): number {
   'worklet';
-  const lens = crop.focalLength ? crop.focalLength / FILM_DIAGONAL_MM : USUAL_LENS;
-  const focal = lens * Math.hypot(photo.width, photo.height);
-  const corners = pageCorners(photo, crop);
+  return (focalLength ? focalLength / FILM_DIAGONAL_MM : USUAL_LENS) * Math.hypot(photo.width, photo.height);
+}
+
+/** Width over height of the rectangle that has these corners in the photo, by undoing the camera (Zhang and He). */
+export function aspectThrough(focal: number, photo: Size, corners: Quad): number {
+  'worklet';
   const m = fromUnitSquare(
     mapQuad(corners, ({ x, y }) => ({ x: x - photo.width / 2, y: y - photo.height / 2 })),
   );
@@ -81,6 +88,14 @@ export function trueAspect(photo: Size, crop: Crop): number {
   return Math.min(Math.max(measured, apparent / MOST_FORESHORTENING), apparent * MOST_FORESHORTENING);
 }
 
+/** Width over height of the real page, laid flat, after its rotation. */
+export function trueAspect(photo: Size, crop: Crop): number {
+  'worklet';
+  const flat = aspectThrough(focalInPixels(photo, crop.focalLength), photo, pageCorners(photo, crop));
+  const widening = crop.bend?.widening ?? 1;
+  return firstCorner(photo, crop) % 2 ? flat / widening : flat * widening;
+}
+
 /** A side that runs along the photo's own edge has no desk beyond it. */
 function trimOf(photo: Size, from: Point, to: Point): number {
   'worklet';
@@ -88,14 +103,18 @@ function trimOf(photo: Size, from: Point, to: Point): number {
   return Math.max(Math.abs(x), Math.abs(y)) > 1 - ON_FRAME ? 0 : TRIM;
 }
 
-/** Row-major 3×3, from the photo's pixels to those of the flattened, rotated page drawn at size `page`. */
-export function photoToPage(photo: Size, crop: Crop, page: Size): number[] {
+/** The share given up along each side of the rotated page, clockwise from the top, less a `margin` around it. */
+export function trimsOf(photo: Size, crop: Crop, margin: number): number[] {
   'worklet';
   const corners = pageCorners(photo, crop);
-  const [top, right, bottom, left] = corners.map((from, side) =>
-    trimOf(photo, from, corners[(side + 1) % 4]),
-  );
-  const m = invert(fromUnitSquare(corners));
+  return corners.map((from, side) => trimOf(photo, from, corners[(side + 1) % 4]) - margin);
+}
+
+/** Row-major 3×3, from the photo's pixels to those of the flattened, rotated page drawn at size `page`. */
+export function photoToPage(photo: Size, crop: Crop, page: Size, margin = 0): number[] {
+  'worklet';
+  const [top, right, bottom, left] = trimsOf(photo, crop, margin);
+  const m = invert(fromUnitSquare(pageCorners(photo, crop)));
   const depth = m.slice(6);
   return [
     ...depth.map((w, i) => ((m[i] - left * w) * page.width) / (1 - left - right)),

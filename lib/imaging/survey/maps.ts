@@ -79,14 +79,6 @@ half4 main(float2 at) {
   return saturate(half4(rise, half2(darkest, sum / 9) * ${PAPER_LEVEL / 255} / (luma(here) + 0.002), 1));
 }`;
 
-const ZOOMED_OUT = `
-uniform shader page;
-uniform float2 size;
-
-half4 main(float2 at) {
-  return page.eval(at + (2 * at - size) * ${DESK_DISTANCE});
-}`;
-
 /** What a page shows in each of its cells. */
 export interface Cells extends Size {
   /** One pixel of the page. */
@@ -106,21 +98,21 @@ export const seesOutside = ({ outside }: Cells, cell: number) => outside.rgba[4 
 
 const gridOf = (page: Size) => shrinkToEdge(page, CELLS_EDGE);
 
-/** Pixels picked on a grid. Averaging would turn thin black strokes grey. */
-export const samplePage = (scope: DrawScope, page: Layer) =>
-  withLuma(readPixels(drawToImage(scope, page, gridOf(page.size))));
-
-/** `surroundings` is the page, going on beyond its sides as far as the photo does. */
-export function sampleOutside(scope: DrawScope, surroundings: Layer): Pixels {
-  const { size } = surroundings;
-  const wider = shaderLayer(scope, ZOOMED_OUT, [surroundings], [size.width, size.height]);
-  return readPixels(drawToImage(scope, wider, gridOf(size)));
+/** The page's pixels picked at any size, with a margin if asked. Averaging would turn thin black strokes grey. */
+export interface PageView {
+  size: Size;
+  at(size: Size, margin?: number): Layer;
 }
+
+export const samplePage = (scope: DrawScope, page: PageView) =>
+  withLuma(readPixels(drawToImage(scope, page.at(gridOf(page.size)))));
+
+export const sampleOutside = (scope: DrawScope, page: PageView) =>
+  readPixels(drawToImage(scope, page.at(gridOf(page.size), DESK_DISTANCE)));
 
 /** The page at twice the size of its maps, where strokes are still dark. */
-export function overviewOf(scope: DrawScope, page: Layer): SkImage {
-  return drawToImage(scope, page, scaled(gridOf(page.size), 2 * MAP_PIXELS_TO_A_CELL));
-}
+export const overviewOf = (scope: DrawScope, page: PageView) =>
+  drawToImage(scope, page.at(scaled(gridOf(page.size), 2 * MAP_PIXELS_TO_A_CELL)));
 
 function spread(scope: DrawScope, map: SkImage, [mode, offsets]: Spread): SkImage {
   function along(image: SkImage, x: number, y: number): SkImage {

@@ -1,18 +1,18 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
-import { inDrawScope, negativeOf, warpedLayer } from '@/lib/imaging/drawing/layer';
+import { inDrawScope, negativeOf } from '@/lib/imaging/drawing/layer';
 import { sizeOf, type Pixels } from '@/lib/imaging/drawing/pixels';
 import type { Crop } from '@/lib/imaging/edits';
 import { flattenedSize } from '@/lib/imaging/flatten/flatten';
-import { photoToPage } from '@/lib/imaging/flatten/perspective';
+import { warpedPage } from '@/lib/imaging/flatten/warp';
 
 import { findBarePaper } from './barePaper';
 import { blocksOf } from './hiddenPaper';
 import { measureInk } from './ink';
 import { measureLamp, type Lamp } from './lamp';
 import { hasLightWriting } from './lightWriting';
-import { mapPage, overviewOf, sampleOutside, samplePage } from './maps';
+import { mapPage, overviewOf, sampleOutside, samplePage, type PageView } from './maps';
 import { isPicture } from './picture';
 import { rangeOf } from './range';
 import { colorBetween, percentile } from './sample';
@@ -48,17 +48,19 @@ export interface Survey extends Lamp {
 export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Survey {
   const size = flattenedSize(sizeOf(photo), crop);
   const fullEdge = Math.max(size.width, size.height);
-  const warp = photoToPage(sizeOf(photo), crop, size);
   return inDrawScope(graphics, (scope) => {
-    const flat = warpedLayer(scope, photo, size, warp);
+    const flat: PageView = {
+      size,
+      at: (each, margin) => warpedPage(scope, photo, crop, each, 'bilinear', margin),
+    };
     const sample = samplePage(scope, flat);
     const isLightOnDark = hasLightWriting(sample);
     const isBoard = isLightOnDark && percentile(sample.luma, 0.5) < BRIGHTEST_BOARD;
-    const page = isBoard ? negativeOf(scope, flat) : flat;
+    const page: PageView = isBoard ? { size, at: (each) => negativeOf(scope, flat.at(each)) } : flat;
     const overview = overviewOf(scope, page);
     const samples = {
       sample: isBoard ? samplePage(scope, page) : sample,
-      outside: sampleOutside(scope, warpedLayer(scope, photo, size, warp, 'bilinear', 'Decal')),
+      outside: sampleOutside(scope, flat),
     };
     function read(strokes: 'sharp' | 'faint') {
       const { cells, ground } = mapPage(scope, overview, samples, strokes);
