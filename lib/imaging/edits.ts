@@ -1,5 +1,5 @@
 import type { Bend } from './bend/bend';
-import { distance, type Quad } from './geometry';
+import { isSameQuad, type Quad } from './geometry';
 
 export const FILTERS = ['original', 'auto', 'color', 'light', 'denoise'] as const;
 export type Filter = (typeof FILTERS)[number];
@@ -26,6 +26,4 @@ export interface Look {
 }
 
 export const isSameCrop = (a: Crop, b: Crop) =>
-  a.rotation === b.rotation &&
-  a.bend?.shifts === b.bend?.shifts &&
-  a.corners.every((corner, index) => distance(corner, b.corners[index]) < 1e-6);
+  a.rotation === b.rotation && a.bend?.shifts === b.bend?.shifts && isSameQuad(a.corners, b.corners);

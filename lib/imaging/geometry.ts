@@ -38,6 +38,8 @@ export function distance(a: Point, b: Point): number {
   return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
+export const isSameQuad = (a: Quad, b: Quad) => a.every((corner, index) => distance(corner, b[index]) < 1e-6);
+
 /** Twice the area of the triangle: positive when a, b, c run clockwise on screen. */
 export function crossProduct(a: Point, b: Point, c: Point): number {
   'worklet';

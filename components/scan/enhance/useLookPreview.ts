@@ -1,34 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 
-import { afterUiThread } from '@/components/scan/liveImage/uiThread';
+import { soon, useDisposal } from '@/components/scan/liveImage/pixelWork';
 import { graphics } from '@/lib/device/graphics/graphics';
 import { reportError } from '@/lib/features/feedback/notices';
 import type { DraftPage } from '@/lib/features/scan/draft';
 import { flatPreview, thumbnailsOf } from '@/lib/features/scan/previews';
-import { disposeIfImage } from '@/lib/imaging/drawing/disposal';
 import { FILTERS } from '@/lib/imaging/edits';
 import { applyLook, type Preview } from '@/lib/imaging/filters/applyLook';
 
 const STRIP_EDGE = 200;
-
-function useDisposal(image: SkImage | undefined): void {
-  useEffect(() => () => afterUiThread(() => image?.dispose()), [image]);
-}
-
-/** Runs pixel work after the screen has answered the tap, and drops it if the inputs change first. */
-function soon<Result>(work: () => Result, show: (result: Result) => void): () => void {
-  let wanted = true;
-  const timer = setTimeout(() => {
-    graphics
-      .whileAllowed(() => wanted && work())
-      .then((result) => (wanted && result ? show(result) : disposeIfImage(result)), reportError);
-  }, 30);
-  return () => {
-    wanted = false;
-    clearTimeout(timer);
-  };
-}
 
 /** The page in its filter, before the sliders, and a thumbnail of it in each filter. */
 export function useLookPreview({ id, look: { filter, brightness, contrast } }: DraftPage) {

@@ -14,6 +14,8 @@ interface SwitchRowProps {
   detail: string;
   icon?: IconName;
   accent?: string;
+  /** In small type and with no padding, for a place outside a list. */
+  compact?: boolean;
   value: boolean;
   onChange(value: boolean): unknown;
 }
@@ -23,7 +25,7 @@ const BROWSER_THUMB = { activeThumbColor: LIGHT.screen };
 const DECORATION = { inert: true };
 
 /** The whole row is the switch, which makes a target far larger than the switch itself. */
-export function SwitchRow({ label, detail, icon, accent, value, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, detail, icon, accent, compact, value, onChange }: SwitchRowProps) {
   const colors = usePalette();
   return (
     <Tappable
@@ -32,11 +34,11 @@ export function SwitchRow({ label, detail, icon, accent, value, onChange }: Swit
       label={label}
       accessibilityHint={detail}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, !compact && styles.padded]}
     >
       {icon && <IconTile icon={icon} accent={accent} />}
       <View style={styles.texts}>
-        <Label preset="strong">{label}</Label>
+        <Label preset={compact ? 'smallControl' : 'strong'}>{label}</Label>
         <Label preset="caption" color="secondaryText">
           {detail}
         </Label>
@@ -54,7 +56,8 @@ export function SwitchRow({ label, detail, icon, accent, value, onChange }: Swit
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l, padding: SPACE.l },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.l },
+  padded: { padding: SPACE.l },
   texts: { flex: 1, gap: SPACE.xxs },
   decoration: { pointerEvents: 'none' },
 });
