@@ -11,6 +11,7 @@ import {
   openCrop,
   PAPER,
   placeOf,
+  shifted,
   stillness,
   STRIPES,
   WHOLE,
@@ -21,7 +22,6 @@ import { centreOf, drag, press } from './support/touch';
 import { footerReady } from './support/waits';
 
 const [TOP_LEFT, TOP_RIGHT] = CORNERS;
-const shifted = ({ x, y }, right, down) => ({ x: x + right, y: y + down });
 const magnifier = (page) => page.getByTestId('crop-magnifier');
 
 async function pixelsOf(page, holder) {
@@ -102,7 +102,7 @@ test('the magnifier shows the real detail at the handle, and keeps away from the
 
 test('the preview follows the finger, and the outside is dimmed', async ({ page }) => {
   await openCrop(page);
-  const preview = page.getByRole('img', { name: 'The flattened page' });
+  const preview = button(page, 'Enlarge the preview');
   async function nearTopLeft() {
     const pixels = await pixelsOf(page, preview);
     return colourNamer(pixels, pixels.rgba, 4)(0.3, 0.04);

@@ -11,6 +11,7 @@ import {
   PAPER,
   placeOf,
   savedPicture,
+  toPages,
   WHOLE,
 } from './support/crop';
 import {
@@ -32,12 +33,6 @@ const ON_DESK = { x: 0.08, y: 0.06 };
 const TURNED_PAPER = [3, 0, 1, 2].map((index) => ({ x: 1 - PAPER[index].y, y: PAPER[index].x }));
 const nearCorners = ({ colourAt }, inset) =>
   WHOLE.map(({ x, y }) => colourAt(Math.abs(x - inset), Math.abs(y - inset)));
-
-async function toPages(page) {
-  await confirmCrop(page);
-  await tap(page, 'Next');
-  await expect(heading(page, 'Pages')).toBeVisible();
-}
 
 test('four rough drags put the paper, and no desk, in the saved PDF', async ({ page }) => {
   await openCrop(page);
@@ -70,7 +65,7 @@ test('Undo takes back each change in turn, and Reset returns to the detected cor
   await expect(button(page, 'Undo')).toBeDisabled();
   await dragHandle(page, TOP_LEFT, await onPhoto(page, ON_DESK));
   await tap(page, 'Full image', 'Rotate 90°', 'Reset');
-  await expectCorners(page, TURNED_PAPER);
+  await expectCorners(page, PAPER);
 
   await tap(page, 'Undo', 'Undo');
   await expectCorners(page, WHOLE);
@@ -107,7 +102,7 @@ test('a photo with no page opens on the full frame, and says so', async ({ page 
 });
 
 test('a result that arrives during a touch moves nothing, and Reset goes to it', async ({ page }) => {
-  await openCropBeforeDetection(page);
+  await openCropBeforeDetection(page, await chart(page));
   const finger = await press(page, await centreOf(page.getByRole('slider', { name: TOP_LEFT })));
 
   await page.clock.resume();

@@ -220,7 +220,7 @@ test('a double tap on Confirm confirms one page', async ({ page }) => {
   await button(page, 'Confirm').dblclick({ delay: 60 });
   await expect(text(page, 'Page 2 of 2')).toBeVisible();
   await footerReady(page);
-  await expect.poll(async () => (await storedManifest(page)).match(/"confirmed"/g)).toHaveLength(1);
+  await expect.poll(async () => (await storedManifest(page)).match(/"isConfirmed":true/g)).toHaveLength(1);
   await confirmCrop(page);
   await expect(text(page, 'Page 1 of 2')).toBeVisible();
 });

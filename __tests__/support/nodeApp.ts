@@ -9,7 +9,7 @@ import { openForRewriting } from '@/lib/features/documents/reading';
 import { launch } from '@/lib/features/launch';
 import { addPhotos } from '@/lib/features/scan/capture';
 import { closeDraft, currentDraft, startDraft } from '@/lib/features/scan/draftStore';
-import { confirmCrop } from '@/lib/features/scan/editing';
+import { confirmCrop, editCrop } from '@/lib/features/scan/editing';
 import { saveScan } from '@/lib/features/scan/saveScan';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -46,7 +46,11 @@ export async function restart(device) {
 export async function draftOf(pageCount, purpose = 'scan') {
   startDraft(purpose);
   expect(await addPhotos(Array.from({ length: pageCount }, (_, index) => photo(index)))).toEqual([]);
-  for (const { id } of currentDraft().pages) await confirmCrop(id);
+  for (const { id } of currentDraft().pages) {
+    // The samples are flat and upright, and saying so spares most of a page's work.
+    await editCrop(id, { rotation: 0, flattensCurves: false });
+    await confirmCrop(id);
+  }
   return currentDraft();
 }
 

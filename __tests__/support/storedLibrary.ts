@@ -3,11 +3,19 @@ import { join } from 'node:path';
 
 import { memoryDevice } from './memoryDevice';
 
-/** A device that holds a library as a release stored it. Fixtures never change: every later release opens them. */
-export function deviceInFormat(version) {
-  const root = join(__dirname, `../fixtures/format-${version}`);
-  const files = readdirSync(join(root, 'files'), { recursive: true })
-    .filter((path) => statSync(join(root, 'files', path)).isFile())
-    .map((path) => [path, new Uint8Array(readFileSync(join(root, 'files', path)))]);
-  return memoryDevice({ database: readFileSync(join(root, 'flatleaf.db')), files });
+const rootOf = (version) => join(__dirname, `../fixtures/format-${version}`);
+
+/** Pairs of a path and its bytes. */
+export function filesInFormat(version) {
+  const folder = join(rootOf(version), 'files');
+  return readdirSync(folder, { recursive: true })
+    .filter((path) => statSync(join(folder, path)).isFile())
+    .map((path) => [path, new Uint8Array(readFileSync(join(folder, path)))]);
 }
+
+/** A device that holds a library as a release stored it. Fixtures never change: every later release opens them. */
+export const deviceInFormat = (version) =>
+  memoryDevice({
+    database: readFileSync(join(rootOf(version), 'flatleaf.db')),
+    files: filesInFormat(version),
+  });

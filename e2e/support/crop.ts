@@ -1,7 +1,20 @@
 import { renderPage } from '@/__tests__/support/pdfReaders';
 import { distance } from '@/lib/imaging/geometry';
 
-import { chooseChip, control, exportAs, openTab, pickFiles, row, sharedFile, tap, text } from './steps';
+import {
+  chooseChip,
+  confirmCrop,
+  control,
+  exportAs,
+  heading,
+  openTab,
+  openTool,
+  pickFiles,
+  row,
+  sharedFile,
+  tap,
+  text,
+} from './steps';
 import { expect } from './test';
 import { centreOf, drag } from './touch';
 import { stillnessOf } from './waits';
@@ -56,23 +69,24 @@ export async function chart(page, { width = 900, paper = PAPER } = {}) {
   return { name: 'chart.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(url.split(',')[1], 'base64') };
 }
 
+export const shifted = ({ x, y }, right, down) => ({ x: x + right, y: y + down });
 export const handle = (page, name) => control(page, 'slider', name);
 export const editorReady = (page) =>
   expect(page.getByTestId('crop-editor')).toHaveAttribute('aria-busy', 'false');
 
-export async function openCrop(page, options) {
+export async function openCropOn(page, file) {
   await page.goto('/');
-  await openTab(page, 'Tools');
-  await pickFiles(page, row(page, 'Images to PDF'), [await chart(page, options)]);
+  await openTool(page, 'Images to PDF', [file]);
   await editorReady(page);
 }
 
+export const openCrop = async (page, options) => openCropOn(page, await chart(page, options));
+
 /** Leaves the page's clock paused, with the photo on show and the detector yet to run. */
-export async function openCropBeforeDetection(page) {
+export async function openCropBeforeDetection(page, file) {
   await page.clock.install();
   await page.goto('/');
   await openTab(page, 'Tools');
-  const file = await chart(page);
   await page.clock.pauseAt(Date.now() + 60_000);
   await pickFiles(page, { click: () => row(page, 'Images to PDF').click({ force: true }) }, [file]);
   while ((await page.getByTestId('crop-photo').count()) === 0) await page.clock.runFor(16);
@@ -118,6 +132,12 @@ export function colourNamer({ width, height }, bytes, channels) {
     nameColour(bytes.slice(channels * (Math.floor(y * height) * width + Math.floor(x * width))));
 }
 
+export async function toPages(page) {
+  await confirmCrop(page);
+  await tap(page, 'Next');
+  await expect(heading(page, 'Pages')).toBeVisible();
+}
+
 /** From Pages: saves, and gives the picture inside the PDF's margins as poppler renders it. */
 export async function savedPicture(page) {
   await tap(page, 'Save');
@@ -127,5 +147,5 @@ export async function savedPicture(page) {
   const aspect = sheet.width / sheet.height;
   const scale = Math.min(1 - 48 / sheet.width, 1 - 48 / sheet.height);
   const onSheet = colourNamer(sheet, sheet.rgb, 3);
-  return { aspect, colourAt: (x, y) => onSheet(0.5 + (x - 0.5) * scale, 0.5 + (y - 0.5) * scale) };
+  return { sheet, aspect, colourAt: (x, y) => onSheet(0.5 + (x - 0.5) * scale, 0.5 + (y - 0.5) * scale) };
 }

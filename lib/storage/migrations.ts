@@ -143,6 +143,10 @@ const MIGRATIONS = [
   ALTER TABLE settings ADD COLUMN fillPage INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE document ADD COLUMN fillPage INTEGER NOT NULL DEFAULT 0;
   `,
+  `
+  ALTER TABLE page ADD COLUMN bend TEXT;
+  ALTER TABLE page ADD COLUMN flattensCurves INTEGER NOT NULL DEFAULT 1;
+  `,
 ];
 
 export async function migrate(sql: SqlConnection, migrations = MIGRATIONS): Promise<void> {

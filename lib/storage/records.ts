@@ -1,3 +1,4 @@
+import type { Bend } from '@/lib/imaging/bend/bend';
 import type { Crop, Look } from '@/lib/imaging/edits';
 import type { PageSize, Quality } from '@/lib/pdf/options';
 
@@ -45,13 +46,16 @@ export interface Document {
 
 export const SIDES = ['front', 'back'] as const;
 
-export interface Page extends Crop, Look {
+export interface Page extends Omit<Crop, 'bend'>, Look {
   id: string;
   documentId: string;
   index: number;
   originalPath: string;
   processedPath: string;
   side: (typeof SIDES)[number] | null;
+  bend: Bend | null;
+  /** False if the user turned the bending off for this page. */
+  flattensCurves: boolean;
 }
 
 export interface Note {

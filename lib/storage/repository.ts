@@ -33,7 +33,11 @@ export function createRepository(sql: SqlConnection) {
 
   return {
     documents,
-    pages: openTable<Page>(sql, 'page', { order: '"index"', json: ['corners'] }),
+    pages: openTable<Page>(sql, 'page', {
+      order: '"index"',
+      booleans: ['flattensCurves'],
+      json: ['corners', 'bend'],
+    }),
     folders: openTable<Folder>(sql, 'folder', { order: 'name COLLATE NOCASE' }),
     categories: openTable<Category>(sql, 'category', { order: 'name COLLATE NOCASE' }),
     notes: openTable<Note>(sql, 'note', { order: 'updatedAt DESC' }),

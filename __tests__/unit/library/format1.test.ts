@@ -93,8 +93,8 @@ test('the draft resumes with its edits, and saves', async () => {
   expect(currentDraft()).toMatchObject({
     mode: 'batch',
     pages: [
-      { stage: 'confirmed', look: { filter: 'color', brightness: 10 } },
-      { stage: 'edited', crop: { rotation: 90 } },
+      { isConfirmed: true, look: { filter: 'color', brightness: 10 } },
+      { isConfirmed: false, setByUser: { corners: true }, crop: { rotation: 90 } },
     ],
   });
   expect(readPageSizes(await readPdf(await saveScan(choices(), {})))).toHaveLength(2);

@@ -42,7 +42,7 @@ async function resumeAfterRestart() {
 test('its pieces take its place in a pick, and one Confirm keeps them all whole', async () => {
   expect(await addPhotos([fourPages(), photo()])).toEqual([]);
   await confirmCrop(pageIds()[0]);
-  expect(currentDraft().pages.map(({ stage }) => stage)).toEqual([...Array(4).fill('confirmed'), 'fresh']);
+  expect(currentDraft().pages.map(({ isConfirmed }) => isConfirmed)).toEqual([...Array(4).fill(true), false]);
   const images = readImages(await readPdf(await saveScan(choices(), {})));
   expect(images.slice(0, 4)).toMatchObject(Array(4).fill({ width: 300, height: 424 }));
 });
@@ -51,7 +51,7 @@ test('after a piece is changed, Crop asks about the next', async () => {
   await addPhotos([fourPages()]);
   await editCrop(pageIds()[0], { rotation: 180 });
   await confirmCrop(pageIds()[0]);
-  expect(currentDraft().pages.map(({ stage }) => stage)).toEqual(['confirmed', 'fresh', 'fresh', 'fresh']);
+  expect(currentDraft().pages.map(({ isConfirmed }) => isConfirmed)).toEqual([true, false, false, false]);
 });
 
 test('deleting a page takes one piece, and discarding the photo takes them all', async () => {

@@ -3,9 +3,9 @@ import { nextStep } from '@/lib/features/scan/nextStep';
 
 // A letter for each page: waiting for Crop, cropped, or through Enhance too. Its id is its number.
 const STAGES = {
-  w: { stage: 'fresh', isNew: true },
-  c: { stage: 'confirmed', isNew: true },
-  e: { stage: 'confirmed', isNew: false },
+  w: { isConfirmed: false, isNew: true },
+  c: { isConfirmed: true, isNew: true },
+  e: { isConfirmed: true, isNew: false },
 };
 const KINDS = {
   single: {},

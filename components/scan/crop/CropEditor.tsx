@@ -2,20 +2,17 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/content/EmptyState';
-import { Label } from '@/components/ui/content/Label';
 import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
-import { isPiece } from '@/lib/features/scan/pageIds';
 import { say } from '@/lib/i18n';
 import type { Size } from '@/lib/imaging/geometry';
-import { GUTTER, SPACE } from '@/lib/theme/metrics';
 
 import { CropStage } from './CropStage';
-import { FlatPreview, PREVIEW } from './FlatPreview';
-import { useCornerDetection } from './useCornerDetection';
+import { CropResult } from './result/CropResult';
 import type { EditCrop } from './useCropHistory';
 import type { CropPhoto } from './useCropPhoto';
-import { useLiveCorners } from './useLiveCorners';
+import { useCropSteps } from './useCropSteps';
+import { useLiveCrop } from './useLiveCrop';
 
 interface CropEditorProps {
   page: DraftPage;
@@ -23,20 +20,12 @@ interface CropEditorProps {
   onEdit: EditCrop;
 }
 
-function advice({ id, detection, stage }: DraftPage, hasLooked: boolean) {
-  if (!hasLooked) return 'crop.looking';
-  if (isPiece(id) && stage === 'fresh') return 'crop.piece';
-  if (detection?.sure || stage === 'confirmed') return 'crop.sure';
-  return detection ? 'crop.unsure' : 'crop.notFound';
-}
-
 export function CropEditor({ page, photo, onEdit }: CropEditorProps) {
   const colors = usePalette();
   const [stage, setStage] = useState<Size>();
-  const live = useLiveCorners(page.crop);
   const photoShows = Boolean(photo && stage);
-  const hasLooked = useCornerDetection(page, photoShows);
-  const line = advice(page, hasLooked);
+  const toCome = useCropSteps(page, photoShows);
+  const live = useLiveCrop(page.crop, toCome.includes('bend'));
 
   if (photo === null) {
     return (
@@ -50,7 +39,7 @@ export function CropEditor({ page, photo, onEdit }: CropEditorProps) {
     );
   }
   return (
-    <View testID="crop-editor" aria-busy={!(photoShows && hasLooked)} style={styles.fill}>
+    <View testID="crop-editor" aria-busy={!photoShows || toCome.length > 0} style={styles.fill}>
       <View
         style={styles.stage}
         onLayout={({ nativeEvent: { layout } }) => setStage({ width: layout.width, height: layout.height })}
@@ -61,20 +50,7 @@ export function CropEditor({ page, photo, onEdit }: CropEditorProps) {
           <ActivityIndicator aria-hidden color={colors.secondaryText} />
         )}
       </View>
-      <View style={styles.result}>
-        <View style={PREVIEW}>
-          {photo && <FlatPreview image={photo.small} corners={live.shown} crop={page.crop} />}
-        </View>
-        <Label
-          role="status"
-          aria-live="polite"
-          preset="smallControl"
-          color={line === 'crop.sure' ? 'secondaryText' : 'text'}
-          style={styles.fill}
-        >
-          {say(line)}
-        </Label>
-      </View>
+      <CropResult page={page} photo={photo} live={live} toCome={toCome} onEdit={onEdit} />
     </View>
   );
 }
@@ -82,11 +58,4 @@ export function CropEditor({ page, photo, onEdit }: CropEditorProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, justifyContent: 'center' },
-  result: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.l,
-    paddingHorizontal: GUTTER,
-    paddingBottom: SPACE.m,
-  },
 });

@@ -8,12 +8,13 @@ import { Button } from '@/components/ui/controls/Button';
 import { AlwaysDark } from '@/components/ui/frames/Themed';
 import { ask } from '@/components/ui/overlays/ask';
 import { useDraft } from '@/hooks/useDraft';
+import { AUTOMATIC, isSameCropState } from '@/lib/features/scan/cropChoice';
 import type { Draft, DraftPage } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
-import { confirmCrop, editCrop } from '@/lib/features/scan/editing';
+import { confirmCrop, restoreCrop } from '@/lib/features/scan/editing';
 import type { Origin } from '@/lib/features/scan/nextStep';
 import { say } from '@/lib/i18n';
-import { isSameCrop, ROTATIONS } from '@/lib/imaging/edits';
+import { ROTATIONS } from '@/lib/imaging/edits';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 
 import { CropEditor } from './CropEditor';
@@ -42,7 +43,7 @@ const askAboutChanges = () =>
   });
 
 function PageCrop({ draft, page, from }: PageCropProps) {
-  const [cropOnArrival] = useState(page.crop);
+  const [onArrival] = useState(page);
   const photo = useCropPhoto(photoPath(draft, page.id));
   const { edit, undo, canUndo } = useCropHistory(page.id);
   const nextRotation = ROTATIONS[(page.crop.rotation / 90 + 1) % 4];
@@ -59,8 +60,8 @@ function PageCrop({ draft, page, from }: PageCropProps) {
   }
 
   async function backFromRecrop() {
-    const answer = isSameCrop(page.crop, cropOnArrival) ? 'keep' : await askAboutChanges();
-    if (answer === 'discard') await editCrop(page.id, cropOnArrival);
+    const answer = isSameCropState(page, onArrival) ? 'keep' : await askAboutChanges();
+    if (answer === 'discard') await restoreCrop(page.id, onArrival);
     if (answer) await close();
   }
 
@@ -72,7 +73,7 @@ function PageCrop({ draft, page, from }: PageCropProps) {
           {
             label: say('crop.reset'),
             icon: 'auto-fix',
-            onPress: () => edit({ corners: null }),
+            onPress: () => edit(AUTOMATIC),
           },
           { label: say('crop.fullImage'), icon: 'fullscreen', onPress: () => edit({ corners: FULL_FRAME }) },
           {

@@ -14,23 +14,23 @@ import type { EditCrop } from './useCropHistory';
 import type { CropPhoto } from './useCropPhoto';
 import { useHandleDrag } from './useHandleDrag';
 import { useHandleEdits } from './useHandleEdits';
-import type { LiveCorners } from './useLiveCorners';
+import type { LiveCrop } from './useLiveCrop';
 
 interface CropStageProps {
   page: DraftPage;
   photo: CropPhoto;
   size: Size;
-  live: LiveCorners;
+  live: LiveCrop;
   onEdit: EditCrop;
 }
 
 /** The photo with its handles. A touch anywhere on the stage may grab one, also beside the photo. */
 export function CropStage({ page, photo, size, live, onEdit }: CropStageProps) {
-  const { corners, rotation } = page.crop;
+  const { rotation } = live;
   const view = useMemo(() => fitPhoto(sizeOf(photo.full), rotation, size), [photo, rotation, size]);
   const [views, setViews] = useState({ current: view, previous: view });
   if (views.current !== view) setViews({ current: view, previous: views.current });
-  const { drop, nudge } = useHandleEdits(page.id, photo.full, view, onEdit);
+  const { drop, nudge } = useHandleEdits(page, photo.full, view, onEdit);
   const { gesture, drag } = useHandleDrag(live, size, view, drop);
 
   return (
@@ -40,13 +40,13 @@ export function CropStage({ page, photo, size, live, onEdit }: CropStageProps) {
           <OutlinedPhoto
             image={photo.screen}
             view={view}
-            corners={live.shown}
-            restingCorners={corners}
+            live={live}
+            crop={page.crop}
             drag={drag}
             onNudge={nudge}
           />
         </TurningFrame>
-        <Magnifier photo={photo.full} view={view} corners={live.shown} drag={drag} />
+        <Magnifier photo={photo.full} view={view} live={live} drag={drag} />
       </View>
     </GestureDetector>
   );

@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { usePalette } from '@/hooks/usePalette';
-import { endsOf, handlePoint, isCorner, type Handle } from '@/lib/imaging/editor/handles';
-import type { Point, Quad } from '@/lib/imaging/geometry';
+import { isCorner, type Handle } from '@/lib/imaging/editor/handles';
+import { handleOn, pointAlong, type Sides } from '@/lib/imaging/editor/outline';
+import type { Point } from '@/lib/imaging/geometry';
 import { tint } from '@/lib/theme/colors';
 import { TOUCH_TARGET } from '@/lib/theme/metrics';
 
@@ -11,10 +12,12 @@ import { handleAccess } from './handleAccess';
 import type { Drag } from './useHandleDrag';
 
 const HELD_SCALE = 1.3;
+/** The stretch of a side whose direction its handle takes. */
+const UNDER_BAR = [0.45, 0.55];
 
 interface HandleGripProps {
   handle: Handle;
-  quad: DerivedValue<Quad>;
+  outline: DerivedValue<Sides>;
   drag: DerivedValue<Drag | null>;
   /** Where it rests, in fractions of the photo as shown. */
   position: Point;
@@ -22,14 +25,14 @@ interface HandleGripProps {
 }
 
 /** What a handle looks like, and how it works without dragging. Touches go to the stage. */
-export function HandleGrip({ handle, quad, drag, position, onNudge }: HandleGripProps) {
+export function HandleGrip({ handle, outline, drag, position, onNudge }: HandleGripProps) {
   const colors = usePalette();
   const placement = useAnimatedStyle(() => {
-    const { x, y } = handlePoint(quad.get(), handle);
+    const { x, y } = handleOn(outline.get(), handle);
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   const pose = useAnimatedStyle(() => {
-    const [from, to] = endsOf(quad.get(), handle);
+    const [from, to] = UNDER_BAR.map((share) => pointAlong(outline.get()[handle % 4], share));
     const angle = Math.atan2(to.y - from.y, to.x - from.x).toFixed(4);
     return {
       transform: [{ rotate: `${angle}rad` }, { scale: drag.get()?.handle === handle ? HELD_SCALE : 1 }],

@@ -6,12 +6,12 @@ import Svg, { Path } from 'react-native-svg';
 import { LiveImage } from '@/components/scan/liveImage/LiveImage';
 import { usePalette } from '@/hooks/usePalette';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
-import { handlePoint } from '@/lib/imaging/editor/handles';
-import { imageToView, LENS_RADIUS, toView, type PhotoView } from '@/lib/imaging/editor/handlesView';
-import { mapQuad, type Quad } from '@/lib/imaging/geometry';
+import { imageToView, LENS_RADIUS, type PhotoView } from '@/lib/imaging/editor/handlesView';
+import { handleOn, outlineInView } from '@/lib/imaging/editor/outline';
 
 import { Outline } from './Outline';
 import type { Drag } from './useHandleDrag';
+import type { LiveCrop } from './useLiveCrop';
 
 /** About one pixel of a 12 MP photo to each pixel of a phone's screen. */
 const ZOOM = 4;
@@ -23,23 +23,24 @@ interface MagnifierProps {
   /** At full size. */
   photo: SkImage;
   view: PhotoView;
-  corners: DerivedValue<Quad>;
+  live: LiveCrop;
   drag: DerivedValue<Drag | null>;
 }
 
 /** Stays mounted while hidden, so that a phone has the photo on its GPU before the first touch. */
-export function Magnifier({ photo, view, corners, drag }: MagnifierProps) {
+export function Magnifier({ photo, view, live: { corners, sides }, drag }: MagnifierProps) {
   const colors = usePalette();
   const photoSize = sizeOf(photo);
-  const quad = useDerivedValue(() => toView(corners.get(), view));
+  const outline = useDerivedValue(() => outlineInView(corners.get(), sides.get(), view));
   const shift = useDerivedValue(() => {
-    const { x, y } = handlePoint(quad.get(), drag.get()?.handle ?? 0);
+    const { x, y } = handleOn(outline.get(), drag.get()?.handle ?? 0);
     return { x: LENS_RADIUS - x * ZOOM, y: LENS_RADIUS - y * ZOOM };
   });
   const placement = useDerivedValue(() => ({ matrix: imageToView(photoSize, view, ZOOM, shift.get()) }));
-  const enlarged = useDerivedValue(() =>
-    mapQuad(quad.get(), ({ x, y }) => ({ x: x * ZOOM + shift.get().x, y: y * ZOOM + shift.get().y })),
-  );
+  const enlarged = useDerivedValue(() => {
+    const by = shift.get();
+    return outline.get().map((side) => side.map(({ x, y }) => ({ x: x * ZOOM + by.x, y: y * ZOOM + by.y })));
+  });
   const pose = useAnimatedStyle(() => {
     const { x, y } = drag.get()?.lens ?? { x: LENS_RADIUS, y: LENS_RADIUS };
     return {
@@ -55,7 +56,7 @@ export function Magnifier({ photo, view, corners, drag }: MagnifierProps) {
       style={[styles.lens, { backgroundColor: colors.screen }, pose]}
     >
       <LiveImage image={photo} size={LENS} placement={placement} />
-      <Outline quad={enlarged} size={LENS} dimming={0.2} />
+      <Outline outline={enlarged} size={LENS} dimming={0.2} />
       <Svg {...LENS} style={StyleSheet.absoluteFill}>
         <Path d={CROSSHAIR} stroke={colors.screen} strokeWidth={3.5} strokeLinecap="round" />
         <Path d={CROSSHAIR} stroke={colors.text} strokeWidth={1.5} strokeLinecap="round" />

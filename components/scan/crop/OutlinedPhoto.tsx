@@ -2,44 +2,59 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import { LiveImage } from '@/components/scan/liveImage/LiveImage';
-import { handlePoint, HANDLES, type Handle } from '@/lib/imaging/editor/handles';
-import { imageToView, toView, type PhotoView } from '@/lib/imaging/editor/handlesView';
-import { toFractions, type Point, type Quad } from '@/lib/imaging/geometry';
+import { sidesOf } from '@/lib/imaging/bend/bend';
+import { HANDLES, type Handle } from '@/lib/imaging/editor/handles';
+import { imageToView, type PhotoView } from '@/lib/imaging/editor/handlesView';
+import { handleOn, outlineInView } from '@/lib/imaging/editor/outline';
+import type { Crop } from '@/lib/imaging/edits';
+import type { Point } from '@/lib/imaging/geometry';
 
 import { HandleGrip } from './HandleGrip';
 import { Outline } from './Outline';
 import type { Drag } from './useHandleDrag';
+import type { LiveCrop } from './useLiveCrop';
 
 interface OutlinedPhotoProps {
   image: SkImage;
   view: PhotoView;
-  corners: DerivedValue<Quad>;
-  /** The corners as of the last finished move, for screen readers. */
-  restingCorners: Quad;
+  live: LiveCrop;
+  /** As of the last finished move, for screen readers. */
+  crop: Crop;
   drag: DerivedValue<Drag | null>;
   onNudge(handle: Handle, by: Point): void;
 }
 
-export function OutlinedPhoto({ image, view, corners, restingCorners, drag, onNudge }: OutlinedPhotoProps) {
+export function OutlinedPhoto({
+  image,
+  view,
+  live: { corners, sides },
+  crop,
+  drag,
+  onNudge,
+}: OutlinedPhotoProps) {
   // Plain numbers, so that the photo is drawn again only when its place changes.
   const [width, height] = [image.width(), image.height()];
   const placement = useDerivedValue(() => ({
     matrix: imageToView({ width, height }, view, 1, { x: 0, y: 0 }),
   }));
-  const quad = useDerivedValue(() => toView(corners.get(), view));
-  const resting = toFractions(toView(restingCorners, view), view);
+  const outline = useDerivedValue(() => outlineInView(corners.get(), sides.get(), view));
+  const resting = outlineInView(crop.corners, sidesOf(crop.bend), view);
+  function positionOf(handle: Handle): Point {
+    const { x, y } = handleOn(resting, handle);
+    return { x: x / view.width, y: y / view.height };
+  }
 
   return (
     <>
       <LiveImage image={image} size={{ width: view.width, height: view.height }} placement={placement} />
-      <Outline quad={quad} size={view} dimming={0.6} />
+      <Outline outline={outline} size={view} dimming={0.6} />
       {HANDLES.map((handle) => (
         <HandleGrip
           key={handle}
           handle={handle}
-          quad={quad}
+          outline={outline}
           drag={drag}
-          position={handlePoint(resting, handle)}
+          position={positionOf(handle)}
           onNudge={(by) => onNudge(handle, by)}
         />
       ))}

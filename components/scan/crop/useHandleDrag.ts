@@ -2,12 +2,13 @@ import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-import { moveHandle, nearestHandle, type Handle } from '@/lib/imaging/editor/handles';
+import { moveHandle, type Handle } from '@/lib/imaging/editor/handles';
 import { extendTrail, restingPoint, type Sample } from '@/lib/imaging/editor/handlesRelease';
 import { fromView, placeLens, toView, type PhotoView } from '@/lib/imaging/editor/handlesView';
+import { nearestHandle, outlineInView } from '@/lib/imaging/editor/outline';
 import type { Point, Quad, Size } from '@/lib/imaging/geometry';
 
-import type { LiveCorners } from './useLiveCorners';
+import type { LiveCrop } from './useLiveCrop';
 
 export interface Drag {
   handle: Handle;
@@ -28,8 +29,8 @@ function now(): number {
 }
 
 /** The gesture that moves the handles. It runs on the UI thread, and React hears only of the drop. */
-export function useHandleDrag(live: LiveCorners, stage: Size, view: PhotoView, onDrop: Drop) {
-  const { target, progress, openTouches } = live;
+export function useHandleDrag(live: LiveCrop, stage: Size, view: PhotoView, onDrop: Drop) {
+  const { target, targetSides, targetRotation, progress, openTouches } = live;
   const drag = useSharedValue<Drag | null>(null);
 
   function finishTouch(handle: Handle, start: Quad, dropped: Quad) {
@@ -48,8 +49,11 @@ export function useHandleDrag(live: LiveCorners, stage: Size, view: PhotoView, o
 
   const grab = ({ changedTouches: [{ id, x, y }] }: GestureTouchEvent) => {
     'worklet';
+    // The photo is about to turn, and must not do so under this finger.
+    if (targetRotation.get() !== view.rotation) return;
     const start = target.get();
-    const handle = nearestHandle(toView(start, view), { x: x - view.left, y: y - view.top });
+    const outline = outlineInView(start, targetSides.get(), view);
+    const handle = nearestHandle(outline, { x: x - view.left, y: y - view.top });
     if (drag.get() || handle === null) return;
     const grip = { x, y };
     progress.set(1);

@@ -10,7 +10,7 @@ import { checkpoint, partOf, type Job } from '@/lib/job';
 import { writeIfItFits } from '@/lib/storage/freeSpace';
 import { discardFiles } from '@/lib/storage/library';
 
-import { roomLeft, type CaptureMode, type Draft, type DraftPage } from './draft';
+import { CROP_STEPS, roomLeft, type CaptureMode, type Draft, type DraftPage } from './draft';
 import { capturePath, photoPath } from './draftFolder';
 import { changeDraft, currentDraft } from './draftStore';
 import { storeOriginals, type Original } from './originals';
@@ -25,10 +25,13 @@ export function withNewPages(draft: Draft, originals: Original[]): Partial<Draft
     crop: { corners: FULL_FRAME, rotation: 0, focalLength },
     look: { filter: boost ? 'auto' : 'original', brightness: 0, contrast: 0 },
     side: draft.mode === 'frontBack' ? nextSide : null,
-    stage: 'fresh',
+    setByUser: { corners: false, rotation: false },
+    flattensCurves: true,
+    pending: [...CROP_STEPS],
+    isConfirmed: false,
     isNew: true,
     // All of a piece is page. The detector would crop it to any card that it shows.
-    ...(isPiece(pageId) && { side: null, detection: { corners: FULL_FRAME, sure: true } }),
+    ...(isPiece(pageId) && { side: null, detection: { corners: FULL_FRAME, sure: true }, pending: [] }),
   }));
   return {
     pages: [...draft.pages, ...added],

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-import { FILTERS, ROTATIONS } from '@/lib/imaging/edits';
+import { bendSchema } from '@/lib/imaging/bend/bend';
+import { FILTERS, ROTATIONS, type Crop } from '@/lib/imaging/edits';
 import { SIDES } from '@/lib/storage/records';
 
+import { upgradePage } from './draftUpgrade';
 import { captureOf } from './pageIds';
 
 export const MAX_PAGES = 100;
@@ -14,6 +16,10 @@ export type CaptureMode = (typeof CAPTURE_MODES)[number];
 export const PURPOSES = ['scan', 'card', 'text'] as const;
 export type Purpose = (typeof PURPOSES)[number];
 
+/** The parts of a crop that the app works out, in their order. */
+export const CROP_STEPS = ['corners', 'bend', 'turn'] as const;
+export type CropStep = (typeof CROP_STEPS)[number];
+
 const point = z.object({ x: z.number(), y: z.number() });
 const quad = z.tuple([point, point, point, point]).readonly();
 const slider = z.int().min(-100).max(100);
@@ -21,16 +27,26 @@ const slider = z.int().min(-100).max(100);
 const pageSchema = z.object({
   /** Starts with the capture's number, so that the photos alone give the order. */
   id: z.string(),
-  crop: z.object({ corners: quad, rotation: z.literal(ROTATIONS), focalLength: z.number().nullable() }),
+  crop: z.object({
+    corners: quad,
+    rotation: z.literal(ROTATIONS),
+    focalLength: z.number().nullable(),
+    bend: bendSchema.optional(),
+  }),
   look: z.object({ filter: z.enum(FILTERS), brightness: slider, contrast: slider }),
   side: z.enum(SIDES).nullable(),
   /** Absent until the detector has run; null if it found no page. */
   detection: z.object({ corners: quad, sure: z.boolean() }).nullish(),
-  /** Fresh while the corners are the detector's to set, and edited once the user has set them. */
-  stage: z.enum(['fresh', 'edited', 'confirmed']),
+  /** The parts of the crop that the app must leave as they are. */
+  setByUser: z.object({ corners: z.boolean(), rotation: z.boolean() }),
+  /** The switch on Crop. While it is off, the crop has no bend. */
+  flattensCurves: z.boolean(),
+  /** Stored, so that a kill only puts these steps off. */
+  pending: z.array(z.enum(CROP_STEPS)),
+  isConfirmed: z.boolean(),
   /** Until the page has been through Enhance. */
   isNew: z.boolean(),
-  /** The flattened page at screen size, current while `crop` is the page's own as JSON. */
+  /** The flattened page at screen size, current while `crop` is the `cropKey` of the page's own. */
   preview: z.object({ path: z.string(), crop: z.string() }).optional(),
 });
 
@@ -40,7 +56,7 @@ export const draftSchema = z.object({
   /** The folder that was open when the scan began. */
   folderId: z.string().nullable(),
   captures: z.int(),
-  pages: z.array(pageSchema),
+  pages: z.array(z.preprocess(upgradePage, pageSchema)),
   /** Deleted pages, so that a photo which outlives its deletion is not taken for a lost one. */
   removedIds: z.array(z.string()),
   /** In front/back mode: the front is taken, and the back neither taken nor skipped. */
@@ -85,12 +101,19 @@ export const roomLeft = (draft: Draft) => Math.max(0, CAPACITY[draft.purpose] - 
 export const pagesOfSamePhoto = ({ pages }: Draft, pageId: string) =>
   pages.filter(({ id }) => captureOf(id) === captureOf(pageId));
 
-export const nextToCrop = (draft: Draft) => draft.pages.find((page) => page.stage !== 'confirmed');
+export const nextToCrop = (draft: Draft) => draft.pages.find((page) => !page.isConfirmed);
 
 /** The names of the picked photos that are not among `arrivedIds`. */
 export const missingFromPick = ({ picked }: Pick<Draft, 'picked'>, arrivedIds: string[]) =>
   picked.filter(({ pageId }) => !arrivedIds.some((id) => captureOf(id) === pageId)).map(({ name }) => name);
 
+const checksum = (text: string) =>
+  [...text].reduce((sum, letter) => (31 * sum + letter.charCodeAt(0)) | 0, 0);
+
+/** Tells one crop from another without repeating the kilobytes of its bend. */
+export const cropKey = ({ corners, rotation, focalLength, bend }: Crop) =>
+  JSON.stringify({ corners, rotation, focalLength, bend: bend && checksum(bend.shifts) });
+
 /** The page's flattened preview on disk, if it shows the crop that the page has now. */
 export const currentPreviewPath = ({ preview, crop }: DraftPage) =>
-  preview?.crop === JSON.stringify(crop) ? preview.path : null;
+  preview?.crop === cropKey(crop) ? preview.path : null;

@@ -1,61 +1,25 @@
-import { graphics } from '@/lib/device/graphics/graphics';
-import { TransientError } from '@/lib/errors';
-import { detectPage } from '@/lib/imaging/detect/detector';
-import { isSameCrop, type Look, type Rotation } from '@/lib/imaging/edits';
-import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
+import { isSameCrop, type Look } from '@/lib/imaging/edits';
 import { discardFiles } from '@/lib/storage/library';
 
+import { afterChoice, type CropChoice, type CropState } from './cropChoice';
+import { completeCrop } from './cropSteps';
 import { pagesOfSamePhoto, type DraftPage } from './draft';
 import { photoPath } from './draftFolder';
 import { changeDraft, changePage, draftPage, currentDraft } from './draftStore';
-import { withPhoto } from './photoSlot';
 import { flatPreview } from './previews';
 
-/** Runs the detector once for a page. Its corners become the crop unless the user has set their own. */
-export async function detectCorners(pageId: string): Promise<void> {
-  if (draftPage(pageId).detection !== undefined) return;
-  const detection = await withPhoto(photoPath(currentDraft(), pageId), (photo) =>
-    detectPage(graphics, photo),
-  );
-  await changePage(pageId, ({ crop, stage }) => ({
-    detection,
-    crop: detection && stage === 'fresh' ? { ...crop, corners: detection.corners } : crop,
-  }));
-}
-
-/** The user's say in a crop. Null corners are left to the detector, whenever it answers. */
-export interface CropChoice {
-  corners: Quad | null;
-  rotation: Rotation;
-}
-
-export const cropChoiceOf = ({ crop: { corners, rotation }, stage }: DraftPage): CropChoice => ({
-  corners: stage === 'fresh' ? null : corners,
-  rotation,
-});
-
 export const editCrop = (pageId: string, changes: Partial<CropChoice>) =>
-  changePage(pageId, (page) => {
-    const { corners, rotation } = { ...cropChoiceOf(page), ...changes };
-    const unconfirmed = corners ? 'edited' : 'fresh';
-    return {
-      crop: { ...page.crop, rotation, corners: corners ?? page.detection?.corners ?? FULL_FRAME },
-      stage: page.stage === 'confirmed' ? page.stage : unconfirmed,
-    };
-  });
+  changePage(pageId, (page) => afterChoice(page, changes));
+
+export const restoreCrop = (pageId: string, { crop, setByUser, flattensCurves, pending }: CropState) =>
+  changePage(pageId, () => ({ crop, setByUser, flattensCurves, pending }));
 
 export async function confirmCrop(pageId: string): Promise<void> {
-  // Confirm can come before the detector has answered. A page that it fails on is kept whole, as Crop shows it.
-  if (draftPage(pageId).stage === 'fresh') {
-    await detectCorners(pageId).catch((error: unknown) => {
-      if (error instanceof TransientError) throw error;
-    });
-  }
+  const { crop } = await completeCrop(pageId);
   // One Confirm does for all the pieces of a long picture, unless this one was cropped or turned.
-  const { crop } = draftPage(pageId);
   const alike = pagesOfSamePhoto(currentDraft(), pageId).filter((page) => isSameCrop(page.crop, crop));
   await changeDraft(({ pages }) => ({
-    pages: pages.map((page) => (alike.includes(page) ? { ...page, stage: 'confirmed' } : page)),
+    pages: pages.map((page) => (alike.includes(page) ? { ...page, isConfirmed: true } : page)),
   }));
   // Flattening now, while the photo is in memory, saves decoding it again for Enhance and Pages.
   (await flatPreview(pageId)).image.dispose();

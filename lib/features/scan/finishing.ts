@@ -1,3 +1,5 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 import { graphics } from '@/lib/device/graphics/graphics';
 import { TransientError, UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
@@ -5,26 +7,30 @@ import { renderPage } from '@/lib/imaging/page';
 import { checkpoint, type Job } from '@/lib/job';
 import { PAGE_QUALITY, type Quality } from '@/lib/pdf/options';
 
+import { completeCrop } from './cropSteps';
 import type { Draft } from './draft';
 import { photoPath } from './draftFolder';
 import { borrowPhoto } from './photoSlot';
 import { keptSurvey } from './previews';
 
-/** Renders a draft's pages at full size, one at a time. */
+async function finishPage(pageId: string, photo: SkImage, quality: Quality) {
+  const page = await completeCrop(pageId);
+  const survey = await keptSurvey(page);
+  const rendered = await graphics.whileAllowed(() =>
+    renderPage(graphics, photo, page.crop, page.look, PAGE_QUALITY[quality], survey),
+  );
+  return { page, ...rendered };
+}
+
+/** Renders the open draft's pages at full size, one at a time. */
 export async function* finishPages(draft: Draft, quality: Quality, job: Job) {
-  for (const [index, page] of draft.pages.entries()) {
+  for (const [index, { id }] of draft.pages.entries()) {
     await checkpoint(job, index, draft.pages.length);
-    const survey = await keptSurvey(page);
-    const photo = await borrowPhoto(photoPath(draft, page.id)).catch((error: unknown) => {
+    const photo = await borrowPhoto(photoPath(draft, id)).catch((error: unknown) => {
       throw error instanceof TransientError
         ? error
         : new UserError(say('pages.unreadable', { number: index + 1 }));
     });
-    const rendered = await graphics
-      .whileAllowed(() =>
-        renderPage(graphics, photo.image, page.crop, page.look, PAGE_QUALITY[quality], survey),
-      )
-      .finally(photo.release);
-    yield { page, index, ...rendered };
+    yield { index, ...(await finishPage(id, photo.image, quality).finally(photo.release)) };
   }
 }

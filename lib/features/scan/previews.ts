@@ -14,7 +14,8 @@ import { decodeSurvey, encodeSurvey } from '@/lib/imaging/survey/surveyFile';
 import { checkpoint } from '@/lib/job';
 import { readFile } from '@/lib/storage/library';
 
-import { currentPreviewPath, type DraftPage } from './draft';
+import { completeCrop } from './cropSteps';
+import { cropKey, currentPreviewPath, type DraftPage } from './draft';
 import { photoPath, previewPath } from './draftFolder';
 import { changePage, draftPage, currentDraft, writeIntoDraft } from './draftStore';
 import { withPhoto } from './photoSlot';
@@ -45,12 +46,12 @@ async function keepPreview({ id, crop }: DraftPage, { image, survey }: Preview):
   const path = previewPath(draft, newId());
   await writeIntoDraft(draft, path, encodeJpeg(image, PREVIEW_QUALITY));
   await writeIntoDraft(draft, surveyPath(path), encodeSurvey(survey));
-  await changePage(id, () => ({ preview: { path, crop: JSON.stringify(crop) } }));
+  await changePage(id, () => ({ preview: { path, crop: cropKey(crop) } }));
 }
 
 /** The caller disposes its image. */
 export async function flatPreview(pageId: string): Promise<Preview> {
-  const page = draftPage(pageId);
+  const page = await completeCrop(pageId);
   const kept = await keptPreview(page).catch(() => null);
   if (kept) return kept;
   const path = photoPath(currentDraft(), pageId);

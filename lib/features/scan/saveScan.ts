@@ -30,7 +30,7 @@ export async function saveScan(choices: ExportChoices, job: Job): Promise<Docume
           thumbnailPath ??= await addFile('jpg', thumbnail);
           const originalPath = await addFile('jpg', await readFile(photoPath(draft, page.id)));
           const processedPath = await addFile('jpg', jpeg);
-          const { crop, look, side } = page;
+          const { crop, look, side, flattensCurves } = page;
           rows.push({
             id: newId(),
             documentId: draft.id,
@@ -39,6 +39,8 @@ export async function saveScan(choices: ExportChoices, job: Job): Promise<Docume
             processedPath,
             side,
             ...crop,
+            bend: crop.bend ?? null,
+            flattensCurves,
             ...look,
           });
         }

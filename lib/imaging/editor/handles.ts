@@ -14,7 +14,6 @@ import {
 export const HANDLES = [0, 1, 2, 3, 4, 5, 6, 7] as const;
 export type Handle = (typeof HANDLES)[number];
 
-export const GRAB_REACH = 64;
 export const SHORTEST_SIDE = 28;
 /** Corners stay between 20° and 160°, so the shape never looks like a triangle or a sliver. */
 export const SHARPEST_SINE = Math.sin(Math.PI / 9);
@@ -39,13 +38,6 @@ export function handlePoint(quad: Quad, handle: Handle): Point {
   return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
 }
 
-export function nearestHandle(quad: Quad, finger: Point): Handle | null {
-  'worklet';
-  const distances = HANDLES.map((handle) => distance(handlePoint(quad, handle), finger));
-  const nearest = Math.min(...distances);
-  return nearest <= GRAB_REACH ? HANDLES[distances.indexOf(nearest)] : null;
-}
-
 /** 1 or more for a shape of useful size, and positive only for a convex one. */
 function soundness(quad: Quad): number {
   'worklet';
@@ -60,7 +52,7 @@ function soundness(quad: Quad): number {
   return worst;
 }
 
-function clampTo(photo: Size, { x, y }: Point): Point {
+export function clampTo(photo: Size, { x, y }: Point): Point {
   'worklet';
   return { x: Math.min(Math.max(x, 0), photo.width), y: Math.min(Math.max(y, 0), photo.height) };
 }
