@@ -73,6 +73,9 @@ for (const { name, viewport, colorScheme, textSize } of SETUPS) {
       await inspect('camera', button(page, 'Take photo').and(page.locator(':enabled')));
       await pickFiles(page, button(page, 'Gallery'), SAMPLES);
       await inspect('crop', page.locator('[data-testid=crop-editor][aria-busy=false]'));
+      await tap(page, 'Enlarge the preview');
+      await inspect('preview', control(page, 'img', 'The flattened page').locator('canvas'));
+      await tap(page, 'Close');
       for (let left = SAMPLES.length; left > 0; left--) await confirmCrop(page);
       await chooseChip(page, 'Colour');
       await inspect('enhance', control(page, 'radio', 'Denoise').locator('img').last());
