@@ -118,6 +118,7 @@ export interface Settings {
   autoBoost: boolean;
   torchDefault: boolean;
   liveOutline: boolean;
+  handsFree: boolean;
   /** As the switch on Export was last left. */
   fillPage: boolean;
 }

@@ -47,7 +47,7 @@ export function createRepository(sql: SqlConnection) {
     shares: openTable<ShareRecord>(sql, 'shareRecord', { order: 'sharedAt DESC' }),
     settings: openTable<Settings & { id: string }>(sql, 'settings', {
       order: 'id',
-      booleans: ['autoBoost', 'torchDefault', 'liveOutline', 'fillPage'],
+      booleans: ['autoBoost', 'torchDefault', 'liveOutline', 'handsFree', 'fillPage'],
     }),
 
     /** The newest `limit` matches. */
