@@ -46,6 +46,9 @@ test.each([
 
   ['batch', 'ecc', 'captureDone', 'enhance 2'],
   ['batch', 'ee', 'captureDone', 'enhance 1'],
+  ['batch', 'cwcw', 'captureDone', 'crop 2 done'],
+  ['batch', 'cccw', 'cropClosed 2 done', 'crop 4 done'],
+  ['batch', 'cccc', 'cropClosed 4 done', 'enhance 1'],
   ['card', 'c', 'captureDone', 'card'],
   ['text', 'c', 'captureDone', 'readText'],
 

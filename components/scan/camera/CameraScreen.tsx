@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { advance } from '@/components/scan/advance';
+import { finishCapturing } from '@/components/scan/confirming';
 import { ScanFrame } from '@/components/scan/ScanFrame';
 import { Banner } from '@/components/ui/content/Banner';
 import { Chips } from '@/components/ui/controls/Chips';
@@ -41,7 +42,7 @@ function finishFor(draft: Draft, busy: boolean) {
   if (draft.mode === 'batch' || isFull)
     return {
       label: say('camera.done'),
-      onPress: () => advance({ type: 'captureDone' }),
+      onPress: finishCapturing,
       disabled: busy || draft.pages.length === 0,
     };
 }

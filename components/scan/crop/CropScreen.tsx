@@ -51,7 +51,7 @@ function PageCrop({ draft, page, from }: PageCropProps) {
   const close = () => advance({ type: 'cropClosed', pageId: page.id, from });
 
   async function confirm() {
-    if (!from) await confirmCrop(page.id);
+    if (!page.isConfirmed) await confirmCrop(page.id);
     await close();
   }
 
@@ -92,7 +92,7 @@ function PageCrop({ draft, page, from }: PageCropProps) {
       title={say('crop.title')}
       subtitle={placeInDraft(draft, page)}
       icon="crop"
-      onBack={from ? backFromRecrop : backFromNewPhoto}
+      onBack={from && page.isConfirmed ? backFromRecrop : backFromNewPhoto}
       footer={photo !== null && footer}
     >
       <CropEditor page={page} photo={photo} onEdit={edit} />

@@ -1,7 +1,7 @@
 import { nextToCrop, roomLeft, type Draft } from './draft';
 
-/** The step that reopened a page, and that gets it back. */
-export type Origin = 'enhance' | 'review';
+/** The step that reopened a page, and that gets it back, or Done on the camera, which does not. */
+export type Origin = 'enhance' | 'review' | 'done';
 
 /** Something that the user has done. The draft already holds its result. */
 export type ScanEvent =
@@ -17,9 +17,9 @@ export type Step = Screen | { to: 'readText' | 'leave' | 'stay' };
 
 const review = ({ purpose }: Draft): Step => ({ to: purpose === 'card' ? 'card' : 'pages' });
 
-function cropNext(draft: Draft): Step | undefined {
+function cropNext(draft: Draft, from?: Origin): Step | undefined {
   const page = nextToCrop(draft);
-  return page && { to: 'crop', pageId: page.id };
+  return page && { to: 'crop', pageId: page.id, from };
 }
 
 function afterCapture(draft: Draft): Step {
@@ -48,10 +48,11 @@ export function nextStep(draft: Draft, event: ScanEvent): Step {
     case 'backFromCamera':
       return draft.pages.length > 0 ? review(draft) : { to: 'leave' };
     case 'captureDone':
-      return afterCapture(draft);
+      return cropNext(draft, 'done') ?? afterCapture(draft);
     case 'cropClosed':
       if (event.from === 'enhance') return { to: 'enhance', pageId: event.pageId };
       if (event.from === 'review') return review(draft);
+      if (event.from === 'done') return nextStep(draft, { type: 'captureDone' });
       return cropNext(draft) ?? (wantsMorePhotos(draft) ? { to: 'camera' } : afterCapture(draft));
     case 'backFromEnhance':
       return event.from ? review(draft) : { to: 'crop', pageId: event.pageId, from: 'enhance' };

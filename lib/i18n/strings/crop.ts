@@ -5,6 +5,7 @@ export const crop = {
   'crop.rotate': 'Rotate 90°',
   'crop.undo': 'Undo',
   'crop.confirm': 'Confirm',
+  'crop.confirming': 'Cropping the photos…',
   'crop.changedTitle': 'Keep the new crop?',
   'crop.changedMessage': 'You changed this page and have not confirmed it.',
   'crop.keepChanges': 'Keep changes',

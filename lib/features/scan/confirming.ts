@@ -1,0 +1,33 @@
+import { Cancelled, TransientError } from '@/lib/errors';
+import { checkpoint, type Job } from '@/lib/job';
+
+import { takeCropStep } from './cropSteps';
+import type { Draft, DraftPage } from './draft';
+import { currentDraft, draftPage } from './draftStore';
+import { confirmCrop } from './editing';
+
+const awaitsDetector = ({ pending }: DraftPage) => pending.includes('corners');
+
+/** The photos that wait for Crop, but for those that are already known to need a look. */
+export const mayBeSure = ({ pages }: Draft) =>
+  pages.filter((page) => !page.isConfirmed && (awaitsDetector(page) || page.detection?.sure));
+
+async function confirmIfSure(pageId: string): Promise<void> {
+  while (awaitsDetector(draftPage(pageId))) await takeCropStep(pageId);
+  const { isConfirmed, detection } = draftPage(pageId);
+  if (!isConfirmed && detection?.sure) await confirmCrop(pageId);
+}
+
+/**
+ * Confirms every waiting photo whose edges the detector is sure of, with its bend and its turn. The others keep
+ * waiting, and so does one that cannot be read, which Crop then explains. Cancel keeps what is confirmed so far.
+ */
+export async function confirmSureCrops(job: Job = {}): Promise<void> {
+  const waiting = mayBeSure(currentDraft());
+  for (const [index, { id }] of waiting.entries()) {
+    await checkpoint(job, index, waiting.length);
+    await confirmIfSure(id).catch((error: unknown) => {
+      if (error instanceof Cancelled || error instanceof TransientError) throw error;
+    });
+  }
+}
