@@ -143,35 +143,45 @@ test('a tap shows the flattened page large, and a button, a tap or Back closes i
 
 test('a sideways photo is turned upright with no touch', async ({ page }) => {
   await openCropOn(page, (await curled(90)).file);
-  await stillness(page);
-  expect((await seenOn(page.getByTestId('crop-photo'))).logoAt).toBe('top left');
+  expect(await logoOnPhoto(page)).toBe('top left');
   await expect(text(page, 'Turned upright')).toBeVisible();
   await expect(button(page, 'Undo')).toBeDisabled();
   await toPages(page);
   expect((await savedPage(page)).logoAt).toBe('top left');
 });
 
-test('the turn waits for a finger to lift, Rotate overrides it, and Reset returns to it', async ({
-  page,
-}) => {
-  async function logoAt() {
-    await editorReady(page);
-    await stillness(page);
-    return (await seenOn(page.getByTestId('crop-photo'))).logoAt;
-  }
+async function logoOnPhoto(page) {
+  await editorReady(page);
+  await stillness(page);
+  return (await seenOn(page.getByTestId('crop-photo'))).logoAt;
+}
+
+/** Opens a sideways photo, and holds a handle from when the corners show until after the turn has answered. */
+async function holdThroughTurn(page) {
   await openCropBeforeDetection(page, (await curled(90)).file);
   while (await text(page, 'Looking for the page').isVisible()) await page.clock.runFor(16);
   await expect(text(page, 'Tracing the sides')).toBeVisible();
   const finger = await press(page, await centreOf(handle(page, 'Bottom side')));
   await page.clock.resume();
-  expect(await logoAt()).toBe('top right');
-  await finger.lift();
-  await expect.poll(logoAt).toBe('top left');
+  expect(await logoOnPhoto(page)).toBe('top right');
+  return finger;
+}
 
-  await tap(page, 'Rotate 90°');
-  expect(await logoAt()).toBe('top right');
+test('the turn waits for a finger to lift', async ({ page }) => {
+  await (await holdThroughTurn(page)).lift();
+  await expect.poll(() => logoOnPhoto(page)).toBe('top left');
+});
+
+test('Rotate overrides the turn, also one that has yet to show, and Reset returns to it', async ({
+  page,
+}) => {
+  const finger = await holdThroughTurn(page);
+  await button(page, 'Rotate 90°').press('Enter');
+  await finger.lift();
+  await expect.poll(() => logoOnPhoto(page)).toBe('bottom right');
   await tap(page, 'Reset');
-  expect(await logoAt()).toBe('top left');
+  expect(await logoOnPhoto(page)).toBe('top left');
+
   await tap(page, 'Rotate 90°', 'Rotate 90°');
   await handle(page, TOP_LEFT).press('ArrowRight');
   await toPages(page);

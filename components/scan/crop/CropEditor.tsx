@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/content/EmptyState';
 import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
 import { say } from '@/lib/i18n';
+import type { Rotation } from '@/lib/imaging/edits';
 import type { Size } from '@/lib/imaging/geometry';
 
 import { CropStage } from './CropStage';
@@ -18,14 +19,16 @@ interface CropEditorProps {
   page: DraftPage;
   photo: CropPhoto | null | undefined;
   onEdit: EditCrop;
+  onTurnShown(rotation: Rotation): void;
 }
 
-export function CropEditor({ page, photo, onEdit }: CropEditorProps) {
+export function CropEditor({ page, photo, onEdit, onTurnShown }: CropEditorProps) {
   const colors = usePalette();
   const [stage, setStage] = useState<Size>();
   const photoShows = Boolean(photo && stage);
   const toCome = useCropSteps(page, photoShows);
   const live = useLiveCrop(page.crop, toCome.includes('bend'));
+  useEffect(() => onTurnShown(live.rotation), [live.rotation, onTurnShown]);
 
   if (photo === null) {
     return (

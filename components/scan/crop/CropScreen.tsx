@@ -46,7 +46,10 @@ function PageCrop({ draft, page, from }: PageCropProps) {
   const [onArrival] = useState(page);
   const photo = useCropPhoto(photoPath(draft, page.id));
   const { edit, undo, canUndo } = useCropHistory(page.id);
-  const nextRotation = ROTATIONS[(page.crop.rotation / 90 + 1) % 4];
+  const [shownRotation, setShownRotation] = useState(page.crop.rotation);
+  // Rotate must not add to an automatic turn that the user has yet to see.
+  const knownRotation = page.setByUser.rotation ? page.crop.rotation : shownRotation;
+  const nextRotation = ROTATIONS[(knownRotation / 90 + 1) % 4];
 
   const close = () => advance({ type: 'cropClosed', pageId: page.id, from });
 
@@ -95,7 +98,7 @@ function PageCrop({ draft, page, from }: PageCropProps) {
       onBack={from && page.isConfirmed ? backFromRecrop : backFromNewPhoto}
       footer={photo !== null && footer}
     >
-      <CropEditor page={page} photo={photo} onEdit={edit} />
+      <CropEditor page={page} photo={photo} onEdit={edit} onTurnShown={setShownRotation} />
     </ScanFrame>
   );
 }
