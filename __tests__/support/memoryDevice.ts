@@ -67,6 +67,7 @@ export function memoryDevice({ database = undefined, files = [] } = {}) {
           (path) => within(path).forEach((each, index) => index % 2 && device.files.delete(each)),
         ),
         exists: reading((path) => device.files.has(path)),
+        size: reading((path) => device.files.get(path)?.length ?? 0),
         writtenAt: reading((path) => times.get(path) ?? 0),
         list: reading((folder) => [
           ...new Set(within(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),

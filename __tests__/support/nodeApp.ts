@@ -9,7 +9,9 @@ import { openForRewriting } from '@/lib/features/documents/reading';
 import { launch } from '@/lib/features/launch';
 import { addPhotos } from '@/lib/features/scan/capture';
 import { closeDraft, currentDraft, startDraft } from '@/lib/features/scan/draftStore';
+import { editName } from '@/lib/features/scan/editDraft';
 import { confirmCrop, editCrop } from '@/lib/features/scan/editing';
+import { resumeDraft } from '@/lib/features/scan/recovery';
 import { saveScan } from '@/lib/features/scan/saveScan';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -43,15 +45,25 @@ export async function restart(device) {
   return device;
 }
 
-export async function draftOf(pageCount, purpose = 'scan') {
-  startDraft(purpose);
-  expect(await addPhotos(Array.from({ length: pageCount }, (_, index) => photo(index)))).toEqual([]);
-  for (const { id } of currentDraft().pages) {
+export async function addPages(...files) {
+  expect(await addPhotos(files)).toEqual([]);
+  for (const { id } of currentDraft().pages.slice(-files.length)) {
     // The samples are flat and upright, and saying so spares most of a page's work.
     await editCrop(id, { rotation: 0, flattensCurves: false });
     await confirmCrop(id);
   }
   return currentDraft();
+}
+
+export function draftOf(pageCount, purpose = 'scan') {
+  startDraft(purpose);
+  return addPages(...Array.from({ length: pageCount }, (_, index) => photo(index)));
+}
+
+/** Opens a saved scan for editing, and returns the ids of its pages. */
+export async function openEdit(document) {
+  expect(await resumeDraft(editName(document))).toEqual([]);
+  return currentDraft().pages.map(({ id }) => id);
 }
 
 export const protect = async (document, password, copies = [], job = {}) =>

@@ -121,6 +121,14 @@ export function readImages(pdf: Pdf, options: ReadOptions = {}) {
   });
 }
 
+/** The JPEG on each page of a scan, as the PDF stores it. */
+export function readPageJpegs(pdf: Pdf, options: ReadOptions = {}): Buffer[] {
+  const qpdf = (...args: string[]) => output(pdf, 'qpdf', [...qpdfArgs(options), ...args, FILE]);
+  return JSON.parse(`${qpdf('--json', '--json-key=pages')}`).pages.map(({ images: [{ object }] }) =>
+    qpdf(`--show-object=${parseInt(object, 10)}`, '--raw-stream-data'),
+  );
+}
+
 /** At the default 72 dpi, a pixel is a point. */
 export function renderPage(pdf: Pdf, options: ReadOptions & { dpi?: number } = {}): RenderedPage {
   const args = popplerArgs({ page: 1, ...options });

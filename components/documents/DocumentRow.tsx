@@ -16,7 +16,8 @@ interface DocumentRowProps {
 }
 
 export function DocumentRow({ document, category, onPress, onMenu }: DocumentRowProps) {
-  const { name, thumbnailPath, isProtected, format, pageCount, sizeBytes, createdAt } = document;
+  const { name, thumbnailPath, isProtected, format, pageCount, sizeBytes, spaceBytes, createdAt } = document;
+  const size = formatSize(sizeBytes);
   return (
     <Row
       leading={
@@ -30,7 +31,7 @@ export function DocumentRow({ document, category, onPress, onMenu }: DocumentRow
       title={name}
       detail={formatDetails(
         pageCount > 0 && formatPageCount(pageCount),
-        formatSize(sizeBytes),
+        spaceBytes ? say('documents.space', { size, space: formatSize(spaceBytes) }) : size,
         formatDate(createdAt),
         format === 'images' && say('documents.images'),
         isProtected && say('documents.protected'),

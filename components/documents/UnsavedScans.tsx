@@ -3,37 +3,15 @@ import { useEffect, useRef } from 'react';
 import { resume } from '@/components/scan/entering';
 import { Button } from '@/components/ui/controls/Button';
 import type { Action } from '@/components/ui/controls/Tappable';
-import { ask } from '@/components/ui/overlays/ask';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { present } from '@/components/ui/overlays/present';
 import { useLibraryQuery } from '@/hooks/useLibraryQuery';
 import { attempt } from '@/lib/features/feedback/notices';
-import { discardDraft } from '@/lib/features/scan/draftStore';
 import { findUnsavedDrafts, type UnsavedDraft } from '@/lib/features/scan/recovery';
 import { say } from '@/lib/i18n';
-import { formatDetails, formatPageCount, formatTime } from '@/lib/i18n/format';
 
+import { describeDraft, offerToDiscard } from './unsavedDrafts';
 import { UnsavedRow } from './UnsavedRow';
-
-const describe = ({ purpose, pageCount, missingCount, capturedAt, picturePath }: UnsavedDraft) => ({
-  title: say(`scan.unsaved.${purpose}`),
-  detail: formatDetails(
-    formatPageCount(pageCount),
-    missingCount > 0 && say('scan.missingCount', { count: missingCount }),
-    formatTime(capturedAt),
-  ),
-  picturePath,
-});
-
-async function discard(draft: UnsavedDraft) {
-  const isSure = await ask({
-    title: say('scan.discardTitle'),
-    message: say('common.cannotUndo'),
-    subject: <UnsavedRow {...describe(draft)} />,
-    answers: [{ value: true, label: say('common.discard'), kind: 'danger' }],
-  });
-  if (isSure) await discardDraft(draft);
-}
 
 /** With several scans there is no plain Discard, which would leave in doubt which one goes. */
 async function offerToResume(drafts: UnsavedDraft[]) {
@@ -53,7 +31,7 @@ async function offerToResume(drafts: UnsavedDraft[]) {
             <Button
               kind="danger"
               label={say('common.discard')}
-              onPress={() => close(() => discard(newest))}
+              onPress={() => close(() => offerToDiscard(newest))}
             />
           )}
           <Button kind="plain" label={say('scan.later')} onPress={() => close()} />
@@ -63,9 +41,9 @@ async function offerToResume(drafts: UnsavedDraft[]) {
       {drafts.map((draft) => (
         <UnsavedRow
           key={draft.id}
-          {...describe(draft)}
+          {...describeDraft(draft)}
           onResume={() => close(() => resume(draft))}
-          onDiscard={isAlone ? undefined : () => close(() => discard(draft))}
+          onDiscard={isAlone ? undefined : () => close(() => offerToDiscard(draft))}
         />
       ))}
     </Dialog>
@@ -87,9 +65,9 @@ export function UnsavedScans() {
   return drafts?.map((draft) => (
     <UnsavedRow
       key={draft.id}
-      {...describe(draft)}
+      {...describeDraft(draft)}
       onResume={() => resume(draft)}
-      onDiscard={() => discard(draft)}
+      onDiscard={() => offerToDiscard(draft)}
     />
   ));
 }

@@ -26,6 +26,7 @@ import type { Document } from '@/lib/storage/records';
 import { SPACE } from '@/lib/theme/metrics';
 
 import { askPassword } from './askPassword';
+import { mayDropOriginals } from './editPages';
 import { useSizeEstimate } from './useSizeEstimate';
 
 const LEVEL_CHOICES = QUALITIES.map((value) => ({ value, label: say(`compress.level.${value}`) }));
@@ -55,9 +56,12 @@ function CompressSheet({ opened, close }: CompressSheetProps) {
   const [target, setTarget] = useState<CompressTarget>('copy');
   const [outcome, setOutcome] = useState<{ tone: Tone; text: string; newSize?: number }>();
   const estimate = useSizeEstimate(opened, level);
+  const { sizeBytes, spaceBytes } = opened.document;
+  const dropsOriginals = target === 'replace' && spaceBytes !== null;
 
   async function run() {
     try {
+      if (dropsOriginals && !(await mayDropOriginals(opened.document))) return;
       const result = await runTask(say('compress.working'), (job) =>
         compressDocument(opened, level, target, job),
       );
@@ -98,12 +102,14 @@ function CompressSheet({ opened, close }: CompressSheetProps) {
         </>
       )}
       {opened.isSigned && <Banner tone="warning" text={say('compress.signed')} />}
+      {dropsOriginals && !newSize && <Banner tone="warning" text={say('compress.dropsOriginals')} />}
       <Card style={styles.figures}>
-        <Figure
-          name={say(newSize ? 'compress.before' : 'compress.current')}
-          value={formatSize(opened.document.sizeBytes)}
-        />
+        <Figure name={say(newSize ? 'compress.before' : 'compress.current')} value={formatSize(sizeBytes)} />
+        {spaceBytes !== null && <Figure name={say('compress.space')} value={formatSize(spaceBytes)} />}
         {newSize && <Figure name={say('compress.newSize')} value={formatSize(newSize)} />}
+        {newSize && dropsOriginals && (
+          <Figure name={say('compress.freed')} value={formatSize(spaceBytes - newSize)} />
+        )}
         {!newSize && !estimate.isError && (
           <Figure
             name={say('compress.estimate')}

@@ -8,6 +8,7 @@ import {
   changeDocument,
   deleteDocument,
   getDocument,
+  hasOriginals,
   moveDocument,
   pageImagePaths,
   renameDocument,
@@ -19,6 +20,8 @@ import { shareDocument } from '@/lib/features/sharing/sharing';
 import { say } from '@/lib/i18n';
 import type { Job } from '@/lib/job';
 import type { Document } from '@/lib/storage/records';
+
+import { editPagesAction } from './editPages';
 
 async function move(document: Document) {
   const folderId = await chooseFolder(say('folder.moveTo'), document.folderId);
@@ -75,6 +78,7 @@ export async function showDocumentMenu({ id }: Document): Promise<void> {
   if (!document) return;
   await showMenu(document.name, [
     { label: say('share.action'), icon: 'share-variant-outline', onPress: () => share(document) },
+    ...((await hasOriginals(id)) ? [editPagesAction(document)] : []),
     ...documentActions(document),
   ]);
 }

@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/content/Banner';
-import { Card } from '@/components/ui/content/Card';
 import { Button } from '@/components/ui/controls/Button';
 import { FormText } from '@/components/ui/controls/FormText';
-import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { PASSWORD_INPUT } from '@/components/ui/controls/TextField';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { present, type Close } from '@/components/ui/overlays/present';
@@ -23,6 +21,9 @@ import { say } from '@/lib/i18n';
 import { formatNames } from '@/lib/i18n/format';
 import type { Document } from '@/lib/storage/records';
 
+import { mayDropOriginals } from './editPages';
+import { ReadableElsewhereFields } from './ReadableElsewhereFields';
+
 interface Answer {
   password: string;
   copies: Document[];
@@ -34,10 +35,8 @@ interface NewPasswordDialogProps {
   close: Close<Answer>;
 }
 
-const namesOf = (documents: Document[]) => formatNames(documents.map(({ name }) => name));
-
 function NewPasswordDialog({ opened: { document, isSigned }, elsewhere, close }: NewPasswordDialogProps) {
-  const { copies, original, hasUnsavedText } = elsewhere;
+  const { copies } = elsewhere;
   const [includesCopies, setIncludesCopies] = useState(true);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(newPasswordRule),
@@ -70,30 +69,24 @@ function NewPasswordDialog({ opened: { document, isSigned }, elsewhere, close }:
         onSubmitEditing={() => void submit()}
         {...PASSWORD_INPUT}
       />
-      {copies.length > 0 && (
-        <Card>
-          <SwitchRow
-            label={say('protect.copies')}
-            detail={namesOf(copies)}
-            value={includesCopies}
-            onChange={setIncludesCopies}
-          />
-        </Card>
-      )}
-      {original && <Banner tone="info" text={say('protect.originalStays', { name: original.name })} />}
-      {hasUnsavedText && <Banner tone="warning" text={say('protect.textGoes')} />}
+      <ReadableElsewhereFields
+        elsewhere={elsewhere}
+        includesCopies={includesCopies}
+        onChange={setIncludesCopies}
+      />
       {document.kind === 'note' && <Banner tone="info" text={say('export.noteStays')} />}
     </Dialog>
   );
 }
 
 function describeOutcome(saved: Document[], isSigned: boolean): string {
-  const names = namesOf(saved);
+  const names = formatNames(saved.map(({ name }) => name));
   const outcome = say(saved.length > 1 ? 'protect.doneWithCopies' : 'protect.done', { names });
   return isSigned ? say('protect.doneUnsigned', { outcome }) : outcome;
 }
 
 export async function protect(document: Document): Promise<void> {
+  if (!(await mayDropOriginals(document))) return;
   const opened = await runTask(say('viewer.opening'), () => openForRewriting(document));
   const elsewhere = await findReadableElsewhere(document);
   const answer = await present<Answer>((close) => (

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/content/Banner';
@@ -34,7 +35,7 @@ interface ExportFormProps {
   /** Text has no format, quality or "Fit to image" to choose. */
   hasImages: boolean;
   /** Shown once a password is typed. */
-  passwordCaveat?: string;
+  passwordCaveat?: ReactNode;
   save(choices: ExportChoices, job: Job): Promise<Document>;
 }
 
@@ -127,7 +128,7 @@ export function ExportForm({ subtitle, initial, keeper, hasImages, passwordCavea
               {...PASSWORD_INPUT}
             />
             <Banner tone="warning" text={say('password.warning')} />
-            {passwordCaveat && <Banner tone="info" text={passwordCaveat} />}
+            {passwordCaveat}
           </>
         )}
       </ScrollBody>

@@ -1,5 +1,6 @@
 import { Redirect, router } from 'expo-router';
 
+import { Banner } from '@/components/ui/content/Banner';
 import { useBrowsing } from '@/lib/features/documents/browsing';
 import { defaultChoices } from '@/lib/features/documents/exportChoices';
 import { prepareExport, saveTextPdf, useTextExport, type TextExport } from '@/lib/features/text/textExport';
@@ -23,7 +24,7 @@ export function TextExportScreen() {
       initial={{ ...defaults, pageSize: defaults.pageSize === 'Fit' ? 'A4' : defaults.pageSize }}
       keeper={pending.form}
       hasImages={false}
-      passwordCaveat={pending.origin === 'note' ? say('export.noteStays') : undefined}
+      passwordCaveat={pending.origin === 'note' && <Banner tone="info" text={say('export.noteStays')} />}
       save={(choices, job) => saveTextPdf(pending, choices, job)}
     />
   );

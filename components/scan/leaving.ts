@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 
+import { goBack } from '@/components/ui/frames/ScreenFrame';
 import { ask } from '@/components/ui/overlays/ask';
-import type { DraftName } from '@/lib/features/scan/draftFolder';
+import type { Draft } from '@/lib/features/scan/draft';
 import { closeDraft, currentDraft, discardDraft } from '@/lib/features/scan/draftStore';
 import { removePhoto } from '@/lib/features/scan/editing';
+import { changesNothing } from '@/lib/features/scan/savedPages';
 import { say } from '@/lib/i18n';
 
 const HOME_TABS = { scan: '/', card: '/wallet', text: '/tools' } as const;
@@ -14,8 +16,10 @@ async function keepForLater(): Promise<void> {
   await closeDraft();
 }
 
-async function discard(draft: DraftName): Promise<void> {
-  router.dismissTo(HOME_TABS[draft.purpose]);
+async function discard(draft: Draft): Promise<void> {
+  // An edit may have been opened from the viewer.
+  if (draft.editOf) goBack();
+  else router.dismissTo(HOME_TABS[draft.purpose]);
   await discardDraft(draft);
 }
 
@@ -33,10 +37,10 @@ export async function offerToDiscardPhoto(pageId: string): Promise<boolean> {
 
 export async function leaveScan(): Promise<void> {
   const draft = currentDraft();
-  if (draft.pages.length === 0) return discard(draft);
+  if (draft.pages.length === 0 || changesNothing(draft)) return discard(draft);
   const answer = await ask({
     title: say('scan.leaveTitle'),
-    message: say('scan.leaveMessage'),
+    message: say(draft.editOf ? 'edit.leaveMessage' : 'scan.leaveMessage'),
     answers: [KEEP, { value: 'discard', label: say('common.discard'), kind: 'danger' }],
   });
   if (answer === 'keep') await keepForLater();

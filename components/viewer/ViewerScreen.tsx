@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { askPassword } from '@/components/documents/askPassword';
 import { compress } from '@/components/documents/compress';
 import { documentActions, share } from '@/components/documents/documentActions';
+import { editPagesAction, whyNotEditableAction } from '@/components/documents/editPages';
 import { protect } from '@/components/documents/protect';
 import { ActionBar } from '@/components/ui/controls/ActionBar';
 import { Button } from '@/components/ui/controls/Button';
@@ -14,7 +15,7 @@ import { NotLoaded } from '@/components/ui/frames/NotLoaded';
 import { goBack, ScreenFrame } from '@/components/ui/frames/ScreenFrame';
 import { choose, showMenu } from '@/components/ui/overlays/choose';
 import { useLibraryQuery } from '@/hooks/useLibraryQuery';
-import { getDocument } from '@/lib/features/documents/documents';
+import { getDocument, hasOriginals } from '@/lib/features/documents/documents';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { readablePages, readPageText } from '@/lib/features/ocr/recognition';
 import { say } from '@/lib/i18n';
@@ -34,9 +35,10 @@ async function choosePage(readable: boolean[], shown: number): Promise<number | 
 
 interface ViewerProps {
   document: Document;
+  isEditable: boolean;
 }
 
-function Viewer({ document }: ViewerProps) {
+function Viewer({ document, isEditable }: ViewerProps) {
   const { id, name, filePath, pageCount, isProtected } = document;
   const isPdf = document.format === 'pdf';
   const [password, setPassword] = useState<string>();
@@ -63,6 +65,10 @@ function Viewer({ document }: ViewerProps) {
     router.navigate('/recognised');
   }
 
+  const menu = [
+    ...documentActions(document, goBack),
+    ...(isEditable ? [] : [whyNotEditableAction(document)]),
+  ];
   return (
     <ScreenFrame
       title={name}
@@ -76,13 +82,14 @@ function Viewer({ document }: ViewerProps) {
         <IconButton
           icon="dots-vertical"
           label={say('common.menuFor', { name })}
-          onPress={() => showMenu(name, documentActions(document, goBack))}
+          onPress={() => showMenu(name, menu)}
         />
       }
       footer={
         <>
           <ActionBar
             actions={[
+              isEditable && editPagesAction(document),
               isPdf && {
                 label: say('compress.action'),
                 icon: 'zip-box-outline',
@@ -120,6 +127,7 @@ interface ViewerScreenProps {
 
 export function ViewerScreen({ id }: ViewerScreenProps) {
   const document = useLibraryQuery(['document', id], () => getDocument(id));
-  if (document === undefined) return <NotLoaded />;
-  return document ? <Viewer key={id} document={document} /> : <Gone />;
+  const isEditable = useLibraryQuery(['hasOriginals', id], () => hasOriginals(id));
+  if (document === undefined || isEditable === undefined) return <NotLoaded />;
+  return document ? <Viewer key={id} document={document} isEditable={isEditable} /> : <Gone />;
 }

@@ -18,6 +18,8 @@ export const deviceFiles: FileStore = {
     [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
   },
   exists: async (path) => fileAt(path).exists,
+  // Typed as a number, but null where there is no file.
+  size: async (path) => fileAt(path).size ?? 0,
   writtenAt: async (path) => fileAt(path).lastModified ?? 0,
   async list(path) {
     const folder = folderAt(path);

@@ -43,6 +43,7 @@ export const deviceFiles: FileStore = {
       .then(({ folder, name }) => folder.removeEntry(name, { recursive: true }))
       .catch(ifMissing(undefined)),
   exists: (path) => handleAt(path).then(() => true, ifMissing(false)),
+  size: (path) => fileAt(path).then(({ size }) => size, ifMissing(0)),
   writtenAt: async (path) => (await fileAt(path)).lastModified,
   list: (path) => folderAt(path.split('/')).then(namesIn, ifMissing([])),
   async link(path) {

@@ -12,6 +12,8 @@ export interface FileStore {
   /** Removes a file or a whole folder. One that is already gone is no error. */
   remove(path: string): Promise<void>;
   exists(path: string): Promise<boolean>;
+  /** In bytes, and 0 if there is no such file. */
+  size(path: string): Promise<number>;
   /** When the file was last written, in milliseconds since 1970. */
   writtenAt(path: string): Promise<number>;
   /** The names in a folder, or none if it does not exist. */

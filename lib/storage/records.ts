@@ -31,7 +31,10 @@ export interface Document {
   /** The PDF, or the first image of an images document. */
   filePath: string;
   thumbnailPath: string | null;
+  /** Of what is shared: the PDF, or the images. */
   sizeBytes: number;
+  /** Of all the files of a scan that has its originals. Otherwise null, as it is until an older scan is measured. */
+  spaceBytes: number | null;
   pageCount: number;
   pageSize: PageSize;
   fillPage: boolean;
@@ -40,6 +43,8 @@ export interface Document {
   quality: Quality;
   /** For a copy, and a copy of that, the document it all began with. It may have been deleted since. */
   originalId: string | null;
+  /** How many edits of its pages have been saved. */
+  revision: number;
   createdAt: number;
   updatedAt: number;
 }

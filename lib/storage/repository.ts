@@ -64,6 +64,11 @@ export function createRepository(sql: SqlConnection) {
 
     documentNames: (folderId: string | null, exceptId: string) =>
       column('SELECT name AS value FROM document WHERE folderId IS ? AND id != ?', folderId, exceptId),
+    unmeasuredScanIds: () =>
+      column(
+        `SELECT id AS value FROM document
+         WHERE spaceBytes IS NULL AND EXISTS (SELECT 1 FROM page WHERE documentId = document.id)`,
+      ),
     filesOwnedBy: (ownerId: string) =>
       column('SELECT path AS value FROM ownedFile WHERE ownerId = ?', ownerId),
     allOwnedFiles: () => column('SELECT path AS value FROM ownedFile'),

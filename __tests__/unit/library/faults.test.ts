@@ -1,9 +1,19 @@
 import { memoryDevice } from '@/__tests__/support/memoryDevice';
-import { choices, compress, draftOf, protect, photo, restart, scanOf } from '@/__tests__/support/nodeApp';
+import {
+  addPages,
+  choices,
+  compress,
+  draftOf,
+  openEdit,
+  protect,
+  photo,
+  restart,
+  scanOf,
+} from '@/__tests__/support/nodeApp';
 import { deleteDocument, moveDocument } from '@/lib/features/documents/documents';
 import { createFolder, deleteFolder } from '@/lib/features/organise/folders';
 import { addCapture, addPhotos } from '@/lib/features/scan/capture';
-import { photoPath } from '@/lib/features/scan/draftFolder';
+import { originalPath } from '@/lib/features/scan/draftFolder';
 import { currentDraft } from '@/lib/features/scan/draftStore';
 import { editLook, movePage, removePage } from '@/lib/features/scan/editing';
 import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
@@ -29,16 +39,17 @@ async function stateAfterRestart(device) {
   await restart(device);
   const draft = await resumeAny();
   const owned = device.query('SELECT DISTINCT path FROM ownedFile').map(({ path }) => path);
-  const drafted = draft?.pages.map(({ id }) => photoPath(draft, id)) ?? [];
+  const drafted = draft?.pages.map(({ id }) => originalPath(draft, id)) ?? [];
   for (const path of [...owned, ...drafted]) expectWhole(device, path);
   const stored = [...device.files.keys()].filter((path) => !draft || !path.includes(draft.id));
   expect(stored.sort()).toEqual(owned.sort());
-  for (const { filePath, sizeBytes } of device.query('SELECT * FROM document')) {
+  for (const { filePath, sizeBytes } of device.query("SELECT * FROM document WHERE format = 'pdf'")) {
     expect(device.files.get(filePath)).toHaveLength(sizeBytes);
   }
   return {
     documents: device.query('SELECT name, folderId, pageCount, isProtected, quality FROM document'),
-    rows: ['page', 'folder', 'walletCard'].map((table) => device.query(`SELECT id FROM ${table}`).length),
+    pages: device.query('SELECT "filter" FROM page ORDER BY "index"'),
+    rows: ['folder', 'walletCard'].map((table) => device.query(`SELECT id FROM ${table}`).length),
     draft: draft?.pages.map(({ id, look }) => `${parseInt(id, 10)} ${look.filter}`),
   };
 }
@@ -54,6 +65,15 @@ async function scanWithCopy() {
   return { document, copy: await compress(document, 'low', 'copy') };
 }
 
+/** Of two pages, one is kept and one deleted, and a new one is added. */
+async function editedScan() {
+  const document = await scanOf(2);
+  const [, second] = await openEdit(document);
+  await removePage(second);
+  await editLook((await addPages(photo(2))).pages[1].id, { filter: 'original' });
+  return document;
+}
+
 const OPERATIONS = {
   capture: [() => draftOf(1), () => addCapture(photo(1))],
   'add from the gallery': [() => draftOf(1), () => addPhotos([photo(1)])],
@@ -63,6 +83,15 @@ const OPERATIONS = {
   save: [() => draftOf(2), () => saveScan(choices(), {})],
   'save with a password': [() => draftOf(1), () => saveScan(choices({ password: 'abcd' }), {})],
   'save a card': [() => draftOf(2, 'card'), () => saveCard({ name: 'ID', type: 'id' }, {})],
+  'delete a page of a saved scan': [
+    () => scanOf(2),
+    async (document) => removePage((await openEdit(document))[0]),
+  ],
+  'capture into an edit': [editedScan, () => addCapture(photo(1))],
+  'save an edit': [editedScan, () => saveScan(choices(), {})],
+  'save an edit as images': [editedScan, () => saveScan(choices({ format: 'images' }), {})],
+  'save an edit with a password': [editedScan, () => saveScan(choices({ password: 'abcd' }), {})],
+  'delete a scan while its edit waits': [editedScan, ({ id }) => deleteDocument(id)],
   'compress and replace': [filedScan, async ({ document }) => compress(document, 'low', 'replace')],
   protect: [filedScan, ({ document }) => protect(document, 'abcd')],
   'protect with a copy': [scanWithCopy, ({ document, copy }) => protect(document, 'abcd', [copy])],

@@ -1,9 +1,10 @@
 import { inspectPage } from '@/__tests__/support/curledPage';
 import { choices, restart } from '@/__tests__/support/nodeApp';
-import { renderPage } from '@/__tests__/support/pdfReaders';
+import { readPageJpegs, renderPage } from '@/__tests__/support/pdfReaders';
 import { takePixels } from '@/__tests__/support/pictures';
 import { deviceInFormat } from '@/__tests__/support/storedLibrary';
 import { graphics } from '@/lib/device/graphics/graphics';
+import { choicesOf } from '@/lib/features/documents/exportChoices';
 import { readPdf } from '@/lib/features/documents/reading';
 import { AUTOMATIC } from '@/lib/features/scan/cropChoice';
 import { completeCrop } from '@/lib/features/scan/cropSteps';
@@ -16,7 +17,8 @@ import { decodeImage } from '@/lib/imaging/import/decode';
 import { query, readFile } from '@/lib/storage/library';
 
 const BENT = { shifts: expect.any(String) };
-const resume = async () => resumeDraft((await findUnsavedDrafts())[0]);
+const unsavedScan = async () => (await findUnsavedDrafts()).find(({ edited }) => !edited);
+const resume = async () => resumeDraft(await unsavedScan());
 const savedPages = (where?) => query(({ pages }) => pages.list(where));
 
 function expectFlatAndUpright({ logoAt, ruleBow }) {
@@ -49,6 +51,20 @@ test('the draft resumes with a bent page, one switched off and one half worked o
   expectFlatAndUpright(inspectPage(sheet, sheet.rgb, 3));
 });
 
+test('the edit resumes with a page that is kept, one that is changed and a new one, and replaces its scan', async () => {
+  await restart(deviceInFormat(4));
+  const edit = (await findUnsavedDrafts()).find(({ edited }) => edited);
+  const [bent] = readPageJpegs(await readPdf(edit.edited));
+  expect(await resumeDraft(edit)).toEqual([]);
+  const scan = await saveScan(choicesOf(edit.edited), {});
+  expect(await savedPages()).toMatchObject([
+    { filter: 'light' },
+    { bend: BENT },
+    { documentId: edit.edited.id },
+  ]);
+  expect(readPageJpegs(await readPdf(scan))[1].equals(bent)).toBe(true);
+});
+
 test.each([1, 2, 3])('saved pages in format %d have no bend', async (version) => {
   await restart(deviceInFormat(version));
   expect((await savedPages())[0]).toMatchObject({ bend: null, flattensCurves: true });
@@ -56,13 +72,13 @@ test.each([1, 2, 3])('saved pages in format %d have no bend', async (version) =>
 
 test.each([1, 4])('a draft in format %d keeps its preview', async (version) => {
   await restart(deviceInFormat(version));
-  expect((await findUnsavedDrafts())[0].picturePath).toContain('previews/');
+  expect((await unsavedScan()).picturePath).toContain('previews/');
 });
 
 describe('a curled, sideways page in a draft of an earlier format', () => {
   async function resumeWith(stage, changes = {}) {
     const device = deviceInFormat(4);
-    const path = [...device.files.keys()].find((each) => each.endsWith('.json'));
+    const path = [...device.files.keys()].find((each) => /^[^_]+\.json$/.test(each));
     const manifest = JSON.parse(`${Buffer.from(device.files.get(path))}`);
     const { id, crop, look, detection } = manifest.pages[2];
     const page = { id, crop, look, detection, side: null, stage, isNew: true, ...changes };

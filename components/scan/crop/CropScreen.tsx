@@ -10,7 +10,7 @@ import { ask } from '@/components/ui/overlays/ask';
 import { useDraft } from '@/hooks/useDraft';
 import { AUTOMATIC, isSameCropState } from '@/lib/features/scan/cropChoice';
 import type { Draft, DraftPage } from '@/lib/features/scan/draft';
-import { photoPath } from '@/lib/features/scan/draftFolder';
+import { originalPath } from '@/lib/features/scan/draftFolder';
 import { confirmCrop, restoreCrop } from '@/lib/features/scan/editing';
 import type { Origin } from '@/lib/features/scan/nextStep';
 import { say } from '@/lib/i18n';
@@ -44,7 +44,7 @@ const askAboutChanges = () =>
 
 function PageCrop({ draft, page, from }: PageCropProps) {
   const [onArrival] = useState(page);
-  const photo = useCropPhoto(photoPath(draft, page.id));
+  const photo = useCropPhoto(originalPath(draft, page.id));
   const { edit, undo, canUndo } = useCropHistory(page.id);
   const [shownRotation, setShownRotation] = useState(page.crop.rotation);
   // Rotate must not add to an automatic turn that the user has yet to see.

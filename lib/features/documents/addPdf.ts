@@ -1,12 +1,8 @@
 import type { PickedFile } from '@/lib/device/files/pickedFile';
-import { graphics } from '@/lib/device/graphics/graphics';
 import { newId } from '@/lib/device/runtime/ids';
 import { nameFromFile } from '@/lib/features/names';
 import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
-import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
-import { THUMBNAIL_EDGE } from '@/lib/imaging/page';
 import { stopIfCancelled, type Job } from '@/lib/job';
-import { JPEG_QUALITY } from '@/lib/pdf/options';
 import { refuseOversizedPdf } from '@/lib/pdf/rules';
 import { commit } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
@@ -14,12 +10,11 @@ import type { Document } from '@/lib/storage/records';
 
 import { insertDocument } from './documents';
 import { storePdf } from './storePdf';
+import { thumbnailOfJpeg } from './thumbnail';
 
 async function thumbnailOf(pdf: Uint8Array): Promise<Uint8Array | null> {
   const jpeg = await (await loadPdfAndHtml()).pageJpeg(pdf, 0);
-  return (
-    jpeg && graphics.whileAllowed(() => reencodeJpeg(graphics, jpeg, THUMBNAIL_EDGE, JPEG_QUALITY.high).jpeg)
-  );
+  return jpeg && thumbnailOfJpeg(jpeg);
 }
 
 /** Copies a PDF into the library, byte for byte. */

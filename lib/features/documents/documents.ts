@@ -1,6 +1,6 @@
 import { newId } from '@/lib/device/runtime/ids';
 import { checked, documentNameRule, foldForSearch, NAME_LIMITS, uniqueName } from '@/lib/features/names';
-import { commit, query } from '@/lib/storage/library';
+import { commit, query, type ReleaseFiles } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -12,19 +12,43 @@ async function nameInFolder(repository: Repository, { id, name, folderId }: Plac
   return { name: free, searchName: foldForSearch(free) };
 }
 
-export async function insertDocument(
-  repository: Repository,
-  fields: Omit<Document, 'searchName' | 'originalId' | 'createdAt' | 'updatedAt'>,
-  originalId: string | null = null,
-): Promise<Document> {
-  // A scan can wait for days, and outlive the folder or the category that it was meant for.
+/** What a save decides about a document. */
+export type DocumentContent = Omit<
+  Document,
+  'searchName' | 'spaceBytes' | 'originalId' | 'revision' | 'createdAt' | 'updatedAt'
+>;
+
+/** A scan can wait for days, and outlive the folder or the category that it was meant for. */
+export async function withFreePlace(repository: Repository, fields: DocumentContent) {
   const folderId = fields.folderId && ((await repository.folders.get(fields.folderId))?.id ?? null);
   const categoryId = fields.categoryId && ((await repository.categories.get(fields.categoryId))?.id ?? null);
-  const names = await nameInFolder(repository, { ...fields, folderId });
+  return { ...fields, ...(await nameInFolder(repository, { ...fields, folderId })), folderId, categoryId };
+}
+
+export async function insertDocument(
+  repository: Repository,
+  fields: DocumentContent,
+  originalId: string | null = null,
+): Promise<Document> {
+  const placed = await withFreePlace(repository, fields);
   const now = Date.now();
-  const document = { ...fields, ...names, folderId, categoryId, originalId, createdAt: now, updatedAt: now };
+  const document = { ...placed, spaceBytes: null, originalId, revision: 0, createdAt: now, updatedAt: now };
   await repository.documents.insert(document);
   return document;
+}
+
+/** Gives a document another file. Its pages go, and with them the originals that no new page takes over. */
+export async function rewriteDocument(
+  { documents, pages }: Repository,
+  releaseFiles: ReleaseFiles,
+  document: Document,
+  content: Partial<Document>,
+): Promise<Document> {
+  await releaseFiles(document.id);
+  for (const { id } of await pages.list({ documentId: document.id })) await pages.delete(id);
+  const changes = { ...content, spaceBytes: null, updatedAt: Date.now() };
+  await documents.update(document.id, changes);
+  return { ...document, ...changes };
 }
 
 /** A document and all the copies that come from it share this. */
@@ -59,6 +83,12 @@ export const deleteDocument = (id: string) =>
 
 export const getDocument = (id: string) => query(({ documents }) => documents.get(id));
 
-/** The finished images of a scan. A protected or copied PDF has none. */
+/** Only a scan has pages, with their originals, and only until it is protected or compressed. */
+export const hasPages = async ({ pages }: Repository, documentId: string) =>
+  (await pages.list({ documentId }, 1)).length > 0;
+
+export const hasOriginals = (id: string) => query((repository) => hasPages(repository, id));
+
+/** The finished images of a scan. */
 export const pageImagePaths = async (documentId: string) =>
   (await query(({ pages }) => pages.list({ documentId }))).map((page) => page.processedPath);

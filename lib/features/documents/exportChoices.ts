@@ -6,7 +6,7 @@ import { useStoredSettings } from '@/lib/features/settings/settings';
 import { say } from '@/lib/i18n';
 import { PAGE_SIZES, QUALITIES, type ScanPdfOptions } from '@/lib/pdf/options';
 import { headerRule, passwordRule } from '@/lib/pdf/rules';
-import { DOCUMENT_FORMATS, type TypedFields } from '@/lib/storage/records';
+import { DOCUMENT_FORMATS, type Document, type TypedFields } from '@/lib/storage/records';
 
 const typedPasswords = z.object({ password: z.string(), confirmation: z.string() });
 
@@ -62,6 +62,20 @@ export function defaultChoices(folderId: string | null, name = ''): ExportChoice
     password: '',
     confirmation: '',
     hadPassword: false,
+  };
+}
+
+/** The choices that would save a document as it is. */
+export function choicesOf(document: Document): ExportChoices {
+  const { name, folderId, categoryId, format, pageSize, fillPage, headerText, quality } = document;
+  return {
+    ...defaultChoices(folderId, name),
+    categoryId,
+    format,
+    pageSize,
+    fillPage,
+    header: headerText ?? '',
+    quality,
   };
 }
 

@@ -1,12 +1,13 @@
 import { clearCacheCopies } from '@/lib/device/files/cache';
 import { deleteText } from '@/lib/features/ocr/unsavedText';
+import { refuseWhileEditWaits } from '@/lib/features/scan/recovery';
 import { partOf, stopIfCancelled, type Job } from '@/lib/job';
 import { commit, library, query, readFile, type ReleaseFiles } from '@/lib/storage/library';
-import { withNewFiles } from '@/lib/storage/newFiles';
+import { withNewFiles, type AddFile } from '@/lib/storage/newFiles';
 import type { Document } from '@/lib/storage/records';
 import type { Repository } from '@/lib/storage/repository';
 
-import { familyOf, insertCopy } from './documents';
+import { familyOf, insertCopy, rewriteDocument } from './documents';
 import type { OpenedPdf } from './reading';
 import { storePdf } from './storePdf';
 
@@ -36,30 +37,41 @@ export async function findReadableElsewhere(document: Document): Promise<Readabl
   };
 }
 
-type StoredPdf = Pick<Document, 'filePath' | 'sizeBytes'>;
+/** A document, and what changes in it once its encrypted file is committed. */
+interface Encrypted {
+  target: Document;
+  changes: Partial<Document>;
+}
 
-const protectedAs = (file: StoredPdf) => ({
-  ...file,
-  isProtected: true,
-  thumbnailPath: null,
-  headerText: null,
-  updatedAt: Date.now(),
-});
+export async function encryptEach(
+  addFile: AddFile,
+  targets: Document[],
+  password: string,
+  job: Job,
+  read = ({ filePath }: Document) => readFile(filePath),
+): Promise<Encrypted[]> {
+  const totalBytes = targets.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  const encrypted: Encrypted[] = [];
+  let done = 0;
+  for (const target of targets) {
+    const part = partOf(job, done, (done += target.sizeBytes / totalBytes));
+    const file = await storePdf(addFile, await read(target), password, part);
+    encrypted.push({
+      target,
+      changes: { ...file, isProtected: true, thumbnailPath: null, headerText: null },
+    });
+  }
+  return encrypted;
+}
 
-async function swapForProtected(
+export async function swapForProtected(
   repository: Repository,
   releaseFiles: ReleaseFiles,
-  document: Document,
-  file: StoredPdf,
+  { target, changes }: Encrypted,
 ): Promise<Document> {
-  const { documents, pages, unsavedTexts } = repository;
-  const documentId = document.id;
-  await releaseFiles(documentId);
-  for (const { id } of await pages.list({ documentId })) await pages.delete(id);
-  for (const { id } of await unsavedTexts.list({ documentId })) await deleteText(repository, id);
-  const changes = protectedAs(file);
-  await documents.update(documentId, changes);
-  return { ...document, ...changes };
+  for (const { id } of await repository.unsavedTexts.list({ documentId: target.id }))
+    await deleteText(repository, id);
+  return rewriteDocument(repository, releaseFiles, target, changes);
 }
 
 /**
@@ -72,25 +84,18 @@ export async function protectDocument(
   copies: Document[],
   job: Job,
 ): Promise<Document[]> {
-  const targets = [document, ...copies];
-  const totalBytes = targets.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  await refuseWhileEditWaits(document);
+  const read = async (target: Document) => (target === document ? pdf : readFile(target.filePath));
   const result = await withNewFiles(async (addFile) => {
-    const files: StoredPdf[] = [];
-    let done = 0;
-    for (const target of targets) {
-      const part = partOf(job, done, (done += target.sizeBytes / totalBytes));
-      files.push(
-        await storePdf(addFile, target === document ? pdf : await readFile(target.filePath), password, part),
-      );
-    }
+    const encrypted = await encryptEach(addFile, [document, ...copies], password, job, read);
     stopIfCancelled(job);
     return commit(async (repository, releaseFiles) => {
       const saved: Document[] = [];
-      for (const [index, target] of targets.entries()) {
+      for (const each of encrypted) {
         saved.push(
-          target === document && isSigned
-            ? await insertCopy(repository, target, protectedAs(files[index]))
-            : await swapForProtected(repository, releaseFiles, target, files[index]),
+          each.target === document && isSigned
+            ? await insertCopy(repository, document, each.changes)
+            : await swapForProtected(repository, releaseFiles, each),
         );
       }
       return saved;

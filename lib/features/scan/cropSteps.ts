@@ -9,7 +9,7 @@ import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { uprightRotation } from '@/lib/imaging/upright/upright';
 
 import type { CropStep, DraftPage } from './draft';
-import { photoPath } from './draftFolder';
+import { originalPath } from './draftFolder';
 import { changePage, currentDraft, draftPage } from './draftStore';
 import { isPiece } from './pageIds';
 import { withPhoto } from './photoSlot';
@@ -52,7 +52,7 @@ export function takeCropStep(pageId: string): Promise<void> {
     const page = draftPage(pageId);
     if (page.pending.length === 0) return;
     const [step, ...pending] = page.pending;
-    const answer = await withPhoto(photoPath(currentDraft(), pageId), (photo) => STEPS[step](photo, page));
+    const answer = await withPhoto(originalPath(currentDraft(), pageId), (photo) => STEPS[step](photo, page));
     if (draftPage(pageId).crop !== page.crop) return;
     // An answer that cannot be stored is still pending on disk, so nothing is lost.
     await changePage(pageId, () => ({ ...answer, pending })).catch(() => {});

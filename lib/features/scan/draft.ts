@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { bendSchema } from '@/lib/imaging/bend/bend';
 import { FILTERS, ROTATIONS, type Crop } from '@/lib/imaging/edits';
+import { QUALITIES } from '@/lib/pdf/options';
 import { SIDES } from '@/lib/storage/records';
 
 import { upgradePage } from './draftUpgrade';
@@ -48,6 +49,16 @@ const pageSchema = z.object({
   isNew: z.boolean(),
   /** The flattened page at screen size, current while `crop` is the `cropKey` of the page's own. */
   preview: z.object({ path: z.string(), crop: z.string() }).optional(),
+  /** Of a page of the document being edited. The files are that document's, and the draft only reads them. */
+  saved: z
+    .object({
+      originalPath: z.string(),
+      processedPath: z.string(),
+      /** The `editsKey` and the quality that the finished image was made with. Null if that is not known. */
+      edits: z.string(),
+      quality: z.enum(QUALITIES).nullable(),
+    })
+    .optional(),
 });
 
 export const draftSchema = z.object({
@@ -55,6 +66,8 @@ export const draftSchema = z.object({
   mode: z.enum(CAPTURE_MODES),
   /** The folder that was open when the scan began. */
   folderId: z.string().nullable(),
+  /** The saved scan whose pages are being edited, and that Save replaces. */
+  editOf: z.object({ documentId: z.string(), pageCount: z.int() }).optional(),
   captures: z.int(),
   pages: z.array(z.preprocess(upgradePage, pageSchema)),
   /** Deleted pages, so that a photo which outlives its deletion is not taken for a lost one. */
@@ -70,7 +83,7 @@ export const draftSchema = z.object({
 export type DraftPage = z.infer<typeof pageSchema>;
 
 export type Draft = z.infer<typeof draftSchema> & {
-  /** The saved document or card takes this id, which tells a saved draft from an unsaved one. */
+  /** A new document or card takes this id, which tells a saved draft from an unsaved one. See also `editName`. */
   id: string;
   purpose: Purpose;
 };

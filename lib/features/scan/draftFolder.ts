@@ -11,11 +11,15 @@ const MANIFEST = /^draft-(\d+)\.json$/;
 const PHOTO = /^(\d+-.+)\.(?:jpg|capture)$/;
 
 const draftFolder = ({ purpose, id }: DraftName) => `${ROOT}/${purpose}-${id}`;
-/** The normalised original. */
+/** Where the draft writes, and deletes, a normalised original of its own. */
 export const photoPath = (draft: DraftName, pageId: string) => `${draftFolder(draft)}/${pageId}.jpg`;
+/** Where to read a page's photo, which may belong to the document being edited. */
+export const originalPath = (draft: Draft, pageId: string) =>
+  draft.pages.find(({ id }) => id === pageId)?.saved?.originalPath ?? photoPath(draft, pageId);
 /** The bytes as the camera or picker gave them, kept until the original is safely written. */
 export const capturePath = (draft: DraftName, pageId: string) => `${draftFolder(draft)}/${pageId}.capture`;
-export const previewPath = (draft: DraftName, id: string) => `${draftFolder(draft)}/previews/${id}.jpg`;
+export const previewFolder = (draft: DraftName) => `${draftFolder(draft)}/previews`;
+export const previewPath = (draft: DraftName, id: string) => `${previewFolder(draft)}/${id}.jpg`;
 const manifestPath = (draft: DraftName, generation: number) =>
   `${draftFolder(draft)}/draft-${generation}.json`;
 

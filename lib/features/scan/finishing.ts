@@ -9,9 +9,10 @@ import { PAGE_QUALITY, type Quality } from '@/lib/pdf/options';
 
 import { completeCrop } from './cropSteps';
 import type { Draft } from './draft';
-import { photoPath } from './draftFolder';
+import { originalPath } from './draftFolder';
 import { borrowPhoto } from './photoSlot';
 import { keptSurvey } from './previews';
+import { savedJpeg } from './savedPages';
 
 async function finishPage(pageId: string, photo: SkImage, quality: Quality) {
   const page = await completeCrop(pageId);
@@ -22,11 +23,17 @@ async function finishPage(pageId: string, photo: SkImage, quality: Quality) {
   return { page, ...rendered };
 }
 
-/** Renders the open draft's pages at full size, one at a time. */
+/** Renders the open draft's pages at full size, one at a time. A saved page that is unchanged keeps its JPEG. */
 export async function* finishPages(draft: Draft, quality: Quality, job: Job) {
-  for (const [index, { id }] of draft.pages.entries()) {
+  for (const [index, page] of draft.pages.entries()) {
+    const { id, saved } = page;
     await checkpoint(job, index, draft.pages.length);
-    const photo = await borrowPhoto(photoPath(draft, id)).catch((error: unknown) => {
+    const jpeg = saved?.quality === quality && (await savedJpeg(page));
+    if (jpeg) {
+      yield { index, page, jpeg, keptPath: saved.processedPath, thumbnail: undefined };
+      continue;
+    }
+    const photo = await borrowPhoto(originalPath(draft, id)).catch((error: unknown) => {
       throw error instanceof TransientError
         ? error
         : new UserError(say('pages.unreadable', { number: index + 1 }));

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 
 import { graphics } from '@/lib/device/graphics/graphics';
 import { newId } from '@/lib/device/runtime/ids';
+import { thumbnailOfJpeg } from '@/lib/features/documents/thumbnail';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import type { Crop, Look } from '@/lib/imaging/edits';
 import type { Preview } from '@/lib/imaging/filters/applyLook';
@@ -16,9 +17,10 @@ import { readFile } from '@/lib/storage/library';
 
 import { completeCrop } from './cropSteps';
 import { cropKey, currentPreviewPath, type DraftPage } from './draft';
-import { photoPath, previewPath } from './draftFolder';
+import { originalPath, previewPath } from './draftFolder';
 import { changePage, draftPage, currentDraft, writeIntoDraft } from './draftStore';
 import { withPhoto } from './photoSlot';
+import { savedJpeg } from './savedPages';
 
 const PREVIEW_EDGE = 1280;
 const PREVIEW_QUALITY = 90;
@@ -54,18 +56,18 @@ export async function flatPreview(pageId: string): Promise<Preview> {
   const page = await completeCrop(pageId);
   const kept = await keptPreview(page).catch(() => null);
   if (kept) return kept;
-  const path = photoPath(currentDraft(), pageId);
+  const path = originalPath(currentDraft(), pageId);
   const survey = await withPhoto(path, (photo) => surveyPage(graphics, photo, page.crop));
   const image = await withPhoto(path, (photo) => flatten(graphics, photo, page.crop, PREVIEW_EDGE));
   await keepPreview(page, { image, survey }).catch(() => {});
   return { image, survey };
 }
 
+const asDataUri = (jpeg: Uint8Array) => `data:image/jpeg;base64,${toBase64(jpeg)}`;
+
 /** A small picture of a flattened page in each look, as data URIs. */
 export function thumbnailsOf(flat: Preview, edge: number, looks: Look[]): string[] {
-  return looks.map(
-    (look) => `data:image/jpeg;base64,${toBase64(renderThumbnail(graphics, flat, look, edge))}`,
-  );
+  return looks.map((look) => asDataUri(renderThumbnail(graphics, flat, look, edge)));
 }
 
 const GRID_EDGE = 420;
@@ -78,16 +80,22 @@ export function knownThumbnail({ crop, look }: Pick<DraftPage, 'crop' | 'look'>)
   return known?.look === look ? known.uri : undefined;
 }
 
+async function gridPicture(page: DraftPage): Promise<string> {
+  const finished = await savedJpeg(page);
+  if (finished) return asDataUri(await thumbnailOfJpeg(finished, GRID_EDGE));
+  const flat = await flatPreview(page.id);
+  return graphics
+    .whileAllowed(() => thumbnailsOf(flat, GRID_EDGE, [page.look])[0])
+    .finally(() => flat.image.dispose());
+}
+
 /** Draws a page for the Pages grid, one page at a time with a pause between, so that the grid keeps scrolling. */
 export function drawThumbnail(pageId: string, signal: AbortSignal): Promise<string> {
   return oneByOne(async () => {
     await checkpoint({ signal }, 0, 1);
-    const { crop, look } = draftPage(pageId);
-    const flat = await flatPreview(pageId);
-    const [uri] = await graphics
-      .whileAllowed(() => thumbnailsOf(flat, GRID_EDGE, [look]))
-      .finally(() => flat.image.dispose());
-    gridThumbnails.set(crop, { look, uri });
+    const page = draftPage(pageId);
+    const uri = await gridPicture(page);
+    gridThumbnails.set(page.crop, { look: page.look, uri });
     return uri;
   });
 }

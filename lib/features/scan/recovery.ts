@@ -2,6 +2,7 @@ import { TransientError, UserError } from '@/lib/errors';
 import { say } from '@/lib/i18n';
 import { checkpoint, type Job } from '@/lib/job';
 import { discardFiles, library, query } from '@/lib/storage/library';
+import type { Document } from '@/lib/storage/records';
 
 import { describeMissing, withNewPages } from './capture';
 import { currentPreviewPath, emptyDraft, missingFromPick, type Draft } from './draft';
@@ -11,13 +12,16 @@ import {
   listDrafts,
   listPhotoIds,
   photoPath,
+  previewFolder,
   readManifest,
   removeDraftFolder,
   type DraftName,
 } from './draftFolder';
 import { changeDraft, useDraftStore } from './draftStore';
+import { editedDocument, editName, freshEdit, withoutDocument } from './editDraft';
 import { storeOriginals } from './originals';
 import { captureOf, isPiece } from './pageIds';
+import { changesNothing } from './savedPages';
 
 export interface UnsavedDraft extends DraftName {
   pageCount: number;
@@ -26,10 +30,22 @@ export interface UnsavedDraft extends DraftName {
   /** Of its first page. */
   picturePath: string | null;
   capturedAt: number;
+  /** The saved scan that it changes. */
+  edited: Document | null;
+}
+
+/** What is known of a draft apart from its photos. An edit with no manifest is its document as it was saved. */
+async function recall(name: DraftName): Promise<Draft | null> {
+  const [manifest, document] = [await readManifest(name), await editedDocument(name)];
+  if (document) return manifest ?? freshEdit(document);
+  if (!manifest?.editOf) return manifest;
+  // They show the pages of the deleted document.
+  await discardFiles([previewFolder(name)]);
+  return withoutDocument(manifest);
 }
 
 async function survey(name: DraftName) {
-  const manifest = await readManifest(name);
+  const manifest = await recall(name);
   const onDisk = await listPhotoIds(name);
   const removedIds = manifest?.removedIds ?? [];
   const listedIds = [...(manifest?.pages.map(({ id }) => id) ?? []), ...removedIds];
@@ -39,39 +55,57 @@ async function survey(name: DraftName) {
     (id) => isPiece(id) && !listedIds.includes(id) && onDisk.includes(captureOf(id)),
   );
   const passedOver = new Set([...removedIds, ...cutIds, ...halfCutIds]);
-  return { manifest, onDisk, halfCutIds, photoIds: onDisk.filter((id) => !passedOver.has(id)) };
+  const savedIds = manifest?.pages.filter(({ saved }) => saved).map(({ id }) => id) ?? [];
+  const photoIds = [...savedIds, ...onDisk.filter((id) => !passedOver.has(id))];
+  return { manifest, onDisk, halfCutIds, photoIds };
 }
 
-const wasSaved = ({ id }: DraftName) =>
-  query(async ({ documents, cards, unsavedTexts }) =>
+async function wasSaved({ id }: DraftName, edited: Document | null): Promise<boolean> {
+  if (edited) return editName(edited).id !== id;
+  return query(async ({ documents, cards, unsavedTexts }) =>
     Boolean((await documents.get(id)) ?? (await cards.get(id)) ?? (await unsavedTexts.get(id))),
   );
+}
 
 function firstPicture(name: DraftName, manifest: Draft | null, photoIds: string[]): string | null {
   const page = manifest?.pages.find(({ id }) => photoIds.includes(id));
   const pageId = page?.id ?? photoIds.at(0);
-  return (page && currentPreviewPath(page)) ?? (pageId ? photoPath(name, pageId) : null);
+  return (
+    (page && currentPreviewPath(page)) ??
+    page?.saved?.processedPath ??
+    (pageId ? photoPath(name, pageId) : null)
+  );
 }
 
-/** The drafts that wait on disk, newest first. Those that were saved, or hold nothing, are cleared away. */
+/** The drafts that wait on disk, newest first. Those that were saved, or hold nothing new, are cleared away. */
 export async function findUnsavedDrafts(): Promise<UnsavedDraft[]> {
   const unsaved: UnsavedDraft[] = [];
   const isOpen = ({ id }: DraftName) => useDraftStore.getState().draft?.id === id;
   for (const name of await listDrafts()) {
     const { manifest, photoIds } = await survey(name);
     const missingCount = manifest ? missingFromPick(manifest, photoIds).length : 0;
-    const saved = await wasSaved(name);
+    const edited = await editedDocument(name);
+    const saved = await wasSaved(name, edited);
     if (isOpen(name)) continue;
-    if (saved || photoIds.length + missingCount === 0) {
+    const unchangedCount = manifest && changesNothing(manifest) ? manifest.pages.length : 0;
+    if (saved || photoIds.length + missingCount === unchangedCount) {
       await removeDraftFolder(name).catch(() => {});
       continue;
     }
     // A draft that is discarded meanwhile has no time, and is gone from the next listing.
     const capturedAt = await lastCapturedAt(name).catch(() => 0);
     const picturePath = firstPicture(name, manifest, photoIds);
-    unsaved.push({ ...name, pageCount: photoIds.length, missingCount, picturePath, capturedAt });
+    unsaved.push({ ...name, pageCount: photoIds.length, missingCount, picturePath, capturedAt, edited });
   }
   return unsaved.sort((a, b) => b.capturedAt - a.capturedAt);
+}
+
+export const findWaitingEdit = async ({ id }: Document) =>
+  (await findUnsavedDrafts()).find(({ edited }) => edited?.id === id);
+
+/** Call before dropping a scan's originals: an edit needs them, and holds readable previews of them. */
+export async function refuseWhileEditWaits(document: Document): Promise<void> {
+  if (await findWaitingEdit(document)) throw new UserError(say('edit.waits', { name: document.name }));
 }
 
 /** Imports a photo that the manifest never heard of. A kill may have left its original half written. */

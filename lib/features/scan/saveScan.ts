@@ -1,79 +1,52 @@
 import { clearCacheCopies } from '@/lib/device/files/cache';
-import { newId } from '@/lib/device/runtime/ids';
-import { insertDocument } from '@/lib/features/documents/documents';
-import { documentFields, pdfOptions, type ExportChoices } from '@/lib/features/documents/exportChoices';
-import { splitForEncryption, storePdf } from '@/lib/features/documents/storePdf';
-import { loadPdfAndHtml } from '@/lib/features/pdfAndHtml/loadPdfAndHtml';
+import {
+  insertDocument,
+  rewriteDocument,
+  withFreePlace,
+  type DocumentContent,
+} from '@/lib/features/documents/documents';
+import { documentFields, type ExportChoices } from '@/lib/features/documents/exportChoices';
+import { encryptEach, swapForProtected } from '@/lib/features/documents/protection';
+import { measureSpace } from '@/lib/features/documents/space';
+import { splitForEncryption } from '@/lib/features/documents/storePdf';
 import { stopIfCancelled, type Job } from '@/lib/job';
-import { commit, readFile } from '@/lib/storage/library';
+import { commit, type ReleaseFiles } from '@/lib/storage/library';
 import { withNewFiles } from '@/lib/storage/newFiles';
-import type { Document, Page } from '@/lib/storage/records';
+import type { Document } from '@/lib/storage/records';
+import type { Repository } from '@/lib/storage/repository';
 
-import { photoPath } from './draftFolder';
 import { currentDraft, retireDraft } from './draftStore';
-import { finishPages } from './finishing';
+import { writeScanFiles } from './scanFiles';
 
-/** Turns the open draft into a document. The draft goes only once the document is committed. */
-export async function saveScan(choices: ExportChoices, job: Job): Promise<Document> {
+async function insertOrReplace(repository: Repository, releaseFiles: ReleaseFiles, content: DocumentContent) {
+  const target = await repository.documents.get(content.id);
+  if (!target) return insertDocument(repository, content);
+  const changes = { ...(await withFreePlace(repository, content)), revision: target.revision + 1 };
+  return content.isProtected
+    ? swapForProtected(repository, releaseFiles, { target, changes })
+    : rewriteDocument(repository, releaseFiles, target, changes);
+}
+
+/**
+ * Turns the open draft into a document, or replaces the one that it edits. If there is a password, that document's
+ * `copies` get it too. The draft goes only once all is committed.
+ */
+export async function saveScan(choices: ExportChoices, job: Job, copies: Document[] = []): Promise<Document> {
   const draft = currentDraft();
-  const fields = documentFields(choices);
+  const id = draft.editOf?.documentId ?? draft.id;
+  const fields = { ...documentFields(choices), id, kind: 'scan' as const, pageCount: draft.pages.length };
   const password = fields.isProtected ? choices.password : '';
-  const [making, encrypting] = splitForEncryption(job, password);
+  const [saving, encryptingCopies] = copies.length > 0 ? splitForEncryption(job, password) : [job, job];
 
   const document = await withNewFiles(async (addFile) => {
-    const rows: Page[] = [];
-    let thumbnailPath: string | null = null;
-
-    async function* jpegs() {
-      for await (const { page, index, jpeg, thumbnail } of finishPages(draft, choices.quality, making)) {
-        if (!fields.isProtected) {
-          thumbnailPath ??= await addFile('jpg', thumbnail);
-          const originalPath = await addFile('jpg', await readFile(photoPath(draft, page.id)));
-          const processedPath = await addFile('jpg', jpeg);
-          const { crop, look, side, flattensCurves } = page;
-          rows.push({
-            id: newId(),
-            documentId: draft.id,
-            index,
-            originalPath,
-            processedPath,
-            side,
-            ...crop,
-            bend: crop.bend ?? null,
-            flattensCurves,
-            ...look,
-          });
-        }
-        yield jpeg;
-      }
-    }
-
-    async function asImages() {
-      let sizeBytes = 0;
-      for await (const jpeg of jpegs()) sizeBytes += jpeg.length;
-      return { filePath: rows[0].processedPath, sizeBytes };
-    }
-
-    async function asPdf() {
-      const { buildScanPdf, pdfFonts } = await loadPdfAndHtml();
-      const pdf = await buildScanPdf(jpegs(), pdfOptions(choices), pdfFonts);
-      return storePdf(addFile, pdf, password, encrypting);
-    }
-
-    const file = await (choices.format === 'pdf' ? asPdf() : asImages());
+    const { rows, ...files } = await writeScanFiles(addFile, draft, choices, password, saving);
+    const encrypted = password ? await encryptEach(addFile, copies, password, encryptingCopies) : [];
     stopIfCancelled(job);
-    return commit(async (repository) => {
-      const pageCount = draft.pages.length;
-      const saved = await insertDocument(repository, {
-        ...fields,
-        ...file,
-        id: draft.id,
-        kind: 'scan',
-        pageCount,
-        thumbnailPath,
-      });
-      for (const row of rows) await repository.pages.insert(row);
-      return saved;
+    return commit(async (repository, releaseFiles) => {
+      const saved = await insertOrReplace(repository, releaseFiles, { ...fields, ...files });
+      for (const row of rows) await repository.pages.insert({ ...row, documentId: id });
+      for (const copy of encrypted) await swapForProtected(repository, releaseFiles, copy);
+      return { ...saved, spaceBytes: await measureSpace(repository, id) };
     });
   });
 

@@ -9,6 +9,7 @@ export const documents = {
   'documents.import': 'Import',
   'documents.protected': 'Protected',
   'documents.images': 'Images',
+  'documents.space': '{size} ({space} with originals)',
   'documents.move': 'Move',
   'documents.deleting': 'Deleting…',
 
@@ -73,6 +74,10 @@ export const documents = {
   'compress.target.replace': 'Replace original',
   'compress.signed':
     'This PDF is digitally signed, and compressing would void the signature. The smaller copy is unsigned, and the signed original stays.',
+  'compress.dropsOriginals':
+    'Replacing also deletes the original photos of this scan, so its pages can no longer be edited.',
+  'compress.space': 'With its originals',
+  'compress.freed': 'Space freed',
   'compress.current': 'Current size',
   'compress.before': 'Size before',
   'compress.estimate': 'Estimated size',

@@ -3,6 +3,7 @@ import { common } from './common';
 import { crop } from './crop';
 import { device } from './device';
 import { documents } from './documents';
+import { edit } from './edit';
 import { enhance } from './enhance';
 import { imaging } from './imaging';
 import { notes } from './notes';
@@ -22,6 +23,7 @@ export const STRINGS = {
   ...crop,
   ...device,
   ...documents,
+  ...edit,
   ...enhance,
   ...imaging,
   ...notes,
