@@ -58,6 +58,7 @@ function NewPasswordDialog({ opened: { document, isSigned }, elsewhere, close }:
       <FormText
         control={control}
         name="password"
+        checkedWith="confirmation"
         label={say('password.label')}
         autoFocus
         {...PASSWORD_INPUT}

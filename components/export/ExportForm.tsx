@@ -115,7 +115,13 @@ export function ExportForm({ subtitle, initial, keeper, hasImages, passwordCavea
               label={say('export.header')}
               hint={say('export.headerHint')}
             />
-            <FormText control={control} name="password" label={say('export.password')} {...PASSWORD_INPUT} />
+            <FormText
+              control={control}
+              name="password"
+              checkedWith="confirmation"
+              label={say('export.password')}
+              {...PASSWORD_INPUT}
+            />
             {hadPassword && !hasPassword && <Banner tone="warning" text={say('export.retypePassword')} />}
           </>
         )}
@@ -124,6 +130,7 @@ export function ExportForm({ subtitle, initial, keeper, hasImages, passwordCavea
             <FormText
               control={control}
               name="confirmation"
+              checkedWith="password"
               label={say('password.confirm')}
               {...PASSWORD_INPUT}
             />
