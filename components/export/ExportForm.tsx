@@ -13,7 +13,6 @@ import { confirmRisk } from '@/components/ui/overlays/ask';
 import { useKeptForm } from '@/hooks/useKeptForm';
 import { browseFolder } from '@/lib/features/documents/browsing';
 import { exportRule, whyUnprotected, type ExportChoices } from '@/lib/features/documents/exportChoices';
-import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import type { FormKeeper } from '@/lib/features/formKeeper';
 import { say } from '@/lib/i18n';
@@ -21,6 +20,7 @@ import type { Job } from '@/lib/job';
 import { DOCUMENT_FORMATS, type Document } from '@/lib/storage/records';
 import { ACCENTS } from '@/lib/theme/colors';
 
+import { announceSaved } from './announceSaved';
 import { PAGE_SIZE_CHOICES, QUALITY_CHOICES } from './choices';
 import { FillPageField } from './FillPageField';
 import { PlaceFields } from './PlaceFields';
@@ -67,7 +67,7 @@ export function ExportForm({ subtitle, initial, keeper, hasImages, passwordCavea
     if (!(await acceptsUnprotected(choices))) return;
     const document = await runTask(say('common.saving'), (job) => save(choices, job));
     browseFolder(document.folderId);
-    notify('success', say('common.saved', { name: document.name }));
+    announceSaved(document);
     router.dismissTo('/');
   }
 

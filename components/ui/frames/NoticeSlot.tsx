@@ -3,8 +3,10 @@ import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/content/Banner';
+import { Label } from '@/components/ui/content/Label';
 import { LoadFailure } from '@/components/ui/content/LoadFailure';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { Tappable } from '@/components/ui/controls/Tappable';
 import { dismissNotice, useNotice } from '@/lib/features/feedback/notices';
 import { say } from '@/lib/i18n';
 import { GUTTER, SPACE } from '@/lib/theme/metrics';
@@ -30,7 +32,7 @@ export function NoticeSlot() {
   useEffect(() => {
     // iOS has no live regions.
     if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
-    if (notice?.tone !== 'success') return;
+    if (notice?.tone !== 'success' || notice.offer) return;
     const timer = setTimeout(dismissNotice, SUCCESS_MS);
     return () => clearTimeout(timer);
   }, [notice]);
@@ -43,7 +45,18 @@ export function NoticeSlot() {
         <Banner
           tone={notice.tone}
           text={notice.text}
-          action={<IconButton icon="close" label={say('common.dismiss')} onPress={dismissNotice} />}
+          action={
+            <View style={styles.actions}>
+              {notice.offer && (
+                <Tappable {...notice.offer} style={styles.offer}>
+                  <Label preset="strong" color="brandText">
+                    {notice.offer.label}
+                  </Label>
+                </Tappable>
+              )}
+              <IconButton icon="close" label={say('common.dismiss')} onPress={dismissNotice} />
+            </View>
+          }
         />
       )}
     </View>
@@ -52,4 +65,6 @@ export function NoticeSlot() {
 
 const styles = StyleSheet.create({
   slot: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingTop: SPACE.l },
+  actions: { flexDirection: 'row' },
+  offer: { justifyContent: 'center', paddingHorizontal: SPACE.m },
 });

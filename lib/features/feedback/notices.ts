@@ -4,13 +4,25 @@ import { Cancelled, describeError } from '@/lib/errors';
 
 export type Tone = 'info' | 'success' | 'warning' | 'error';
 
-/** The one message that shows under the header of whichever screen is in front. */
-export const useNotice = create<{ notice: { tone: Tone; text: string; at: number } | null }>(() => ({
-  notice: null,
-}));
+/** What a message offers to do next. It then stays until it is dismissed, or its screen is left. */
+interface Offer {
+  label: string;
+  'aria-label': string;
+  onPress(): unknown;
+}
 
-export const notify = (tone: Tone, text: string) =>
-  useNotice.setState({ notice: { tone, text, at: Date.now() } });
+interface Notice {
+  tone: Tone;
+  text: string;
+  offer?: Offer;
+  at: number;
+}
+
+/** The one message that shows under the header of whichever screen is in front. */
+export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+export const notify = (tone: Tone, text: string, offer?: Offer) =>
+  useNotice.setState({ notice: { tone, text, offer, at: Date.now() } });
 
 export const dismissNotice = () => useNotice.setState({ notice: null });
 

@@ -1,5 +1,6 @@
 export const sharing = {
   'share.action': 'Share',
+  'share.named': 'Share “{name}”',
   'share.preparing': 'Getting it ready…',
   'share.asPdf': 'Share as PDF',
   'share.asImages': 'Share as images',
