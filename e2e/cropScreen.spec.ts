@@ -147,8 +147,9 @@ test('a photo that cannot be read gets a message, and Back still works', async (
   await page.reload();
   await tap(page, 'Resume');
   await expect(heading(page, 'This photo cannot be read')).toBeVisible();
+  await expect(button(page, 'Retake')).toBeVisible();
   await tap(page, 'Back', 'Discard photo');
-  await expect(heading(page, 'Camera')).toBeVisible();
+  await expect(heading(page, 'No documents yet')).toBeVisible();
 });
 
 test('one Crop screen after another takes no more memory and no more WebGL contexts', async ({ page }) => {

@@ -159,7 +159,9 @@ test('a reload in the middle of a batch brings back every page with its edits', 
 
 test('pages move and go without dragging, and the sliders reach every page', async ({ page }) => {
   await importPages(page, SAMPLES);
-  await tap(page, 'Move page 1', 'Move to last', 'Delete page 1', 'Delete', 'Filter page 1');
+  await tap(page, 'Move page 1', 'Move to last');
+  await chooseChip(page, 'Page 1');
+  await tap(page, 'Delete page 1', 'Delete', 'Filter page 1');
   const preview = control(page, 'img', 'Preview of the page');
   await expect(preview.locator('canvas')).toBeVisible();
   const before = await preview.screenshot();

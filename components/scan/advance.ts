@@ -1,12 +1,23 @@
 import { router, type Href } from 'expo-router';
 
+import { reportError } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { readDraftText } from '@/lib/features/ocr/recognition';
+import { setRetake } from '@/lib/features/scan/capture';
 import { currentDraft, retireDraft } from '@/lib/features/scan/draftStore';
-import { nextStep, type ScanEvent, type Screen } from '@/lib/features/scan/nextStep';
+import { markReviewed } from '@/lib/features/scan/editing';
+import {
+  isReview,
+  nextStep,
+  passedAfter,
+  type ScanEvent,
+  type Screen,
+  type Step,
+} from '@/lib/features/scan/nextStep';
 import { say } from '@/lib/i18n';
 
 import { leaveScan } from './leaving';
+import { usePlace } from './place';
 
 const routeOf = (screen: Screen): Href =>
   'pageId' in screen
@@ -20,12 +31,22 @@ async function readText(): Promise<void> {
   await retireDraft(draft);
 }
 
+function takeStep(event: ScanEvent): Step {
+  const [draft, { passed }] = [currentDraft(), usePlace.getState()];
+  const step = nextStep(draft, event, passed);
+  usePlace.setState({ passed: passedAfter(passed, draft, event, step) });
+  if ('pageId' in step) usePlace.setState({ pageId: step.pageId });
+  if (event.type === 'backFromCamera' && draft.retakeOf) setRetake(null).catch(reportError);
+  if (isReview(step)) markReviewed().catch(reportError);
+  return step;
+}
+
 /**
  * Goes wherever `nextStep` says. Each step replaces the last, so that no hidden screen holds the camera or a
  * photo. The first is pushed, over the tab that the scan began on.
  */
 export async function advance(event: ScanEvent, move: 'replace' | 'push' = 'replace'): Promise<void> {
-  const step = nextStep(currentDraft(), event);
+  const step = takeStep(event);
   switch (step.to) {
     case 'stay':
       return;

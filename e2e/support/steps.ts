@@ -41,8 +41,7 @@ export async function confirmCrop(page) {
 /** From Documents to Pages, through Images to PDF. */
 export async function importPages(page, files) {
   await openTool(page, 'Images to PDF', files);
-  for (let left = files.length; left > 0; left--) await confirmCrop(page);
-  await tap(page, 'Next');
+  await tap(page, files.length > 1 ? 'Confirm all' : 'Confirm', 'Next');
   await expect(heading(page, 'Pages')).toBeVisible();
 }
 

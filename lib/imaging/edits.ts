@@ -7,6 +7,8 @@ export type Filter = (typeof FILTERS)[number];
 export const ROTATIONS = [0, 90, 180, 270] as const;
 export type Rotation = (typeof ROTATIONS)[number];
 
+export const turnedRight = (rotation: Rotation) => ROTATIONS[(rotation / 90 + 1) % 4];
+
 /** Which part of a photo is the page. */
 export interface Crop {
   corners: Quad;

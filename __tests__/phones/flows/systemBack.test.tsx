@@ -12,11 +12,11 @@ const heading = (user, name) => user.screen.queryByRole('heading', { name });
     await user.tap('Scan', 'Take photo');
     await user.confirmCrop();
     await user.see('Enhance');
-    for (const step of ['Crop', 'Enhance']) {
+    for (const step of ['Crop', 'Camera', 'Leave without saving?']) {
       await user.systemBack();
       await user.see(step);
     }
-    await user.tap('Next', 'Add page');
+    await user.tap('Cancel', 'Done', 'Next', 'Add page');
     await user.screen.findByTestId('camera');
     await user.systemBack();
 

@@ -1,7 +1,9 @@
-import { emptyDraft, MAX_PAGES } from '@/lib/features/scan/draft';
-import { nextStep } from '@/lib/features/scan/nextStep';
+import * as fc from 'fast-check';
 
-// A letter for each page: waiting for Crop, cropped, or through Enhance too. Its id is its number.
+import { emptyDraft, MAX_PAGES } from '@/lib/features/scan/draft';
+import { nextStep, NOTHING_PASSED, passedAfter } from '@/lib/features/scan/nextStep';
+
+// A letter for each page: waiting for Crop, cropped, or seen on Pages too. Its id is its number.
 const STAGES = {
   w: { isConfirmed: false, isNew: true },
   c: { isConfirmed: true, isNew: true },
@@ -12,22 +14,49 @@ const KINDS = {
   batch: { mode: 'batch' },
   frontTaken: { mode: 'frontBack', awaitsBack: true },
   pairTaken: { mode: 'frontBack' },
+  retaking: { retakeOf: '2' },
   cardFront: { purpose: 'card', mode: 'frontBack', awaitsBack: true },
   card: { purpose: 'card', mode: 'frontBack' },
+  cardBack: { purpose: 'card', mode: 'frontBack', firstSide: 'back' },
   text: { purpose: 'text' },
 };
 
-// Events and steps are written as: name, page, origin.
+function draftOf(kind, letters) {
+  const { firstSide = 'front', ...draft } = KINDS[kind];
+  const pages = [...letters].map((letter, index) => ({
+    id: `${index + 1}`,
+    side: index === 0 ? firstSide : null,
+    ...STAGES[letter],
+  }));
+  return { ...emptyDraft('id', 'scan'), ...draft, pages };
+}
+
+// After the kind come the steps that were passed. Events and steps are written as: name, page, origin.
 test.each([
   ['single', '', 'openCamera', 'camera'],
   ['single', 'ee', 'openCamera', 'camera'],
   ['single', '', 'photosAdded', 'stay'],
   ['single', 'eww', 'photosAdded', 'crop 2'],
   ['single', 'ew', 'photoDiscarded', 'crop 2'],
-  ['single', 'e', 'photoDiscarded', 'camera'],
-  ['single', '', 'backFromCamera', 'leave'],
-  ['batch', 'c', 'backFromCamera', 'pages'],
-  ['cardFront', 'c', 'backFromCamera', 'card'],
+  ['single review camera', 'e', 'photoDiscarded', 'camera'],
+  ['batch camera', 'c', 'photoDiscarded', 'camera'],
+  ['batch camera done', 'c', 'photoDiscarded', 'enhance 1'],
+  ['single', 'c', 'photoDiscarded', 'enhance 1'],
+  ['single', '', 'photoDiscarded', 'leave'],
+  ['single camera', '', 'backFromCamera', 'leave'],
+  ['batch camera', 'c', 'backFromCamera', 'leave'],
+  ['batch review camera', 'ec', 'backFromCamera', 'pages'],
+  ['cardFront review camera', 'e', 'backFromCamera', 'card'],
+  ['cardBack review camera', 'e', 'backFromCamera', 'leave'],
+
+  ['retaking', 'cww', 'photosAdded', 'stay'],
+  ['retaking', 'cww', 'backFromCamera', 'crop 2'],
+  ['retaking review', 'ee', 'backFromCamera', 'crop 2 review'],
+  ['single', 'cw', 'turnToPhoto 1', 'crop 1'],
+  ['single', 'cc', 'turnToPhoto 1 enhance', 'crop 1 enhance'],
+  ['single', 'c', 'backFromCrop', 'leave'],
+  ['single camera', 'c', 'backFromCrop', 'camera'],
+  ['single review', 'e', 'backFromCrop', 'pages'],
 
   ['single', 'c', 'cropClosed 1', 'enhance 1'],
   ['single', 'ecc', 'cropClosed 3', 'enhance 2'],
@@ -39,16 +68,17 @@ test.each([
   ['pairTaken', 'cc', 'cropClosed 2', 'enhance 1'],
   ['cardFront', 'c', 'cropClosed 1', 'camera'],
   ['card', 'cc', 'cropClosed 2', 'card'],
+  ['cardBack', 'c', 'cropClosed 1', 'camera'],
   ['text', 'c', 'cropClosed 1', 'readText'],
   ['batch', 'cc', 'cropClosed 2 enhance', 'enhance 2'],
   ['batch', 'ee', 'cropClosed 2 review', 'pages'],
   ['card', 'cc', 'cropClosed 1 review', 'card'],
 
   ['batch', 'ecc', 'captureDone', 'enhance 2'],
-  ['batch', 'ee', 'captureDone', 'enhance 1'],
-  ['batch', 'cwcw', 'captureDone', 'crop 2 done'],
-  ['batch', 'cccw', 'cropClosed 2 done', 'crop 4 done'],
-  ['batch', 'cccc', 'cropClosed 4 done', 'enhance 1'],
+  ['batch', 'ee', 'captureDone', 'pages'],
+  ['batch', 'cwcw', 'captureDone', 'crop 2'],
+  ['batch done', 'cccw', 'cropClosed 2', 'crop 4'],
+  ['batch done', 'cccc', 'cropClosed 4', 'enhance 1'],
   ['card', 'c', 'captureDone', 'card'],
   ['text', 'c', 'captureDone', 'readText'],
 
@@ -60,16 +90,51 @@ test.each([
   ['single', 'ee', 'recrop 2', 'crop 2 review'],
   ['single', 'ee', 'refilter 2', 'enhance 2 review'],
   ['single', 'ee', 'save', 'export'],
+  ['batch', 'ew', 'save', 'crop 2'],
 
   ['single', '', 'resumed', 'camera'],
   ['batch', 'cw', 'resumed', 'crop 2'],
   ['batch', 'cc', 'resumed', 'pages'],
+  ['frontTaken', 'c', 'resumed', 'camera'],
   ['cardFront', 'c', 'resumed', 'card'],
   ['text', 'c', 'resumed', 'crop 1'],
-])('%s with pages "%s": %s leads to %s', (kind, letters, event, step) => {
-  const pages = [...letters].map((letter, index) => ({ id: `${index + 1}`, ...STAGES[letter] }));
-  const read = (words, key) =>
-    Object.fromEntries(words.split(' ').map((word, at) => [[key, 'pageId', 'from'][at], word]));
-  const draft = { ...emptyDraft('id', 'scan'), ...KINDS[kind], pages };
-  expect(nextStep(draft, read(event, 'type'))).toEqual(read(step, 'to'));
+])('%s with pages "%s": %s leads to %s', (words, letters, event, step) => {
+  const [kind, ...steps] = words.split(' ');
+  const passed = { ...NOTHING_PASSED, ...Object.fromEntries(steps.map((name) => [name, true])) };
+  const read = (line, key) =>
+    Object.fromEntries(line.split(' ').map((word, at) => [[key, 'pageId', 'from'][at], word]));
+  expect(nextStep(draftOf(kind, letters), read(event, 'type'), passed)).toEqual(read(step, 'to'));
+});
+
+const BACK = { camera: 'backFromCamera', crop: 'backFromCrop', enhance: 'backFromEnhance' };
+const ONWARD = {
+  camera: ['captureDone'],
+  crop: ['cropClosed', 'turnToPhoto'],
+  enhance: ['enhanceDone', 'turnToPage'],
+  pages: ['openCamera', 'recrop', 'refilter'],
+};
+
+test('after any walk through a scan, Back reaches Pages or the way out with no screen twice', () => {
+  const walks = [fc.constantFrom('single', 'batch'), fc.constantFrom('openCamera', 'cropClosed', 'resumed')];
+  fc.assert(
+    fc.property(...walks, fc.array(fc.nat()), (kind, first, choices) => {
+      const draft = draftOf(kind, 'ecc');
+      let [passed, step] = [NOTHING_PASSED, {}];
+      function take(type) {
+        const event = { type, pageId: '2', from: step.from };
+        step = nextStep(draft, event, passed);
+        passed = passedAfter(passed, draft, event, step);
+      }
+      take(first);
+      for (const choice of choices) {
+        const events = step.to === 'leave' ? [] : ONWARD[step.to].concat(BACK[step.to] ?? []);
+        if (events.length > 0) take(events[choice % events.length]);
+      }
+      for (const seen = []; BACK[step.to]; take(BACK[step.to])) {
+        expect(seen).not.toContain(step.to);
+        seen.push(step.to);
+      }
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

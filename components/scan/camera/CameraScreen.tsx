@@ -36,10 +36,12 @@ export function CameraScreen() {
 }
 
 function finishFor(draft: Draft, busy: boolean) {
+  if (draft.retakeOf) return undefined;
   const isFull = roomLeft(draft) <= 0;
+  const cameBack = draft.purpose === 'scan' && draft.pages.some((page) => page.isNew && page.isConfirmed);
   if (draft.awaitsBack && !isFull)
     return { label: say('camera.skip'), kind: 'plain', onPress: finishWithoutBack, disabled: busy } as const;
-  if (draft.mode === 'batch' || isFull)
+  if (draft.mode === 'batch' || isFull || cameBack)
     return {
       label: say('camera.done'),
       onPress: finishCapturing,

@@ -8,7 +8,8 @@ import { say } from '@/lib/i18n';
 import { formatPageCount } from '@/lib/i18n/format';
 import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
-function promptFor({ mode, awaitsBack, pages }: Draft): { icon: IconName; text: string } | null {
+function promptFor({ mode, awaitsBack, pages, retakeOf }: Draft): { icon: IconName; text: string } | null {
+  if (retakeOf) return { icon: 'camera-retake-outline', text: say('camera.promptRetake') };
   if (mode === 'batch') return { icon: 'file-multiple-outline', text: formatPageCount(pages.length) };
   if (mode === 'single') return null;
   return awaitsBack

@@ -2,21 +2,26 @@ import { useState } from 'react';
 
 import { advance } from '@/components/scan/advance';
 import { offerToDiscardPhoto } from '@/components/scan/leaving';
+import { PageTurner } from '@/components/scan/PageTurner';
 import { ScanFrame } from '@/components/scan/ScanFrame';
-import { ActionBar } from '@/components/ui/controls/ActionBar';
+import { ActionBar, type NamedAction } from '@/components/ui/controls/ActionBar';
 import { Button } from '@/components/ui/controls/Button';
 import { AlwaysDark } from '@/components/ui/frames/Themed';
 import { ask } from '@/components/ui/overlays/ask';
 import { useDraft } from '@/hooks/useDraft';
+import { setRetake } from '@/lib/features/scan/capture';
 import { AUTOMATIC, isSameCropState } from '@/lib/features/scan/cropChoice';
 import type { Draft, DraftPage } from '@/lib/features/scan/draft';
 import { originalPath } from '@/lib/features/scan/draftFolder';
-import { confirmCrop, restoreCrop } from '@/lib/features/scan/editing';
+import { restoreCrop } from '@/lib/features/scan/editing';
 import type { Origin } from '@/lib/features/scan/nextStep';
+import { isPiece } from '@/lib/features/scan/pageIds';
 import { say } from '@/lib/i18n';
-import { ROTATIONS } from '@/lib/imaging/edits';
+import { formatDetails } from '@/lib/i18n/format';
+import { turnedRight } from '@/lib/imaging/edits';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 
+import { ConfirmButtons } from './ConfirmButtons';
 import { CropEditor } from './CropEditor';
 import { useCropHistory } from './useCropHistory';
 import { useCropPhoto } from './useCropPhoto';
@@ -27,10 +32,13 @@ interface PageCropProps {
   from?: Origin;
 }
 
-function placeInDraft({ pages }: Draft, page: DraftPage): string | undefined {
-  if (page.side) return say(`common.side.${page.side}`);
-  if (pages.length > 1) return say('common.pageOf', { number: pages.indexOf(page) + 1, count: pages.length });
-}
+const placeInDraft = ({ pages, purpose }: Draft, page: DraftPage) =>
+  formatDetails(
+    purpose !== 'card' &&
+      pages.length > 1 &&
+      say('common.pageOf', { number: pages.indexOf(page) + 1, count: pages.length }),
+    page.side !== null && say(`common.side.${page.side}`),
+  );
 
 const askAboutChanges = () =>
   ask({
@@ -49,14 +57,6 @@ function PageCrop({ draft, page, from }: PageCropProps) {
   const [shownRotation, setShownRotation] = useState(page.crop.rotation);
   // Rotate must not add to an automatic turn that the user has yet to see.
   const knownRotation = page.setByUser.rotation ? page.crop.rotation : shownRotation;
-  const nextRotation = ROTATIONS[(knownRotation / 90 + 1) % 4];
-
-  const close = () => advance({ type: 'cropClosed', pageId: page.id, from });
-
-  async function confirm() {
-    if (!page.isConfirmed) await confirmCrop(page.id);
-    await close();
-  }
 
   async function backFromNewPhoto() {
     if (await offerToDiscardPhoto(page.id)) await advance({ type: 'photoDiscarded' });
@@ -65,28 +65,32 @@ function PageCrop({ draft, page, from }: PageCropProps) {
   async function backFromRecrop() {
     const answer = isSameCropState(page, onArrival) ? 'keep' : await askAboutChanges();
     if (answer === 'discard') await restoreCrop(page.id, onArrival);
-    if (answer) await close();
+    if (answer) await advance({ type: 'backFromCrop' });
   }
+
+  const retake: NamedAction = {
+    label: say('crop.retake'),
+    icon: 'camera-retake-outline',
+    // A full disk must not keep the camera from opening, or the retake would be left waiting.
+    onPress: () => setRetake(page.id).finally(() => advance({ type: 'openCamera' })),
+  };
 
   const footer = (
     <>
       <ActionBar
         actions={[
+          !isPiece(page.id) && retake,
           { label: say('crop.undo'), icon: 'undo', onPress: undo, disabled: !canUndo },
-          {
-            label: say('crop.reset'),
-            icon: 'auto-fix',
-            onPress: () => edit(AUTOMATIC),
-          },
+          { label: say('crop.reset'), icon: 'auto-fix', onPress: () => edit(AUTOMATIC) },
           { label: say('crop.fullImage'), icon: 'fullscreen', onPress: () => edit({ corners: FULL_FRAME }) },
           {
             label: say('crop.rotate'),
             icon: 'rotate-right',
-            onPress: () => edit({ rotation: nextRotation }),
+            onPress: () => edit({ rotation: turnedRight(knownRotation) }),
           },
         ]}
       />
-      <Button label={say('crop.confirm')} icon="check" onPress={confirm} />
+      <ConfirmButtons page={page} from={from} />
     </>
   );
 
@@ -95,8 +99,16 @@ function PageCrop({ draft, page, from }: PageCropProps) {
       title={say('crop.title')}
       subtitle={placeInDraft(draft, page)}
       icon="crop"
-      onBack={from && page.isConfirmed ? backFromRecrop : backFromNewPhoto}
-      footer={photo !== null && footer}
+      onBack={from || page.isConfirmed ? backFromRecrop : backFromNewPhoto}
+      action={
+        <PageTurner
+          noun="photo"
+          pages={draft.pages.filter(({ isNew }) => isNew)}
+          page={page}
+          onTurn={(pageId) => advance({ type: 'turnToPhoto', pageId, from })}
+        />
+      }
+      footer={photo === null ? <Button {...retake} /> : footer}
     >
       <CropEditor page={page} photo={photo} onEdit={edit} onTurnShown={setShownRotation} />
     </ScanFrame>

@@ -1,10 +1,10 @@
 import { advance } from '@/components/scan/advance';
+import { PageTurner } from '@/components/scan/PageTurner';
 import { ScanFrame } from '@/components/scan/ScanFrame';
-import { ButtonRow } from '@/components/ui/controls/ButtonRow';
-import { IconButton } from '@/components/ui/controls/IconButton';
+import { Button } from '@/components/ui/controls/Button';
 import { useDraft } from '@/hooks/useDraft';
-import { notify, reportError } from '@/lib/features/feedback/notices';
-import { applyLookToAll, markEnhanced } from '@/lib/features/scan/editing';
+import { notify } from '@/lib/features/feedback/notices';
+import { applyLookToAll } from '@/lib/features/scan/editing';
 import type { Origin } from '@/lib/features/scan/nextStep';
 import { say } from '@/lib/i18n';
 import { formatPageCount } from '@/lib/i18n/format';
@@ -28,12 +28,6 @@ export function EnhanceScreen({ pageId, from }: EnhanceScreenProps) {
     notify('success', say('enhance.applied', { pages: formatPageCount(pages.length) }));
   }
 
-  function next() {
-    markEnhanced().catch(reportError);
-    return advance({ type: 'enhanceDone' });
-  }
-
-  const turnTo = (other: number) => advance({ type: 'turnToPage', pageId: pages[other].id, from });
   return (
     <ScanFrame
       title={say('enhance.title')}
@@ -42,33 +36,24 @@ export function EnhanceScreen({ pageId, from }: EnhanceScreenProps) {
       accent={ACCENTS.violet}
       onBack={() => advance({ type: 'backFromEnhance', pageId, from })}
       action={
-        pages.length > 1 && (
-          <>
-            <IconButton
-              icon="chevron-left"
-              label={say('enhance.previousPage')}
-              disabled={index === 0}
-              onPress={() => turnTo(index - 1)}
-            />
-            <IconButton
-              icon="chevron-right"
-              label={say('enhance.nextPage')}
-              disabled={index === pages.length - 1}
-              onPress={() => turnTo(index + 1)}
-            />
-          </>
-        )
+        <PageTurner
+          noun="page"
+          pages={pages}
+          page={page}
+          onTurn={(other) => advance({ type: 'turnToPage', pageId: other, from })}
+        />
       }
       footer={
-        <ButtonRow
-          buttons={[
-            pages.length > 1 && { kind: 'plain', label: say('enhance.applyToAll'), onPress: applyToAll },
-            { icon: 'arrow-right', label: say('enhance.next'), onPress: next },
-          ]}
+        <Button
+          icon="arrow-right"
+          label={say('enhance.next')}
+          onPress={() => advance({ type: 'enhanceDone' })}
         />
       }
     >
-      <LookEditor key={pageId} page={page} />
+      <LookEditor key={pageId} page={page}>
+        {pages.length > 1 && <Button kind="plain" label={say('enhance.applyToAll')} onPress={applyToAll} />}
+      </LookEditor>
     </ScanFrame>
   );
 }

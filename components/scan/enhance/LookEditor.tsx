@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -14,9 +15,11 @@ import { useLookPreview } from './useLookPreview';
 
 interface LookEditorProps {
   page: DraftPage;
+  /** Under the sliders. */
+  children: ReactNode;
 }
 
-export function LookEditor({ page }: LookEditorProps) {
+export function LookEditor({ page, children }: LookEditorProps) {
   const { filtered, thumbnails } = useLookPreview(page);
   const tones = {
     brightness: useSharedValue(page.look.brightness),
@@ -41,6 +44,7 @@ export function LookEditor({ page }: LookEditorProps) {
             onSettle={(value) => void attempt(() => editLook(page.id, { [tone]: value }))}
           />
         ))}
+        {children}
       </View>
     </ScrollView>
   );
@@ -48,5 +52,5 @@ export function LookEditor({ page }: LookEditorProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.m },
-  sliders: { paddingHorizontal: GUTTER },
+  sliders: { paddingHorizontal: GUTTER, paddingBottom: SPACE.m },
 });

@@ -61,6 +61,6 @@ export function LookPreview({ image, ...tones }: LookPreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, minHeight: 220, justifyContent: 'center' },
+  stage: { flexGrow: 1, minHeight: 180, justifyContent: 'center' },
   centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

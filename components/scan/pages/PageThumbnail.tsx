@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/content/Icon';
 import { usePalette } from '@/hooks/usePalette';
@@ -13,22 +13,34 @@ interface PageThumbnailProps {
   aspectRatio: number;
 }
 
+/** For a picture that was drawn before Rotate, so that the tap shows at once. */
+function turnedBy(degrees: number, aspectRatio: number): ViewStyle {
+  const stretch = degrees % 180 === 0 ? 1 : aspectRatio;
+  return {
+    width: `${100 / stretch}%`,
+    height: `${100 * stretch}%`,
+    transform: [{ rotate: `${degrees}deg` }],
+  };
+}
+
 export function PageThumbnail({ page, aspectRatio }: PageThumbnailProps) {
   const colors = usePalette();
-  const uri = usePageThumbnail(page);
+  const thumbnail = usePageThumbnail(page);
   return (
     <View style={[styles.frame, { aspectRatio, backgroundColor: colors.hairline }]}>
-      {uri ? (
-        <Image
-          source={uri}
-          cachePolicy="none"
-          accessibilityLabel=""
-          contentFit="contain"
-          style={styles.picture}
-        />
+      {thumbnail ? (
+        <View style={[styles.margin, turnedBy(page.crop.rotation - thumbnail.rotation, aspectRatio)]}>
+          <Image
+            source={thumbnail.uri}
+            cachePolicy="none"
+            accessibilityLabel=""
+            contentFit="contain"
+            style={styles.picture}
+          />
+        </View>
       ) : (
         <Icon
-          name={uri === null ? 'image-off-outline' : 'image-outline'}
+          name={thumbnail === null ? 'image-off-outline' : 'image-outline'}
           size={32}
           color={colors.secondaryText}
         />
@@ -39,5 +51,6 @@ export function PageThumbnail({ page, aspectRatio }: PageThumbnailProps) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  picture: { position: 'absolute', inset: SPACE.m },
+  margin: { position: 'absolute', padding: SPACE.s },
+  picture: { flex: 1 },
 });

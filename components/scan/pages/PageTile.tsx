@@ -1,85 +1,57 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { advance } from '@/components/scan/advance';
-import { Card } from '@/components/ui/content/Card';
-import { Icon } from '@/components/ui/content/Icon';
+import { usePlace } from '@/components/scan/place';
 import { Label } from '@/components/ui/content/Label';
-import { IconButton } from '@/components/ui/controls/IconButton';
 import { Tappable } from '@/components/ui/controls/Tappable';
-import { confirmRisk } from '@/components/ui/overlays/ask';
-import { showMenu } from '@/components/ui/overlays/choose';
+import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/scan/draft';
-import { currentDraft } from '@/lib/features/scan/draftStore';
-import { movePage, removePage } from '@/lib/features/scan/editing';
 import { say } from '@/lib/i18n';
 import { formatDetails } from '@/lib/i18n/format';
-import { SPACE } from '@/lib/theme/metrics';
+import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
+import { TILE_RATIO } from './gridLayout';
 import { PageThumbnail } from './PageThumbnail';
-
-function askWhereTo(pageId: string, index: number): Promise<void> {
-  const last = currentDraft().pages.length - 1;
-  const to = (target: number) => ({
-    disabled: target === index || target < 0 || target > last,
-    onPress: () => movePage(pageId, target),
-  });
-  return showMenu(say('pages.move', { number: index + 1 }), [
-    { label: say('pages.moveFirst'), icon: 'page-first', ...to(0) },
-    { label: say('pages.moveEarlier'), icon: 'chevron-left', ...to(index - 1) },
-    { label: say('pages.moveLater'), icon: 'chevron-right', ...to(index + 1) },
-    { label: say('pages.moveLast'), icon: 'page-last', ...to(last) },
-  ]);
-}
 
 interface PageTileProps {
   page: DraftPage;
-  index: number;
+  number: number;
+  isChosen: boolean;
 }
 
-export const PageTile = memo(function PageTile({ page, index }: PageTileProps) {
-  const number = index + 1;
-
-  async function remove() {
-    if (await confirmRisk(say('pages.deleteTitle', { number }), say('common.cannotUndo')))
-      await removePage(page.id);
-  }
-
+export const PageTile = memo(function PageTile({ page, number, isChosen }: PageTileProps) {
+  const colors = usePalette();
+  const side = page.side !== null && say(`common.side.${page.side}`);
   return (
-    <Card testID={`page-${number}`}>
-      <PageThumbnail page={page} aspectRatio={0.85} />
-      <Tappable
-        label={say('pages.move', { number })}
-        onPress={() => askWhereTo(page.id, index)}
-        style={styles.title}
-      >
-        <Label preset="control" style={styles.name} numberOfLines={1}>
-          {formatDetails(
-            say('common.page', { number }),
-            page.side !== null && say(`common.side.${page.side}`),
-          )}
+    <Tappable
+      testID={`page-${number}`}
+      role="radio"
+      aria-checked={isChosen}
+      label={formatDetails(say('common.page', { number }), side)}
+      onPress={() => usePlace.setState({ pageId: page.id })}
+      style={styles.tile}
+    >
+      <PageThumbnail page={page} aspectRatio={TILE_RATIO} />
+      {isChosen && <View style={[styles.ring, { borderColor: colors.brand }]} />}
+      <View style={[styles.badge, { backgroundColor: isChosen ? colors.brand : colors.hairline }]}>
+        <Label preset="smallControl" color={isChosen ? 'onBrand' : 'text'}>
+          {formatDetails(String(number), side)}
         </Label>
-        <Icon name="swap-horizontal" size={20} />
-      </Tappable>
-      <View style={styles.actions}>
-        <IconButton
-          icon="crop"
-          label={say('pages.recrop', { number })}
-          onPress={() => advance({ type: 'recrop', pageId: page.id })}
-        />
-        <IconButton
-          icon="auto-fix"
-          label={say('pages.refilter', { number })}
-          onPress={() => advance({ type: 'refilter', pageId: page.id })}
-        />
-        <IconButton icon="delete-outline" label={say('pages.delete', { number })} onPress={remove} />
       </View>
-    </Card>
+    </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.l },
-  name: { flex: 1 },
-  actions: { flexDirection: 'row', justifyContent: 'space-between' },
+  tile: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  ring: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: RADIUS.card },
+  badge: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderTopRightRadius: RADIUS.chip,
+  },
 });

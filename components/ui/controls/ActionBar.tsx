@@ -8,6 +8,8 @@ import { Tappable, type Action } from './Tappable';
 
 export interface NamedAction {
   label: string;
+  /** For a screen reader, where the label alone does not say what is acted on. */
+  'aria-label'?: string;
   icon: IconName;
   onPress: Action;
   disabled?: boolean;

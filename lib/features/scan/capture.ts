@@ -10,21 +10,44 @@ import { checkpoint, partOf, type Job } from '@/lib/job';
 import { writeIfItFits } from '@/lib/storage/freeSpace';
 import { discardFiles } from '@/lib/storage/library';
 
-import { CROP_STEPS, roomLeft, type CaptureMode, type Draft, type DraftPage } from './draft';
+import {
+  CROP_STEPS,
+  lacksFront,
+  pageToRetake,
+  roomLeft,
+  type CaptureMode,
+  type Draft,
+  type DraftPage,
+} from './draft';
 import { capturePath, photoPath } from './draftFolder';
 import { changeDraft, currentDraft } from './draftStore';
 import { storeOriginals, type Original } from './originals';
 import { captureNumber, isPiece } from './pageIds';
 
+function nextSide({ mode, awaitsBack }: Draft): DraftPage['side'] {
+  if (mode !== 'frontBack') return null;
+  return awaitsBack ? 'back' : 'front';
+}
+
+function placed(draft: Draft, added: DraftPage[]): Partial<Draft> {
+  const retaken = pageToRetake(draft);
+  if (retaken) {
+    const pages = draft.pages.flatMap((page) => (page === retaken ? added : page));
+    return { pages, removedIds: [...draft.removedIds, retaken.id], retakeOf: null };
+  }
+  const pages = lacksFront(draft) ? [...added, ...draft.pages] : [...draft.pages, ...added];
+  return { pages, awaitsBack: pages[pages.length - 1].side === 'front' };
+}
+
 export function withNewPages(draft: Draft, originals: Original[]): Partial<Draft> {
   // A card's colours are part of what it proves, so it is left as photographed.
   const boost = useStoredSettings.getState().autoBoost && draft.purpose !== 'card';
-  const nextSide = draft.awaitsBack ? 'back' : 'front';
+  const retaken = pageToRetake(draft);
   const added = originals.map(({ pageId, focalLength }): DraftPage => ({
     id: pageId,
     crop: { corners: FULL_FRAME, rotation: 0, focalLength },
-    look: { filter: boost ? 'auto' : 'original', brightness: 0, contrast: 0 },
-    side: draft.mode === 'frontBack' ? nextSide : null,
+    look: retaken?.look ?? { filter: boost ? 'auto' : 'original', brightness: 0, contrast: 0 },
+    side: retaken ? retaken.side : nextSide(draft),
     setByUser: { corners: false, rotation: false },
     flattensCurves: true,
     pending: [...CROP_STEPS],
@@ -33,11 +56,7 @@ export function withNewPages(draft: Draft, originals: Original[]): Partial<Draft
     // All of a piece is page. The detector would crop it to any card that it shows.
     ...(isPiece(pageId) && { side: null, detection: { corners: FULL_FRAME, sure: true }, pending: [] }),
   }));
-  return {
-    pages: [...draft.pages, ...added],
-    captures: Math.max(draft.captures, captureNumber(added[0].id)),
-    awaitsBack: added[0].side === 'front',
-  };
+  return { ...placed(draft, added), captures: Math.max(draft.captures, captureNumber(added[0].id)) };
 }
 
 const newPageId = (number: number) => `${number}-${newId()}`;
@@ -60,6 +79,7 @@ async function addPhoto(file: PickedFile, pageId: string, job?: Job): Promise<vo
   }
   await changeDraft((current) => withNewPages(current, originals));
   await discardFiles([capturePath(draft, pageId)]);
+  if (draft.retakeOf) await discardFiles([photoPath(draft, draft.retakeOf)]);
 }
 
 /** Adds a photo from the camera to the open draft. It is the first thing written. */
@@ -102,3 +122,6 @@ export async function addPhotos(files: PickedFile[], job: Job = {}): Promise<str
 export const setCaptureMode = (mode: CaptureMode) => changeDraft(() => ({ mode, awaitsBack: false }));
 
 export const setAwaitsBack = (awaitsBack: boolean) => changeDraft(() => ({ awaitsBack }));
+
+/** The page stays until another photo has arrived to take its place, its side and its look. */
+export const setRetake = (pageId: string | null) => changeDraft(() => ({ retakeOf: pageId }));

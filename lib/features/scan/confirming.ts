@@ -1,5 +1,5 @@
 import { Cancelled, TransientError } from '@/lib/errors';
-import { checkpoint, type Job } from '@/lib/job';
+import { checkpoint, partOf, type Job } from '@/lib/job';
 
 import { takeCropStep } from './cropSteps';
 import type { Draft, DraftPage } from './draft';
@@ -30,4 +30,11 @@ export async function confirmSureCrops(job: Job = {}): Promise<void> {
       if (error instanceof Cancelled || error instanceof TransientError) throw error;
     });
   }
+}
+
+/** The crop that the user is looking at, whatever the detector made of it, and then the sure ones. */
+export async function confirmAll(pageId: string, job: Job): Promise<void> {
+  const share = 1 / (1 + mayBeSure(currentDraft()).filter(({ id }) => id !== pageId).length);
+  await confirmCrop(pageId);
+  await confirmSureCrops(partOf(job, share, 1));
 }

@@ -45,7 +45,7 @@ const pageSchema = z.object({
   /** Stored, so that a kill only puts these steps off. */
   pending: z.array(z.enum(CROP_STEPS)),
   isConfirmed: z.boolean(),
-  /** Until the page has been through Enhance. */
+  /** Until the page has been confirmed and has reached Pages, or a card's form. */
   isNew: z.boolean(),
   /** The flattened page at screen size, current while `crop` is the `cropKey` of the page's own. */
   preview: z.object({ path: z.string(), crop: z.string() }).optional(),
@@ -74,6 +74,8 @@ export const draftSchema = z.object({
   removedIds: z.array(z.string()),
   /** In front/back mode: the front is taken, and the back neither taken nor skipped. */
   awaitsBack: z.boolean(),
+  /** While the camera is open for a retake: the page that the next photo replaces. */
+  retakeOf: z.string().nullable().default(null),
   /** The photos of a pick that is being added, so that an interrupted import can name those that are missing. */
   picked: z.array(z.object({ pageId: z.string(), name: z.string() })).default([]),
   /** What was changed on the form that saves the draft. Never a password. */
@@ -100,6 +102,7 @@ export function emptyDraft(id: string, purpose: Purpose): Draft {
     pages: [],
     removedIds: [],
     awaitsBack: false,
+    retakeOf: null,
     picked: [],
     typed: {},
   };
@@ -107,8 +110,15 @@ export function emptyDraft(id: string, purpose: Purpose): Draft {
 
 const CAPACITY: Record<Purpose, number> = { scan: MAX_PAGES, card: 2, text: 1 };
 
+export const pageToRetake = ({ pages, retakeOf }: Draft) => pages.find(({ id }) => id === retakeOf);
+
 /** How many more photos the draft takes. */
-export const roomLeft = (draft: Draft) => Math.max(0, CAPACITY[draft.purpose] - draft.pages.length);
+export const roomLeft = (draft: Draft) =>
+  Math.max(0, CAPACITY[draft.purpose] - draft.pages.length) + (pageToRetake(draft) ? 1 : 0);
+
+/** A card whose front has yet to be taken, or was discarded. */
+export const lacksFront = ({ purpose, pages }: Draft) =>
+  purpose === 'card' && pages.length < 2 && pages[0]?.side !== 'front';
 
 /** The page, and any others that were cut from the same picture. */
 export const pagesOfSamePhoto = ({ pages }: Draft, pageId: string) =>

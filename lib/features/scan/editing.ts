@@ -1,4 +1,4 @@
-import { isSameCrop, type Look } from '@/lib/imaging/edits';
+import { isSameCrop, turnedRight, type Look } from '@/lib/imaging/edits';
 import { discardFiles } from '@/lib/storage/library';
 
 import { afterChoice, type CropChoice, type CropState } from './cropChoice';
@@ -10,6 +10,9 @@ import { flatPreview } from './previews';
 
 export const editCrop = (pageId: string, changes: Partial<CropChoice>) =>
   changePage(pageId, (page) => afterChoice(page, changes));
+
+export const rotatePage = (pageId: string) =>
+  editCrop(pageId, { rotation: turnedRight(draftPage(pageId).crop.rotation) });
 
 export const restoreCrop = (pageId: string, { crop, setByUser, flattensCurves, pending }: CropState) =>
   changePage(pageId, () => ({ crop, setByUser, flattensCurves, pending }));
@@ -25,8 +28,16 @@ export async function confirmCrop(pageId: string): Promise<void> {
   (await flatPreview(pageId)).image.dispose();
 }
 
-export const markEnhanced = () =>
-  changeDraft(({ pages }) => ({ pages: pages.map((page) => ({ ...page, isNew: false })) }));
+/** The next photo then starts afresh: Enhance opens on it, and in front/back mode it is a front. */
+export async function markReviewed(): Promise<void> {
+  const { pages, awaitsBack } = currentDraft();
+  const arrived = pages.filter(({ isNew, isConfirmed }) => isNew && isConfirmed);
+  if (arrived.length === 0 && !awaitsBack) return;
+  await changeDraft(() => ({
+    pages: pages.map((page) => (arrived.includes(page) ? { ...page, isNew: false } : page)),
+    awaitsBack: false,
+  }));
+}
 
 export const editLook = (pageId: string, changes: Partial<Look>) =>
   changePage(pageId, ({ look }) => ({ look: { ...look, ...changes } }));
@@ -46,13 +57,14 @@ async function removePages(removed: DraftPage[]): Promise<void> {
   const draft = currentDraft();
   const ids = removed.map(({ id }) => id);
   const last = draft.pages[draft.pages.length - 1];
+  const pages = draft.pages.filter((page) => !removed.includes(page));
+  // A back that is discarded as soon as it is taken is asked for again, as long as its front is there.
+  const asksAgain =
+    draft.mode === 'frontBack' && last.isNew && last.side === 'back' && pages.at(-1)?.side === 'front';
   await changeDraft(() => ({
-    pages: draft.pages.filter((page) => !removed.includes(page)),
+    pages,
     removedIds: [...draft.removedIds, ...ids],
-    // Retaking either side of a pair asks for that same side again.
-    awaitsBack: removed.includes(last)
-      ? draft.mode === 'frontBack' && last.side === 'back'
-      : draft.awaitsBack,
+    awaitsBack: removed.includes(last) ? asksAgain : draft.awaitsBack,
   }));
   await discardFiles(ids.map((id) => photoPath(draft, id)));
 }

@@ -5,7 +5,7 @@ import { graphics } from '@/lib/device/graphics/graphics';
 import { newId } from '@/lib/device/runtime/ids';
 import { thumbnailOfJpeg } from '@/lib/features/documents/thumbnail';
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
-import type { Crop, Look } from '@/lib/imaging/edits';
+import type { Crop, Look, Rotation } from '@/lib/imaging/edits';
 import type { Preview } from '@/lib/imaging/filters/applyLook';
 import { flatten } from '@/lib/imaging/flatten/flatten';
 import { decodeImage } from '@/lib/imaging/import/photo';
@@ -72,12 +72,19 @@ export function thumbnailsOf(flat: Preview, edge: number, looks: Look[]): string
 
 const GRID_EDGE = 420;
 const oneByOne = pLimit(1);
-/** Keyed by the crop object, so that an entry goes when its page does. */
-const gridThumbnails = new WeakMap<Crop, { look: Look; uri: string }>();
 
-export function knownThumbnail({ crop, look }: Pick<DraftPage, 'crop' | 'look'>): string | undefined {
+export interface Thumbnail {
+  uri: string;
+  look: Look;
+  rotation: Rotation;
+}
+
+/** Keyed by the crop object, so that an entry goes when its page does. */
+const gridThumbnails = new WeakMap<Crop, Thumbnail>();
+
+export function knownThumbnail({ crop, look }: Pick<DraftPage, 'crop' | 'look'>): Thumbnail | undefined {
   const known = gridThumbnails.get(crop);
-  return known?.look === look ? known.uri : undefined;
+  return known?.look === look ? known : undefined;
 }
 
 async function gridPicture(page: DraftPage): Promise<string> {
@@ -90,12 +97,12 @@ async function gridPicture(page: DraftPage): Promise<string> {
 }
 
 /** Draws a page for the Pages grid, one page at a time with a pause between, so that the grid keeps scrolling. */
-export function drawThumbnail(pageId: string, signal: AbortSignal): Promise<string> {
+export function drawThumbnail(pageId: string, signal: AbortSignal): Promise<Thumbnail> {
   return oneByOne(async () => {
     await checkpoint({ signal }, 0, 1);
     const page = draftPage(pageId);
-    const uri = await gridPicture(page);
-    gridThumbnails.set(page.crop, { look: page.look, uri });
-    return uri;
+    const thumbnail = { uri: await gridPicture(page), look: page.look, rotation: page.crop.rotation };
+    gridThumbnails.set(page.crop, thumbnail);
+    return thumbnail;
   });
 }

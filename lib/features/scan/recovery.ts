@@ -148,7 +148,7 @@ export async function resumeDraft(name: DraftName, job: Job = {}): Promise<strin
   );
   useDraftStore.setState({ draft });
   // A scan must open on a full disk too, since deleting its pages is a way to make room.
-  const wasStored = await changeDraft(() => ({ picked: [] })).then(
+  const wasStored = await changeDraft(() => ({ picked: [], retakeOf: null })).then(
     () => true,
     () => false,
   );

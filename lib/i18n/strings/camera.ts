@@ -15,6 +15,7 @@ export const camera = {
   'camera.mode.batch': 'Batch',
   'camera.mode.frontBack': 'Front/back',
   'camera.promptFront': 'Front side first',
+  'camera.promptRetake': 'Take that photo again',
   'camera.promptBack': 'Now the back side',
   'camera.full': 'A document holds at most {max} pages. Tap Done to finish this one.',
   'camera.outlineTooSlow':

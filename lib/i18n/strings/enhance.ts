@@ -11,7 +11,5 @@ export const enhance = {
   'enhance.contrast': 'Contrast',
   'enhance.applyToAll': 'Apply to all pages',
   'enhance.applied': 'Applied to {pages}.',
-  'enhance.previousPage': 'Previous page',
-  'enhance.nextPage': 'Next page',
   'enhance.next': 'Next',
 } as const;
