@@ -5,6 +5,8 @@ import { memoryDevice } from './memoryDevice';
 
 const rootOf = (version) => join(__dirname, `../fixtures/format-${version}`);
 
+export const databaseInFormat = (version) => readFileSync(join(rootOf(version), 'flatleaf.db'));
+
 /** Pairs of a path and its bytes. */
 export function filesInFormat(version) {
   const folder = join(rootOf(version), 'files');
@@ -16,6 +18,6 @@ export function filesInFormat(version) {
 /** A device that holds a library as a release stored it. Fixtures never change: every later release opens them. */
 export const deviceInFormat = (version) =>
   memoryDevice({
-    database: readFileSync(join(rootOf(version), 'flatleaf.db')),
+    database: databaseInFormat(version),
     files: filesInFormat(version),
   });
