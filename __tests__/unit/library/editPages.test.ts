@@ -44,6 +44,7 @@ import { saveScan } from '@/lib/features/scan/saveScan';
 import { listShares } from '@/lib/features/sharing/history';
 import { shareDocument } from '@/lib/features/sharing/sharing';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
+import { nextTurn } from '@/lib/job';
 import { commit, library, query } from '@/lib/storage/library';
 
 let start, device, lease, jpegs;
@@ -250,6 +251,15 @@ describe('an edit', () => {
     await openEdit(lease);
     await save();
     expect(await findUnsavedDrafts()).toMatchObject([{ id: other.id, pageCount: 1, edited: null }]);
+  });
+
+  test('is not cleared away while its first change is still being written', async () => {
+    const [first] = await openEdit(lease);
+    const { files } = library();
+    const { write } = files;
+    files.write = (path, bytes) => nextTurn().then(() => write(path, bytes));
+    const [, , unsaved] = await Promise.all([movePage(first, 2), closeDraft(), findUnsavedDrafts()]);
+    expect(unsaved).toHaveLength(1);
   });
 
   test('that lost its manifest is rebuilt from its document and its photos', async () => {

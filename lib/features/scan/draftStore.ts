@@ -66,6 +66,8 @@ export function writeIntoDraft(draft: DraftName, path: string, bytes: Uint8Array
   });
 }
 
+export const afterDraftWrites = () => inTurn(() => {});
+
 function forgetDraft(): void {
   useDraftStore.setState({ draft: null });
   forgetPhoto();

@@ -17,7 +17,7 @@ import {
   removeDraftFolder,
   type DraftName,
 } from './draftFolder';
-import { changeDraft, useDraftStore } from './draftStore';
+import { afterDraftWrites, changeDraft, useDraftStore } from './draftStore';
 import { editedDocument, editName, freshEdit, withoutDocument } from './editDraft';
 import { storeOriginals } from './originals';
 import { captureOf, isPiece } from './pageIds';
@@ -81,7 +81,10 @@ function firstPicture(name: DraftName, manifest: Draft | null, photoIds: string[
 export async function findUnsavedDrafts(): Promise<UnsavedDraft[]> {
   const unsaved: UnsavedDraft[] = [];
   const isOpen = ({ id }: DraftName) => useDraftStore.getState().draft?.id === id;
-  for (const name of await listDrafts()) {
+  const closed = (await listDrafts()).filter((name) => !isOpen(name));
+  // One that has only just closed may look unchanged until its last write lands.
+  await afterDraftWrites();
+  for (const name of closed) {
     const { manifest, photoIds } = await survey(name);
     const missingCount = manifest ? missingFromPick(manifest, photoIds).length : 0;
     const edited = await editedDocument(name);
