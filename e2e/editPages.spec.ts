@@ -27,7 +27,7 @@ test('a scan saved in format 1 gets a forgotten page, and keeps its JPEGs, place
   await openLibraryInFormat(page, origin, 1);
   await tap(page, 'Later');
   await field(page, 'Search documents').fill('lodz');
-  await expect(row(page, NAME)).toContainText('17.1 kB (55.7 kB with originals)');
+  await expect(row(page, NAME)).toContainText(/17\.1 kB.*55\.7 kB with originals/);
   const before = await sharedFile(page, NAME);
 
   await row(page, NAME).click();

@@ -17,7 +17,6 @@ interface DocumentRowProps {
 
 export function DocumentRow({ document, category, onPress, onMenu }: DocumentRowProps) {
   const { name, thumbnailPath, isProtected, format, pageCount, sizeBytes, spaceBytes, createdAt } = document;
-  const size = formatSize(sizeBytes);
   return (
     <Row
       leading={
@@ -31,11 +30,12 @@ export function DocumentRow({ document, category, onPress, onMenu }: DocumentRow
       title={name}
       detail={formatDetails(
         pageCount > 0 && formatPageCount(pageCount),
-        spaceBytes ? say('documents.space', { size, space: formatSize(spaceBytes) }) : size,
+        formatSize(sizeBytes),
         formatDate(createdAt),
         format === 'images' && say('documents.images'),
         isProtected && say('documents.protected'),
       )}
+      note={spaceBytes ? say('documents.space', { size: formatSize(spaceBytes) }) : undefined}
       tag={category && { icon: 'tag', accent: category.color, text: category.name }}
       onPress={onPress}
       onMenu={onMenu}

@@ -15,6 +15,7 @@ import {
   compressDocument,
   type CompressTarget,
 } from '@/lib/features/documents/compression';
+import { hasOriginals } from '@/lib/features/documents/documents';
 import { openForRewriting, type OpenedPdf } from '@/lib/features/documents/reading';
 import type { Tone } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
@@ -48,16 +49,17 @@ function Figure({ name, value }: FigureProps) {
 
 interface CompressSheetProps {
   opened: OpenedPdf;
+  isEditable: boolean;
   close(): void;
 }
 
-function CompressSheet({ opened, close }: CompressSheetProps) {
+function CompressSheet({ opened, isEditable, close }: CompressSheetProps) {
   const [level, setLevel] = useState<Quality>('medium');
   const [target, setTarget] = useState<CompressTarget>('copy');
   const [outcome, setOutcome] = useState<{ tone: Tone; text: string; newSize?: number }>();
   const estimate = useSizeEstimate(opened, level);
   const { sizeBytes, spaceBytes } = opened.document;
-  const dropsOriginals = target === 'replace' && spaceBytes !== null;
+  const dropsOriginals = target === 'replace' && isEditable;
 
   async function run() {
     try {
@@ -107,7 +109,7 @@ function CompressSheet({ opened, close }: CompressSheetProps) {
         <Figure name={say(newSize ? 'compress.before' : 'compress.current')} value={formatSize(sizeBytes)} />
         {spaceBytes !== null && <Figure name={say('compress.space')} value={formatSize(spaceBytes)} />}
         {newSize && <Figure name={say('compress.newSize')} value={formatSize(newSize)} />}
-        {newSize && dropsOriginals && (
+        {newSize && dropsOriginals && spaceBytes !== null && (
           <Figure name={say('compress.freed')} value={formatSize(spaceBytes - newSize)} />
         )}
         {!newSize && !estimate.isError && (
@@ -131,7 +133,8 @@ function CompressSheet({ opened, close }: CompressSheetProps) {
 export async function compress(document: Document, knownPassword?: string): Promise<void> {
   const password = document.isProtected ? (knownPassword ?? (await askPassword(document))) : undefined;
   const opened = await runTask(say('viewer.opening'), (job) => openForRewriting(document, password, job));
-  await present((close) => <CompressSheet opened={opened} close={close} />);
+  const isEditable = await hasOriginals(document.id);
+  await present((close) => <CompressSheet opened={opened} isEditable={isEditable} close={close} />);
 }
 
 const styles = StyleSheet.create({

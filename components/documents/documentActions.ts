@@ -15,6 +15,7 @@ import {
 } from '@/lib/features/documents/documents';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
+import { findWaitingEdit } from '@/lib/features/scan/recovery';
 import { documentAsImages, documentAsPdf } from '@/lib/features/sharing/outgoing';
 import { shareDocument } from '@/lib/features/sharing/sharing';
 import { say } from '@/lib/i18n';
@@ -54,8 +55,8 @@ export const share = (document: Document) =>
 /** What can be done to any document, from the list or the viewer. */
 export function documentActions(document: Document, onDeleted?: () => void): NamedAction[] {
   async function remove() {
-    if (!(await confirmRisk(say('common.deleteNamed', { name: document.name }), say('common.cannotUndo'))))
-      return;
+    const warning = say((await findWaitingEdit(document)) ? 'edit.deletedToo' : 'common.cannotUndo');
+    if (!(await confirmRisk(say('common.deleteNamed', { name: document.name }), warning))) return;
     await deleteDocument(document.id);
     onDeleted?.();
   }

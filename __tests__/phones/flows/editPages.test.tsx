@@ -20,7 +20,7 @@ it('adds a page to a saved scan through a kill, and protects it with its copy on
   await user.tap('Save');
   const row = await user.screen.findByRole('button', { name: /^Lease, 1 page/ });
   const space = stored(/^library/).reduce((total, { length }) => total + length, 0);
-  expect(row).toHaveTextContent(`(${formatSize(space)} with originals)`, { exact: false });
+  expect(row).toHaveTextContent(`${formatSize(space)} with originals`, { exact: false });
   const [jpeg] = readPageJpegs(stored(/\.pdf$/)[0]);
 
   await user.tap(/^Lease, /, 'Compress');
@@ -36,7 +36,9 @@ it('adds a page to a saved scan through a kill, and protects it with its copy on
   await user.see('Pages');
 
   user = startAsUser();
-  await user.tap('Later', /^Lease, 1 page/, 'Protect');
+  await user.tap('Later', 'More for Lease', 'Delete');
+  await user.screen.findByText(/^Your unsaved changes to it go too/);
+  await user.tap('Cancel', /^Lease, 1 page/, 'Protect');
   await user.see('Finish editing first');
   await user.tap('Resume editing', 'Save');
   await user.type('Password (optional)', 'abcd');

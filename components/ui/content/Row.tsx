@@ -15,6 +15,8 @@ interface RowProps {
   leading: ReactNode;
   title: string;
   detail?: string;
+  /** A second line of detail. */
+  note?: string;
   tag?: TagProps;
   disabled?: boolean;
   /** Without it the row is not a button. */
@@ -24,7 +26,7 @@ interface RowProps {
   trailing?: ReactNode;
 }
 
-export function Row({ leading, title, detail, tag, disabled, onPress, onMenu, trailing }: RowProps) {
+export function Row({ leading, title, detail, note, tag, disabled, onPress, onMenu, trailing }: RowProps) {
   const content = (
     <>
       {leading}
@@ -32,11 +34,11 @@ export function Row({ leading, title, detail, tag, disabled, onPress, onMenu, tr
         <Label preset="strong" numberOfLines={2}>
           {title}
         </Label>
-        {detail ? (
-          <Label preset="caption" color="secondaryText" numberOfLines={3}>
-            {detail}
+        {[detail, note].filter(Boolean).map((line) => (
+          <Label key={line} preset="caption" color="secondaryText" numberOfLines={3}>
+            {line}
           </Label>
-        ) : null}
+        ))}
         {tag && <Tag {...tag} />}
       </View>
     </>
@@ -45,7 +47,7 @@ export function Row({ leading, title, detail, tag, disabled, onPress, onMenu, tr
     <Card style={styles.card}>
       {onPress ? (
         <Tappable
-          label={[title, detail, tag?.text].filter(Boolean).join(', ')}
+          label={[title, detail, note, tag?.text].filter(Boolean).join(', ')}
           disabled={disabled}
           onPress={onPress}
           onLongPress={onMenu}

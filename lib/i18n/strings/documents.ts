@@ -9,7 +9,7 @@ export const documents = {
   'documents.import': 'Import',
   'documents.protected': 'Protected',
   'documents.images': 'Images',
-  'documents.space': '{size} ({space} with originals)',
+  'documents.space': '{size} with originals',
   'documents.move': 'Move',
   'documents.deleting': 'Deleting…',
 

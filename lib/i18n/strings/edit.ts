@@ -7,6 +7,8 @@ export const edit = {
     'The document stays as it was saved. Changes kept for later wait on the Documents tab.',
   'edit.discardTitle': 'Discard these changes?',
   'edit.discardMessage': 'The document stays as it was saved. Any pages that you added are deleted.',
+  'edit.deletedToo':
+    'Your unsaved changes to it go too, except for any pages that you added. This cannot be undone.',
   'edit.waitsTitle': 'Finish editing first',
   'edit.waits':
     'Save or discard your changes to “{name}” first, since this deletes the photos that they need.',
