@@ -5,6 +5,8 @@ import { applyLook } from '@/lib/imaging/filters/applyLook';
 import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { importPhoto } from '@/lib/imaging/import/photo';
+import { inspectPage } from '@/lib/imaging/inspect/inspection';
+import { isSamePrint } from '@/lib/imaging/inspect/printChange';
 import { renderPage } from '@/lib/imaging/page';
 import { surveyPage } from '@/lib/imaging/survey/survey';
 import { PAGE_QUALITY } from '@/lib/pdf/options';
@@ -35,7 +37,7 @@ function watchObjects() {
   return made;
 }
 
-test('importing, previewing and finishing a page leave no Skia object behind', async () => {
+test('inspecting, importing, previewing and finishing a page leave no Skia object behind', async () => {
   const graphics = await loadGraphics();
   const png = paintPicture(graphics, { width: 200, height: 40 }, (x) => (x % 9 ? 220 : 30)).encodeToBytes();
   const crop = { corners: FULL_FRAME, rotation: 0, focalLength: null } as const;
@@ -50,6 +52,8 @@ test('importing, previewing and finishing a page leave no Skia object behind', a
     renderPage(graphics, image, crop, look, PAGE_QUALITY.high);
   }
   reencodeJpeg(graphics, jpeg, 50, 60);
+  const { print } = inspectPage(graphics, image, FULL_FRAME);
+  isSamePrint(graphics, print, print);
   flat.dispose();
   image.dispose();
 
