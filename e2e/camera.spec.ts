@@ -8,7 +8,7 @@ import {
   control,
   heading,
   pickFiles,
-  storedFiles,
+  storedOriginals,
   tap,
   text,
 } from './support/steps';
@@ -24,9 +24,6 @@ async function photograph(page) {
   await tap(page, 'Take photo');
   await confirmCrop(page);
 }
-
-const originals = async (page) =>
-  (await storedFiles(page)).filter((path) => /^drafts\/[^/]+\/\d+-.+\.jpg$/.test(path));
 
 /** Keeps every stream that the app opens in `window.streams`, and gives each a torch. */
 const watchStreams = (page) =>
@@ -76,7 +73,7 @@ test('a photo is unmirrored and at the camera’s full size, and the camera is t
       const differing = taken.filter((value, at) => Math.abs(value - real[at]) > 40);
       return { size: [photo.width, photo.height], difference: differing.length / taken.length };
     },
-    [(await originals(page))[0], readFileSync(SAMPLES[0]).toString('base64')],
+    [(await storedOriginals(page))[0], readFileSync(SAMPLES[0]).toString('base64')],
   );
   expect(size).toEqual([1500, 2000]);
   expect(difference).toBeLessThan(0.005);
@@ -92,7 +89,7 @@ test('tapping the shutter again and again makes one page', async ({ page }) => {
   });
   await confirmCrop(page);
   await expect(text(page, /^1 page$/)).toBeVisible();
-  expect(await originals(page)).toHaveLength(1);
+  expect(await storedOriginals(page)).toHaveLength(1);
 });
 
 test('a batch counts its pages, and keeps the torch as it was left until the scan ends', async ({ page }) => {
@@ -135,7 +132,7 @@ test('front/back asks for each side, and the back can be skipped', async ({ page
   await expect(text(page, 'Front side first')).toBeVisible();
 });
 
-test('the hundredth page disables the shutter, with a notice', async ({ page }) => {
+test('the hundredth page stops Hands-free and the shutter, with a notice', async ({ page, aimCamera }) => {
   await openCamera(page);
   await chooseChip(page, 'Batch');
   await photograph(page);
@@ -159,10 +156,11 @@ test('the hundredth page disables the shutter, with a notice', async ({ page }) 
     }
     await write(manifest, JSON.stringify(draft));
   });
+  aimCamera((await frameOf(page, { sample: 2 })).jpeg);
   await page.goto('/');
   await tap(page, 'Resume', 'Add page');
   await expect(text(page, /^99 pages$/)).toBeVisible();
-  await photograph(page);
+  await control(page, 'switch', 'Hands-free').click();
 
   await expect(text(page, 'A document holds at most 100 pages. Tap Done to finish this one.')).toBeVisible();
   await expect(control(page, 'switch', 'Live outline')).toBeVisible();
@@ -219,4 +217,19 @@ test('a camera that another app holds can be tried again', async ({ page }) => {
   await page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
   await tap(page, 'Try again');
   await expect(button(page, 'Take photo')).toBeEnabled();
+});
+
+test('a camera that never answers is reported, and shows if it starts after all', async ({ page }) => {
+  await page.addInitScript(() => {
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = (wishes) =>
+      new Promise((resolve) => (window.answer = () => resolve(open(wishes))));
+  });
+  await openCamera(page);
+  await expect(heading(page, 'The camera has not started')).toBeVisible();
+  await expect(button(page, 'Try again')).toBeEnabled();
+  await expect(button(page, 'Gallery')).toBeEnabled();
+  await page.evaluate(() => window.answer());
+  await expect(button(page, 'Take photo')).toBeEnabled();
+  await expect(heading(page, 'The camera has not started')).toHaveCount(0);
 });

@@ -113,6 +113,22 @@ it('gives the outline up on a phone whose stills do not come, and still takes th
   expect(await screen.findByRole('heading', { name: 'Crop' })).toBeOnTheScreen();
 });
 
+it.each([
+  ['silent', 'The camera has not started'],
+  ['fails', 'The camera could not start'],
+])('offers Try again and Gallery for a camera whose start is: %s', async (cameraStart, message) => {
+  Object.assign(phone, { cameraStart });
+  const { screen, fireEvent, button, ready } = await openCamera();
+  await screen.findByText(message);
+  expect(button('Take photo')).toBeDisabled();
+  expect(button('Gallery')).toBeEnabled();
+
+  phone.cameraStart = 'ready';
+  fireEvent.press(button('Try again'));
+  await ready();
+  expect(screen.queryByText(message)).toBeNull();
+});
+
 it('explains a denied camera, asks only once, and starts when Settings has allowed it', async () => {
   phone.allows.camera = false;
   const { screen, fireEvent, waitFor, button, moveApp, ready } = await openCamera();

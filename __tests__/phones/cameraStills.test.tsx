@@ -13,27 +13,27 @@ const feedOf = (takePicture) => stillsFeed(takePicture, () => USUAL_GRIP);
 
 it('takes a silent probe, shrinks it, reads its rotation and leaves no file', async () => {
   const takePicture = jest.fn(async () => still(sampleJpeg(), { Orientation: 8 }));
-  const { image, rotation } = await feedOf(takePicture).grabFrame();
+  const { image, rotation } = await feedOf(takePicture).grabFrame(FRAME_EDGE);
   expect(takePicture).toHaveBeenCalledWith(expect.objectContaining({ shutterSound: false }));
   expect([image.width(), image.height(), rotation]).toEqual([0.75 * FRAME_EDGE, FRAME_EDGE, 180]);
   expect(filesIn('cache')).toEqual([]);
 });
 
 it('never reads a probe into JavaScript at full size', async () => {
-  await feedOf(async () => still()).grabFrame();
+  await feedOf(async () => still()).grabFrame(FRAME_EDGE);
   expect(phone.reads).toHaveLength(1);
   expect(phone.reads[0]).toBeLessThan(sampleJpeg().length / 2);
 });
 
 it('deletes a probe that cannot be decoded', async () => {
-  await expect(feedOf(async () => still(sampleJpeg().slice(0, 200))).grabFrame()).rejects.toThrow();
+  await expect(feedOf(async () => still(sampleJpeg().slice(0, 200))).grabFrame(FRAME_EDGE)).rejects.toThrow();
   expect(filesIn('cache')).toEqual([]);
 });
 
 it('deletes a probe that arrives after it was given up', async () => {
   jest.useFakeTimers();
   let deliver;
-  const frame = feedOf(() => new Promise((resolve) => (deliver = resolve))).grabFrame();
+  const frame = feedOf(() => new Promise((resolve) => (deliver = resolve))).grabFrame(FRAME_EDGE);
   await Promise.all([expect(frame).rejects.toThrow(), jest.advanceTimersByTimeAsync(PROBE_TIMEOUT_MS)]);
   deliver(still());
   expect(filesIn('cache')).toHaveLength(1);

@@ -93,6 +93,12 @@ export function storedFiles(page) {
   });
 }
 
+/** The photos of the one draft, in the order that they were taken. */
+export const storedOriginals = async (page) =>
+  (await storedFiles(page))
+    .filter((path) => /^drafts\/[^/]+\/\d+-.+\.jpg$/.test(path))
+    .sort(new Intl.Collator('en', { numeric: true }).compare);
+
 /** The text of the one draft's manifest, or '' while it is being replaced. */
 export async function storedManifest(page) {
   const paths = await storedFiles(page);

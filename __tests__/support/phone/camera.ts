@@ -14,13 +14,16 @@ export const ExpoCamera = {
 };
 
 /** The native view under expo-camera's CameraView. Find it by the test ID `camera`. */
-export class NativeCamera extends Component<{ onCameraReady(): void }> {
+export class NativeCamera extends Component<{ onCameraReady(): void; onMountError(event: object): void }> {
   private ready = false;
   private capturing = false;
   private still?: Uint8Array;
 
   async componentDidMount() {
     await after();
+    if (phone.cameraStart === 'fails')
+      this.props.onMountError({ nativeEvent: { message: 'Camera could not be started' } });
+    if (phone.cameraStart === 'silent' || (phone.cameraStart === 'fails' && !isIos)) return;
     this.ready = permission('camera', { ask: false }).granted;
     if (this.ready) this.props.onCameraReady();
   }
@@ -34,11 +37,11 @@ export class NativeCamera extends Component<{ onCameraReady(): void }> {
 
   takePictureRef = (options) => this.takePicture(options);
 
-  async takePicture({ pictureRef = false, skipProcessing = false }) {
+  async takePicture({ pictureRef = false, skipProcessing = false, shutterSound = true }) {
     if (isIos && (!this.ready || this.capturing))
       throw nativeError('ERR_CAMERA_NOT_READY', 'Camera is not ready yet');
     if (!isIos && (!this.ready || (pictureRef && skipProcessing))) return never();
-    const bytes = (this.still ??= smallSample().bytes);
+    const bytes = phone.inView(!shutterSound) ?? (this.still ??= smallSample().bytes);
     this.capturing = true;
     await after(phone.captureMs);
     this.capturing = false;

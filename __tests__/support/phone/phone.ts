@@ -18,6 +18,10 @@ export const newPhone = () => ({
   recognisedLines: [] as string[] | Promise<string[]>,
   /** A longer write fails half done. */
   freeBytes: 8e9,
+  /** What the camera sees as a still is asked for, as a JPEG. Without one, the first sample. */
+  inView: (_isProbe: boolean): Uint8Array | undefined => undefined,
+  /** On iOS a camera that fails then reports that it is ready. One that another app holds on Android says nothing. */
+  cameraStart: 'ready' as 'ready' | 'fails' | 'silent',
   /** How long the camera takes over a still. */
   captureMs: 0,
   /** How many submissions from now on the GPU drops. On iOS it also drops all while the app is away. */

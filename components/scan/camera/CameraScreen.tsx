@@ -8,9 +8,10 @@ import { ScanFrame } from '@/components/scan/ScanFrame';
 import { Banner } from '@/components/ui/content/Banner';
 import { Chips } from '@/components/ui/controls/Chips';
 import { IconButton } from '@/components/ui/controls/IconButton';
+import { SwitchRow } from '@/components/ui/controls/SwitchRow';
 import { AlwaysDark } from '@/components/ui/frames/Themed';
 import { useDraft } from '@/hooks/useDraft';
-import type { CameraState } from '@/lib/device/camera/feed';
+import { setSwitch } from '@/lib/features/camera/switches';
 import { setCaptureMode } from '@/lib/features/scan/capture';
 import { CAPTURE_MODES, MAX_PAGES, roomLeft, type Draft } from '@/lib/features/scan/draft';
 import { useGallery } from '@/lib/features/scan/gallery';
@@ -21,6 +22,8 @@ import { finishWithoutBack, openSettings } from './cameraActions';
 import { NoCamera } from './NoCamera';
 import { Prompt } from './Prompt';
 import { ShutterRow } from './ShutterRow';
+import { useCameraState } from './useCameraState';
+import { useHandsFree } from './useHandsFree';
 import { useInForeground } from './useInForeground';
 import { useIntake } from './useIntake';
 import { Viewfinder } from './Viewfinder';
@@ -52,19 +55,16 @@ function finishFor(draft: Draft, busy: boolean) {
 function Camera({ draft }: { draft: Draft }) {
   const isFocused = useIsFocused();
   const inForeground = useInForeground();
-  const [{ feed, problem }, setCamera] = useState<CameraState>({});
-  const [tries, setTries] = useState(0);
-  const { busyWith, shoot, pick } = useIntake();
+  const handsFree = useHandsFree(draft);
+  const { busyWith, shoot, shootLinedUp, pick } = useIntake(handsFree.isOn);
+  // A photo that is on its way is still delivered in the background.
+  const active = isFocused && (inForeground || busyWith === 'shutter');
+  const { feed, problem, onState, tries, retry } = useCameraState(active);
   const galleryDenied = useGallery((state) => state.isDenied);
   const hasRoom = roomLeft(draft) > 0;
   const busy = busyWith !== undefined;
   const canAdd = hasRoom && !busy;
   const isScan = draft.purpose === 'scan';
-
-  function retry() {
-    setCamera({});
-    setTries(tries + 1);
-  }
 
   return (
     <ScanFrame
@@ -75,6 +75,15 @@ function Camera({ draft }: { draft: Draft }) {
       onBack={() => busyWith !== 'shutter' && advance({ type: 'backFromCamera' })}
       footer={
         <>
+          {handsFree.isOffered && !problem && (
+            <SwitchRow
+              compact
+              label={say('camera.handsFree')}
+              detail={say('camera.handsFreeLine')}
+              value={handsFree.isOn}
+              onChange={(on) => setSwitch('handsFree', on)}
+            />
+          )}
           {isScan && (
             <View style={styles.modes}>
               <Chips
@@ -111,16 +120,21 @@ function Camera({ draft }: { draft: Draft }) {
       <Viewfinder
         key={tries}
         draftId={draft.id}
-        // A photo that is on its way is still delivered in the background.
-        active={isFocused && (inForeground || busyWith === 'shutter')}
+        active={active}
         feed={feed}
-        aiming={canAdd}
+        aiming={canAdd && !handsFree.isResting}
         covered={busyWith === 'gallery'}
         hidden={problem !== undefined}
-        onState={setCamera}
+        onState={onState}
+        onLinedUp={handsFree.isOn ? shootLinedUp : undefined}
       />
       {problem && <NoCamera problem={problem} hasRoom={hasRoom} onRetry={retry} />}
-      <Prompt draft={draft} isShooting={busyWith === 'shutter'} floating={!problem} />
+      <Prompt
+        draft={draft}
+        handsFree={handsFree.isOn}
+        isShooting={busyWith === 'shutter'}
+        floating={!problem}
+      />
     </ScanFrame>
   );
 }

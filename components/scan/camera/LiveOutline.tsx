@@ -24,10 +24,13 @@ const coordinatesOf = (corners: Quad) => corners.flatMap(({ x, y }) => [x, y]);
 interface LiveOutlineProps {
   /** Without one the outline fades, and nothing is polled. */
   feed?: CameraFeed;
+  /** Hands-free needs the looks even when the outline is off. */
+  drawn: boolean;
   box: Size;
+  onLinedUp?(feed: CameraFeed): void;
 }
 
-export function LiveOutline({ feed, box: { width, height } }: LiveOutlineProps) {
+export function LiveOutline({ feed, drawn, box: { width, height }, onLinedUp }: LiveOutlineProps) {
   const colors = usePalette();
   const coordinates = useSharedValue(coordinatesOf(FULL_FRAME));
   const opacity = useSharedValue(0);
@@ -42,12 +45,12 @@ export function LiveOutline({ feed, box: { width, height } }: LiveOutlineProps) 
       if (visible !== Boolean(corners)) opacity.set(withTiming(corners ? 1 : 0, FADE));
       visible = Boolean(corners);
     }
-    const stop = startOutline(feed, show);
+    const stop = startOutline(feed, (corners) => drawn && show(corners), onLinedUp);
     return () => {
       stop();
       show(null);
     };
-  }, [feed, coordinates, opacity]);
+  }, [feed, drawn, onLinedUp, coordinates, opacity]);
 
   const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const shape = useAnimatedProps(() => {

@@ -25,7 +25,9 @@ export function NoCamera({ problem, hasRoom, onRetry }: NoCameraProps) {
         {problem === 'denied' && (
           <Button label={say('camera.openSettings')} icon="cog-outline" onPress={openSettings} />
         )}
-        {problem === 'failed' && <Button label={say('common.tryAgain')} icon="refresh" onPress={onRetry} />}
+        {(problem === 'failed' || problem === 'silent') && (
+          <Button label={say('common.tryAgain')} icon="refresh" onPress={onRetry} />
+        )}
         {SAMPLE_PHOTO_URIS.length > 0 && (
           <Button
             label={say('camera.samples')}

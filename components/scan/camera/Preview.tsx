@@ -31,18 +31,19 @@ export function Preview({ active, torch, onState }: PreviewProps) {
 function RunningCamera({ torch, onState }: Pick<PreviewProps, 'torch' | 'onState'>) {
   const view = useRef<CameraView>(null);
   const grip = useGrip();
-  const [ready, setReady] = useState(false);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
 
   useEffect(() => {
     const camera = view.current;
-    if (!ready || !camera) return;
+    if (status === 'failed') onState({ problem: 'failed' });
+    if (status !== 'ready' || !camera) return;
     const feed = stillsFeed(
       (options) => camera.takePictureAsync(options),
       () => grip.get(),
     );
     onState({ feed });
     return () => onState({});
-  }, [ready, grip, onState]);
+  }, [status, grip, onState]);
 
   return (
     <CameraView
@@ -51,9 +52,10 @@ function RunningCamera({ torch, onState }: Pick<PreviewProps, 'torch' | 'onState
       // Android would flash the whole screen for every probe.
       animateShutter={false}
       // iOS can light the torch only once its session runs.
-      enableTorch={torch && ready}
-      onCameraReady={() => setReady(true)}
-      onMountError={() => onState({ problem: 'failed' })}
+      enableTorch={torch && status === 'ready'}
+      // iOS says so even after it has failed to open the camera.
+      onCameraReady={() => setStatus((before) => (before === 'failed' ? before : 'ready'))}
+      onMountError={() => setStatus('failed')}
       style={StyleSheet.absoluteFill}
     />
   );

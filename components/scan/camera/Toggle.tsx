@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/content/Icon';
-import { IconButton } from '@/components/ui/controls/IconButton';
+import { Icon, type IconName } from '@/components/ui/content/Icon';
+import { Label } from '@/components/ui/content/Label';
+import { Tappable } from '@/components/ui/controls/Tappable';
 import { usePalette } from '@/hooks/usePalette';
-import { TOUCH_TARGET } from '@/lib/theme/metrics';
+import { SPACE, TOUCH_TARGET } from '@/lib/theme/metrics';
 
 interface ToggleProps {
   label: string;
@@ -12,22 +13,37 @@ interface ToggleProps {
   onChange(on: boolean): unknown;
 }
 
-/** A round switch that can be read over any picture. */
+/** A labelled switch that can be read over any picture. */
 export function Toggle({ label, icon, on, onChange }: ToggleProps) {
   const colors = usePalette();
+  const ink = on ? 'onBrand' : 'text';
   return (
-    <IconButton
+    <Tappable
       role="switch"
       aria-checked={on}
       label={label}
-      icon={icon}
-      color={on ? colors.onBrand : colors.text}
       onPress={() => onChange(!on)}
-      style={[styles.toggle, { backgroundColor: on ? colors.brandText : colors.scrim }]}
-    />
+      style={styles.target}
+    >
+      <View style={[styles.pill, { backgroundColor: on ? colors.brandText : colors.surface }]}>
+        <Icon name={icon} size={18} color={colors[ink]} />
+        <Label preset="smallControl" color={ink}>
+          {label}
+        </Label>
+      </View>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  toggle: { borderRadius: TOUCH_TARGET / 2 },
+  target: { justifyContent: 'center' },
+  // Lower than its target, so that it hides little of the page.
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    borderRadius: TOUCH_TARGET / 2,
+  },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CameraFeed, PreviewProps } from '@/lib/device/camera/feed';
-import { chooseOutline, useOutlineOn } from '@/lib/features/camera/liveOutline';
+import { setSwitch, useSwitch } from '@/lib/features/camera/switches';
 import { chooseTorch, useTorch } from '@/lib/features/camera/torch';
 import { say } from '@/lib/i18n';
 import { fitInside, type Size } from '@/lib/imaging/geometry';
@@ -22,15 +22,26 @@ interface ViewfinderProps extends Pick<PreviewProps, 'active' | 'onState'> {
   aiming: boolean;
   /** Under the system's photo picker, where the camera runs on and the torch must not. */
   covered: boolean;
-  /** A hidden one still notices when the permission changes. */
+  /** A hidden one still notices when the permission changes, or the camera starts after all. */
   hidden: boolean;
+  /** While Hands-free is on. */
+  onLinedUp?(feed: CameraFeed): void;
 }
 
-export function Viewfinder({ draftId, feed, aiming, covered, hidden, active, onState }: ViewfinderProps) {
+export function Viewfinder({
+  draftId,
+  feed,
+  aiming,
+  covered,
+  hidden,
+  active,
+  onState,
+  onLinedUp,
+}: ViewfinderProps) {
   const [shape, setShape] = useState(SENSOR_SHAPE);
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   const torch = useTorch(draftId);
-  const outlineOn = useOutlineOn();
+  const outlineOn = useSwitch('liveOutline');
   // The preview is never cropped, so it shows just what the photo will.
   const box = fitInside(shape, room);
 
@@ -41,7 +52,12 @@ export function Viewfinder({ draftId, feed, aiming, covered, hidden, active, onS
     >
       <View style={box}>
         <Preview active={active} torch={torch && !covered} onState={onState} onShape={setShape} />
-        <LiveOutline feed={outlineOn && aiming ? feed : undefined} box={box} />
+        <LiveOutline
+          feed={aiming && (outlineOn || onLinedUp) ? feed : undefined}
+          drawn={outlineOn}
+          box={box}
+          onLinedUp={onLinedUp}
+        />
       </View>
       {feed && (
         <View style={styles.toggles}>
@@ -57,7 +73,7 @@ export function Viewfinder({ draftId, feed, aiming, covered, hidden, active, onS
             label={say('camera.outline')}
             icon="vector-square"
             on={outlineOn}
-            onChange={chooseOutline}
+            onChange={(on) => setSwitch('liveOutline', on)}
           />
         </View>
       )}
@@ -73,6 +89,15 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: 'black',
   },
-  hidden: { display: 'none' },
-  toggles: { position: 'absolute', top: SPACE.m, right: SPACE.m, gap: SPACE.m },
+  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  toggles: {
+    position: 'absolute',
+    top: 0,
+    left: SPACE.m,
+    right: SPACE.m,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.m,
+  },
 });

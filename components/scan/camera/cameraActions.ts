@@ -1,14 +1,14 @@
 import { advance } from '@/components/scan/advance';
 import { addPickedPhotos } from '@/components/scan/entering';
+import type { CameraFeed } from '@/lib/device/camera/feed';
 import { SAMPLE_PHOTO_URIS } from '@/lib/device/camera/samplePhotos';
-import type { PickedFile } from '@/lib/device/files/pickedFile';
 import { fileAtUri } from '@/lib/device/files/pickers';
 import { openAppSettings } from '@/lib/device/system/appSettings';
 import { notify } from '@/lib/features/feedback/notices';
 import { runTask } from '@/lib/features/feedback/tasks';
 import { addCapture, setAwaitsBack } from '@/lib/features/scan/capture';
 import { roomLeft } from '@/lib/features/scan/draft';
-import { currentDraft } from '@/lib/features/scan/draftStore';
+import { currentDraft, useDraftStore } from '@/lib/features/scan/draftStore';
 import { pickFromGallery } from '@/lib/features/scan/gallery';
 import { say } from '@/lib/i18n';
 
@@ -17,25 +17,30 @@ export async function openSettings(): Promise<void> {
   if (!(await openAppSettings())) notify('info', say('camera.allowByHand'));
 }
 
-async function takeIn(files: PickedFile[]): Promise<void> {
-  await addPickedPhotos(files);
+/** Opens Crop if `add` brought a new page, and says whether it did. */
+export async function thenCrop(add: () => Promise<unknown>): Promise<boolean> {
+  const known = new Set(currentDraft().pages.map(({ id }) => id));
+  await add();
+  if (!useDraftStore.getState().draft?.pages.some(({ id }) => !known.has(id))) return false;
   await advance({ type: 'photosAdded' });
+  return true;
 }
 
-/** A photo whose draft could not be written is still a page, so Crop opens after an error too. */
-export const takeInCapture = (photo: PickedFile) =>
-  runTask(say('scan.adding'), () => addCapture(photo)).finally(() => advance({ type: 'photosAdded' }));
+export async function takeInCapture(feed: CameraFeed): Promise<void> {
+  const photo = await feed.takePhoto();
+  await runTask(say('scan.adding'), () => addCapture(photo));
+}
 
 export async function takeInFromGallery(): Promise<void> {
   const files = await pickFromGallery(roomLeft(currentDraft()));
-  if (files.length > 0) await takeIn(files);
+  if (files.length > 0) await addPickedPhotos(files);
 }
 
 export async function takeInSamples(): Promise<void> {
   const files = SAMPLE_PHOTO_URIS.slice(0, roomLeft(currentDraft())).map((uri, index) =>
     fileAtUri(uri, say('camera.sampleName', { number: index + 1 })),
   );
-  await takeIn(await Promise.all(files));
+  await thenCrop(async () => addPickedPhotos(await Promise.all(files)));
 }
 
 export async function finishWithoutBack(): Promise<void> {

@@ -1,42 +1,47 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import type { CameraFeed } from '@/lib/device/camera/feed';
 import { GalleryDenied } from '@/lib/device/files/pickedFile';
 import { tick } from '@/lib/device/system/haptics';
+import { takeLinedUpPage, takePageAsItIs } from '@/lib/features/camera/handsFree';
 import { reportError } from '@/lib/features/feedback/notices';
-import { nextToCrop } from '@/lib/features/scan/draft';
-import { useDraftStore } from '@/lib/features/scan/draftStore';
 
-import { takeInCapture, takeInFromGallery } from './cameraActions';
+import { takeInCapture, takeInFromGallery, thenCrop } from './cameraActions';
 
-function isLeavingForCrop(): boolean {
-  const { draft } = useDraftStore.getState();
-  return Boolean(draft && nextToCrop(draft));
-}
+type Source = 'shutter' | 'gallery';
 
-/** The two ways in for a photo, and which of them is under way. */
-export function useIntake() {
-  const [busyWith, setBusyWith] = useState<'shutter' | 'gallery'>();
+/** The ways in for a photo, and which of them is under way. With `handsFree` its Crop waits for Done. */
+export function useIntake(handsFree: boolean) {
+  const [busyWith, setBusyWith] = useState<Source>();
+  // A tap and Hands-free can come within one render.
+  const isBusy = useRef(false);
 
-  async function receive(source: typeof busyWith, work: () => Promise<void>): Promise<void> {
-    setBusyWith(source);
-    try {
-      await work();
+  const receive = useCallback(
+    async (source: Source, add: () => Promise<void>) => {
+      if (isBusy.current) return;
+      isBusy.current = true;
+      setBusyWith(source);
+      // The screen has its own banner for a denied gallery.
+      const addOrReport = () => add().catch((error) => error instanceof GalleryDenied || reportError(error));
+      if (handsFree) await addOrReport();
       // This screen stays up while Crop fades in, and a tap then must not make a second page.
-      if (isLeavingForCrop()) return;
-    } catch (error) {
-      // The screen has its own banner for that.
-      if (!(error instanceof GalleryDenied)) reportError(error);
-    }
-    setBusyWith(undefined);
-  }
+      else if (await thenCrop(addOrReport)) return;
+      isBusy.current = false;
+      setBusyWith(undefined);
+    },
+    [handsFree],
+  );
 
   return {
     busyWith,
     shoot(feed: CameraFeed) {
       tick();
-      return receive('shutter', async () => takeInCapture(await feed.takePhoto()));
+      return receive('shutter', () => (handsFree ? takePageAsItIs(feed) : takeInCapture(feed)));
     },
+    shootLinedUp: useCallback(
+      (feed: CameraFeed) => void receive('shutter', () => takeLinedUpPage(feed)),
+      [receive],
+    ),
     pick: () => receive('gallery', takeInFromGallery),
   };
 }

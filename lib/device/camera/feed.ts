@@ -6,6 +6,8 @@ import type { Size } from '@/lib/imaging/geometry';
 
 /** Twice the detector's own working size, which samples between its pixels. */
 export const FRAME_EDGE = 448;
+/** For Hands-free. At this size a pixel is 0.4 mm of A4, so blur shows before it spoils ordinary print. */
+export const FINE_FRAME_EDGE = 896;
 
 /** A small picture of everything that the preview shows. */
 export interface Frame {
@@ -31,10 +33,10 @@ export interface CameraFeed {
   /** Unmirrored, at the camera's best resolution. */
   takePhoto(): Promise<PickedFile>;
   /** Null while the camera has no frame to spare. */
-  grabFrame(): Promise<Frame | null>;
+  grabFrame(maxEdge: number): Promise<Frame | null>;
 }
 
-export type CameraProblem = 'denied' | 'absent' | 'failed';
+export type CameraProblem = 'denied' | 'absent' | 'failed' | 'silent';
 
 export interface CameraState {
   /** Absent while the camera starts, rests or has a problem. */

@@ -9,7 +9,7 @@ import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import { decodeImage } from '@/lib/imaging/import/decode';
 
 import { createCaptureQueue } from './captureQueue';
-import { FRAME_EDGE, type CameraFeed } from './feed';
+import type { CameraFeed } from './feed';
 import { rotationOfStill, type Grip } from './orientation';
 
 // Android then writes the camera's own JPEG untouched. iOS always encodes again, and keeps the lens only with `exif`.
@@ -36,12 +36,12 @@ export function stillsFeed(
         .then(fileOf, (cause: unknown) => {
           throw new UserError(say('camera.noPhoto'), { cause });
         }),
-    async grabFrame() {
+    async grabFrame(maxEdge) {
       const grip = currentGrip();
       const still = await queue.probe(() => takePicture(PROBE));
       if (!still) return null;
       // The system shrinks it off the JavaScript thread, and the shutter is free meanwhile.
-      const small = await shrinkAtUri(still.uri, FRAME_EDGE).finally(() => discard(still));
+      const small = await shrinkAtUri(still.uri, maxEdge).finally(() => discard(still));
       const image = decodeImage(graphics, small);
       return { image, rotation: rotationOfStill(sizeOf(image), still.exif?.Orientation, grip) };
     },

@@ -6,7 +6,7 @@ import { MAX_TEXTURE_EDGE } from '@/lib/imaging/drawing/graphics';
 import { imageFromPixels } from '@/lib/imaging/drawing/pixels';
 import { shrinkToEdge, type Size } from '@/lib/imaging/geometry';
 
-import { FRAME_EDGE, type CameraFeed, type CameraProblem } from './feed';
+import type { CameraFeed, CameraProblem } from './feed';
 
 // expo-camera's browser side takes the default 640×480 and mirrors a laptop's camera, so it is not used.
 
@@ -62,9 +62,9 @@ export function videoFeed(video: HTMLVideoElement, stream: MediaStream): CameraF
       const uri = URL.createObjectURL(jpeg);
       return fileAtUri(uri, say('camera.photoName')).finally(() => URL.revokeObjectURL(uri));
     },
-    async grabFrame() {
+    async grabFrame(maxEdge) {
       if (!hasPicture()) return null;
-      const size = shrinkToEdge(videoSize(video), FRAME_EDGE);
+      const size = shrinkToEdge(videoSize(video), maxEdge);
       const { data } = snapshot(video, size).getImageData(0, 0, size.width, size.height);
       return {
         image: imageFromPixels(graphics, { ...size, rgba: new Uint8Array(data.buffer) }),

@@ -17,9 +17,9 @@ export interface Track {
 export const NO_TRACK: Track = { shown: null, seenAt: 0, doubted: null };
 
 /** About one pixel of the detector's picture: its own noise. */
-const JITTER = 0.005;
+export const JITTER = 0.005;
 /** A hand's tremor is averaged out. Past this the phone is being moved, and the outline keeps up. */
-const TREMOR = 0.03;
+export const TREMOR = 0.03;
 const SAME_PAGE = 0.1;
 /** Bridges a blurred video frame or two. A phone's stills are further apart, so there one miss is enough. */
 export const HOLD_MS = 500;
@@ -33,8 +33,10 @@ function alignedWith(reference: Quad, quad: Quad): Quad {
     .reduce((best, other) => (gap(reference, other) < gap(reference, best) ? other : best));
 }
 
-const isSamePage = (known: Quad | null, seen: Quad) =>
-  known !== null && gap(known, alignedWith(known, seen)) < SAME_PAGE;
+/** How far the corner that moved most has gone. */
+export const movement = (from: Quad, to: Quad) => gap(from, alignedWith(from, to));
+
+const isSamePage = (known: Quad | null, seen: Quad) => known !== null && movement(known, seen) < SAME_PAGE;
 
 function approach(shown: Quad, seen: Quad): Quad {
   const target = alignedWith(shown, seen);

@@ -16,6 +16,7 @@ const REST_PER_DELAY = 3;
 const FIRST_REST_MS = 400;
 
 interface Tracker {
+  frameEdge: number;
   detect(frame: SkImage): Sighting | null;
   /** In fractions of the preview. Called only when the outline changes. */
   onOutline(corners: Quad | null): void;
@@ -24,7 +25,10 @@ interface Tracker {
 }
 
 /** Looks for the page again and again, one look at a time, until the returned function is called. */
-export function trackOutline(feed: CameraFeed, { detect, onOutline, onTooSlow }: Tracker): () => void {
+export function trackOutline(
+  feed: CameraFeed,
+  { frameEdge, detect, onOutline, onTooSlow }: Tracker,
+): () => void {
   let track = NO_TRACK;
   let strikes = 0;
   let stopped = false;
@@ -39,7 +43,7 @@ export function trackOutline(feed: CameraFeed, { detect, onOutline, onTooSlow }:
   /** Returns how long it held the thread. */
   async function look(): Promise<number> {
     const asked = Date.now();
-    const grabbing = feed.grabFrame();
+    const grabbing = feed.grabFrame(frameEdge);
     // A browser copies the frame before it returns; a phone takes its still on another thread.
     const grabMs = Date.now() - asked;
     const frame = await grabbing;

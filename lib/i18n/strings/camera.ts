@@ -23,6 +23,19 @@ export const camera = {
   'camera.photoName': 'Camera photo',
   'camera.noPhoto': 'The camera did not deliver the photo. Try again.',
 
+  'camera.handsFree': 'Hands-free',
+  'camera.handsFreeLine': 'Takes each page for you',
+  'camera.handsFree.noPage': 'Looking for a page',
+  'camera.handsFree.covered': 'The page is covered',
+  'camera.handsFree.blurred': 'Not sharp yet',
+  'camera.handsFree.moving': 'Hold still…',
+  'camera.handsFree.ready': 'Hold still…',
+  'camera.handsFree.taken': 'Taken. Next page',
+  'camera.handsFree.lastPage': 'The last page taken',
+  'camera.handsFree.spoilt': 'A page moved as its photo was taken, and was not added. Show it again.',
+  'camera.handsFree.stopped': 'Hands-free is off. {reason}',
+  'camera.handsFree.tooSlow': 'This device is too slow for Hands-free and the live outline. Use the shutter.',
+
   'camera.denied': 'Camera access is off',
   'camera.deniedLine':
     'Flatleaf needs the camera to photograph pages, and they stay on this device. Allow it in Settings, or pick photos from the gallery.',
@@ -30,6 +43,9 @@ export const camera = {
   'camera.absentLine': 'You can still scan photos from the gallery.',
   'camera.failed': 'The camera could not start',
   'camera.failedLine': 'Another app may be using it. Try again, or pick photos from the gallery.',
+  'camera.silent': 'The camera has not started',
+  'camera.silentLine':
+    'It may be busy, or waiting for your permission. Try again, or pick photos from the gallery.',
   'camera.openSettings': 'Open Settings',
   'camera.allowByHand':
     'Allow it in the site settings, beside the browser’s address bar, then reload the page.',
