@@ -33,6 +33,7 @@ import {
 import { choicesOf } from '@/lib/features/documents/exportChoices';
 import { listUnsavedTexts, openNewText } from '@/lib/features/ocr/unsavedText';
 import { createFolder, deleteFolder } from '@/lib/features/organise/folders';
+import { addCapture, setRetake } from '@/lib/features/scan/capture';
 import { completeCrop } from '@/lib/features/scan/cropSteps';
 import { draftForm } from '@/lib/features/scan/draftForm';
 import { closeDraft, currentDraft, discardDraft } from '@/lib/features/scan/draftStore';
@@ -239,6 +240,15 @@ describe('an edit', () => {
     expect(await findUnsavedDrafts()).toEqual([]);
     expectUntouched();
     expect(await openEdit(lease)).toHaveLength(3);
+  });
+
+  test('that retakes a saved page and is then discarded leaves the document its photo', async () => {
+    const [first] = await openEdit(lease);
+    await setRetake(first);
+    await addCapture(photo(1));
+    expect(currentDraft().pages.map(({ saved }) => Boolean(saved))).toEqual([false, true, true]);
+    await discardDraft(currentDraft());
+    expectUntouched();
   });
 
   test('waits beside an unsaved scan, and is the same one when it is opened again', async () => {
