@@ -6,9 +6,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { z } from 'zod';
 
 import { cutLongPicture, isLongPicture } from '@/lib/imaging/cut/longPicture';
-import { detectPage } from '@/lib/imaging/detect/detector';
 import { disposing } from '@/lib/imaging/drawing/disposal';
-import { FILTERS } from '@/lib/imaging/edits';
+import { FILTERS, type Crop } from '@/lib/imaging/edits';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { openPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
 import { readHeader } from '@/lib/imaging/import/photoFile';
@@ -16,6 +15,7 @@ import { renderPage } from '@/lib/imaging/page';
 import { buildScanPdf } from '@/lib/pdf/build/scanPdf';
 import { PAGE_QUALITY, PAGE_SIZES, QUALITIES } from '@/lib/pdf/options';
 import { headerRule, passwordRule } from '@/lib/pdf/rules';
+import { automaticCrop } from '@/scripts/support/automaticCrop';
 import { runCommand } from '@/scripts/support/command';
 import { nodeFonts } from '@/scripts/support/nodeFonts';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
@@ -27,6 +27,8 @@ const USAGE =
 
 /** Nothing is stored and no GPU limits the size, so photos of up to 27 MP skip the app's shrinking pass. */
 const MAX_PHOTO_EDGE = 6000;
+
+const AS_IT_IS: Crop = { corners: FULL_FRAME, rotation: 0, focalLength: null };
 
 const choice = <const Name extends string>(flag: string, names: readonly Name[]) =>
   z.enum(names, `--${flag} must be one of: ${names.join(', ')}`);
@@ -73,11 +75,9 @@ async function checkFile(path: string): Promise<void> {
 async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
   const graphics = await loadGraphics();
   const look = { filter: request.filter, brightness: 0, contrast: 0 };
-  const scanImage = (image: SkImage, focalLength: number | null, isWhole: boolean) =>
+  const scanImage = (image: SkImage, crop: Crop) =>
     disposing((disposeLater) => {
       disposeLater(image);
-      const found = isWhole ? null : detectPage(graphics, image);
-      const crop = { corners: found?.corners ?? FULL_FRAME, rotation: 0, focalLength } as const;
       return renderPage(graphics, image, crop, look, PAGE_QUALITY[request.quality]).jpeg;
     });
 
@@ -85,10 +85,10 @@ async function* scanPages(request: Request): AsyncIterable<Uint8Array> {
     const bytes = await readFile(path);
     if (isLongPicture(readHeader(bytes, path))) {
       for (const piece of await cutLongPicture(graphics, bytes, path))
-        yield scanImage(await piece(), null, true);
+        yield scanImage(await piece(), AS_IT_IS);
     } else {
       const { image, focalLength } = await openPhoto(graphics, bytes, path, MAX_PHOTO_EDGE);
-      yield scanImage(image, focalLength, request['full-image']);
+      yield scanImage(image, request['full-image'] ? AS_IT_IS : automaticCrop(graphics, image, focalLength));
     }
   }
 }

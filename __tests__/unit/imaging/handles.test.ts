@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { bendOf, flatGrid, sidesOf } from '@/lib/imaging/bend/bend';
+import { bendOf, sidesOf } from '@/lib/imaging/bend/bend';
+import { flatGrid } from '@/lib/imaging/bend/grid';
 import {
   endsOf,
   handlePoint,

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import type { Point } from '@/lib/imaging/geometry';
 
+import { flatGrid, type Grid } from './grid';
+
 /** Steps to a side of the page: finer than a pixel of the largest one. */
 const SHIFT_STEPS = 16384;
 const BYTES_TO_A_NODE = 4;
@@ -21,27 +23,6 @@ export const bendSchema = z
     ({ columns, rows, shifts }) => shifts.length === 4 * Math.ceil((columns * rows * BYTES_TO_A_NODE) / 3),
   );
 export type Bend = z.infer<typeof bendSchema>;
-
-/**
- * Where evenly spaced points of the flat sheet lie once the photo's perspective is undone: in the unit square
- * whose corners are the crop's, in their stored order.
- */
-export interface Grid {
-  columns: number;
-  rows: number;
-  /** Row by row. */
-  x: Float64Array;
-  y: Float64Array;
-}
-
-export function flatGrid(columns: number, rows: number): Grid {
-  const [x, y] = [new Float64Array(columns * rows), new Float64Array(columns * rows)];
-  for (let node = 0; node < x.length; node++) {
-    x[node] = (node % columns) / (columns - 1);
-    y[node] = Math.floor(node / columns) / (rows - 1);
-  }
-  return { columns, rows, x, y };
-}
 
 export function bendOf({ columns, rows, x, y }: Grid, widening = 1): Bend {
   const flat = flatGrid(columns, rows);

@@ -1,56 +1,34 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { clampToFrame } from '@/lib/imaging/detect/framing';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { inDrawScope, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import type { Crop } from '@/lib/imaging/edits';
 import { invert, project } from '@/lib/imaging/flatten/perspective';
-import { isConvex, mapQuad, quadArea, toFractions, type Point } from '@/lib/imaging/geometry';
+import { FULL_FRAME, isConvex, isSameQuad, mapQuad, toFractions, type Point } from '@/lib/imaging/geometry';
 
-import { bendOf, type Bend } from './bend';
-import { valueAt, valueBetween } from './curve';
-import { ON_SIDE, readEdgeMap, stationAt } from './edgeMap';
-import { tightestSqueeze } from './mesh';
-import { STRAIGHT, cornersOf, findEdges, pointsOf, type Edge } from './outline';
-import { planeOf, seenFromSide, type Plane } from './plane';
-import { sheetWithin } from './sheet';
-import { straightened } from './straighten';
-import { readStrokes } from './writing';
+import type { Bend } from './bend';
+import { valueAt } from './curve';
+import { fitBend } from './fitBend';
+import { planeOf, type Plane } from './plane';
+import { readEdgeMap, stationAt } from './sides/edgeMap';
+import { UNSEEN, cornersOf, findSides, pointsOf, type Side } from './sides/outline';
 
-const SIDES = [0, 1, 2, 3];
+/** How strongly a traced side's ends are held to the corners that the detector found, and to the user's. */
+const DETECTED_ANCHORING = 14;
+const PLACED_ANCHORING = 140;
+/** In pages: how far from the paper's edge a finger may leave a corner. */
+const NEAR_CORNER = 0.025;
+/** Long side over short. The pictures of a thinner strip would not fit in a texture. */
+const THINNEST_STRIP = 14;
 
-function bowOf(plane: Plane, points: Point[], side: number): number[] {
-  const seen = points.map((point) => seenFromSide(plane, side, point));
-  const [places, values] = [seen.map(({ along }) => along), seen.map(({ inward }) => inward)];
-  const bow = Array.from({ length: ON_SIDE + 1 }, (_, at) => valueBetween(places, values, at / ON_SIDE));
-  return bow.map((inward, at) => inward - valueAt([bow[0], bow[ON_SIDE]], at / ON_SIDE));
-}
+const hasSidesToTrace = ({ corners }: Crop, { width, height }: Plane) =>
+  !isSameQuad(corners, FULL_FRAME) && Math.max(width / height, height / width) < THINNEST_STRIP;
 
-function bendAlong(scope: DrawScope, photo: SkImage, plane: Plane, sides: Point[][]): Bend | undefined {
-  const bows = sides.map((points, side) => bowOf(plane, points, side));
-  if (bows.flat().every((inward) => Math.abs(inward) < 0.005)) return undefined;
-  const sheet = sheetWithin(plane, bows);
-  const strokes = { x: readStrokes(scope, photo, plane, 'x'), y: readStrokes(scope, photo, plane, 'y') };
-  const grid = straightened(sheet, strokes);
-  return tightestSqueeze(grid) > 0.15 ? bendOf(grid, sheet.widening) : undefined;
-}
-
-function edgesOf(
-  scope: DrawScope,
-  photo: SkImage,
-  crop: Crop,
-  anchoring: number,
-): { plane: Plane; edges: Edge[] } {
-  const plane = planeOf(sizeOf(photo), crop);
-  if (quadArea(crop.corners) > 0.999) return { plane, edges: SIDES.map(() => STRAIGHT) };
-  return {
-    plane,
-    edges: findEdges(
-      plane,
-      SIDES.map((side) => readEdgeMap(scope, photo, plane, side)),
-      anchoring,
-    ),
-  };
+function traceSides(scope: DrawScope, photo: SkImage, plane: Plane, anchoring: number): Side[] {
+  const maps = FULL_FRAME.map((_, side) => readEdgeMap(scope, photo, plane, side));
+  return findSides(plane, maps, anchoring);
 }
 
 /** The detector's crop with the paper's bend, and its corners where the bent sides meet. A flat page's is unchanged. */
@@ -61,36 +39,40 @@ export function followPaper(
 ): Crop {
   const plain = { corners, rotation, focalLength };
   const size = sizeOf(photo);
+  const plane = planeOf(size, plain);
+  const inPhoto = (point: Point) => project(plane.toPhoto, point);
+  if (!hasSidesToTrace(plain, plane)) return plain;
   return inDrawScope(graphics, (scope) => {
-    const { plane, edges } = edgesOf(scope, photo, plain, 20);
-    const met = toFractions(
-      mapQuad(cornersOf(plane, edges), (corner) => project(plane.toPhoto, corner)),
-      size,
+    const sides = traceSides(scope, photo, plane, DETECTED_ANCHORING);
+    const met = mapQuad(
+      cornersOf(
+        plane,
+        sides.map(({ edge }) => edge),
+      ),
+      inPhoto,
     );
-    const inFrame = (share: number) => Math.min(1, Math.max(0, share));
-    const moved = { ...plain, corners: mapQuad(met, ({ x, y }) => ({ x: inFrame(x), y: inFrame(y) })) };
+    const moved = { ...plain, corners: mapQuad(toFractions(met, size), clampToFrame) };
     if (!isConvex(moved.corners)) return plain;
-    const own = planeOf(size, moved);
-    const fromPhoto = invert(own.toPhoto);
-    const sides = edges.map((edge, side) =>
-      pointsOf(plane, edge, side).map((point) => project(fromPhoto, project(plane.toPhoto, point))),
-    );
-    const bend = bendAlong(scope, photo, own, sides);
+    const fromPhoto = invert(planeOf(size, moved).toPhoto);
+    const traced = sides.map(({ edge, seen }, side) => ({
+      seen,
+      points: pointsOf(plane, edge, side).map((point) => project(fromPhoto, inPhoto(point))),
+    }));
+    const bend = fitBend(scope, photo, moved, traced);
     return bend ? { ...moved, bend } : plain;
   });
 }
 
 /** The bend between corners that the user placed. A side whose ends are not on the paper's edge stays straight. */
 export function bendBetween(graphics: Graphics, photo: SkImage, crop: Crop): Bend | undefined {
+  const plane = planeOf(sizeOf(photo), crop);
+  const joinsCorners = ({ edge }: Side) =>
+    [0, 1].every((end) => Math.abs(valueAt(edge, stationAt(end))) < NEAR_CORNER);
+  if (!hasSidesToTrace(crop, plane)) return undefined;
   return inDrawScope(graphics, (scope) => {
-    const { plane, edges } = edgesOf(scope, photo, crop, 200);
-    const joinsCorners = (edge: Edge) =>
-      [0, 1].every((end) => Math.abs(valueAt(edge, stationAt(end))) < 0.025);
-    return bendAlong(
-      scope,
-      photo,
-      plane,
-      edges.map((edge, side) => pointsOf(plane, joinsCorners(edge) ? edge : STRAIGHT, side)),
-    );
+    const traced = traceSides(scope, photo, plane, PLACED_ANCHORING)
+      .map((side) => (joinsCorners(side) ? side : UNSEEN))
+      .map(({ edge, seen }, side) => ({ seen, points: pointsOf(plane, edge, side) }));
+    return fitBend(scope, photo, { ...crop, bend: undefined }, traced);
   });
 }

@@ -14,7 +14,7 @@ const dot = (a: number[], b: number[]) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2
 
 export function planeOf(photo: Size, { corners, focalLength }: Crop): Plane {
   const quad = toPixels(corners, photo);
-  const focal = focalInPixels(photo, focalLength) * 1;
+  const focal = focalInPixels(photo, focalLength);
   const width = Math.sqrt(aspectThrough(focal, photo, quad));
   const m = fromUnitSquare(
     mapQuad(quad, ({ x, y }) => ({ x: x - photo.width / 2, y: y - photo.height / 2 })),

@@ -3,6 +3,7 @@
 export const AlphaType = { Opaque: 1, Unpremul: 3 } as const;
 export const BlendMode = {
   Src: 1,
+  Plus: 12,
   Darken: 16,
   Lighten: 17,
   ColorDodge: 18,

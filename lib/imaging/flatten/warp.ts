@@ -1,9 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { gridOf, type Bend } from '@/lib/imaging/bend/bend';
-import { blend, placeAt } from '@/lib/imaging/bend/mesh';
-import { meshLayer, type Mesh } from '@/lib/imaging/drawing/meshLayer';
-import { warpedLayer, type DrawScope, type Layer, type Sampling } from '@/lib/imaging/drawing/layer';
+import { pointAt } from '@/lib/imaging/bend/grid';
+import { drawMesh, type Mesh } from '@/lib/imaging/drawing/mesh';
+import {
+  nearestLayer,
+  warpedLayer,
+  type DrawScope,
+  type Layer,
+  type Sampling,
+} from '@/lib/imaging/drawing/layer';
 import { sizeOf } from '@/lib/imaging/drawing/pixels';
 import type { Crop } from '@/lib/imaging/edits';
 import { toPixels, type Size } from '@/lib/imaging/geometry';
@@ -23,8 +29,7 @@ export function meshOf(photo: Size, crop: Crop, bend: Bend, margin = 0): Mesh {
     const x = left + ((node % columns) / (columns - 1)) * (1 - left - right);
     const y = top + (Math.floor(node / columns) / (rows - 1)) * (1 - top - bottom);
     const turns = [x, 1 - y, 1 - x, y];
-    const place = placeAt(grid, turns[first] * (grid.columns - 1), turns[(first + 3) % 4] * (grid.rows - 1));
-    return project(toPhoto, { x: blend(grid.x, grid.columns, place), y: blend(grid.y, grid.columns, place) });
+    return project(toPhoto, pointAt(grid, turns[first], turns[(first + 3) % 4]));
   });
   return { columns, rows, sources };
 }
@@ -44,6 +49,9 @@ export function warpedPage(
   const through = (matrix: number[]) =>
     warpedLayer(scope, photo, size, matrix, sampling, margin ? 'Decal' : 'Clamp');
   return crop.bend
-    ? meshLayer(scope, through(AS_IT_IS), meshOf(sizeOf(photo), crop, crop.bend, margin), size)
+    ? nearestLayer(
+        scope,
+        drawMesh(scope, through(AS_IT_IS), meshOf(sizeOf(photo), crop, crop.bend, margin), size),
+      )
     : through(photoToPage(sizeOf(photo), crop, size, margin));
 }

@@ -9,12 +9,12 @@ const FULLEST_WEDGE = 0.85;
 const THINNEST_BAND = 3;
 /** How unlike the desk may be: just across the crop's side, and further in, under the page's own shadow. */
 const BESIDE = { shading: 2.5, tint: 0.12 };
-const IN_SHADOW = { shading: 6, tint: 0.22 };
+export const IN_SHADOW = { shading: 6, tint: 0.22 };
 /** As a share of its ground: a cell with a pixel darker than this holds a stroke. */
 const STROKE = 0.6;
 const MOST_STROKES = 0.1;
 
-function isAlike(a: number[], b: number[], { shading, tint }: typeof BESIDE): boolean {
+export function isAlike(a: number[], b: number[], { shading, tint }: typeof BESIDE): boolean {
   // The margin keeps the noise of a black desk from counting as colour.
   const margin = 15;
   const [sumA, sumB] = [a, b].map(([red, green, blue]) => red + green + blue + 3 * margin);

@@ -10,7 +10,10 @@ import {
   type DrawScope,
   type Layer,
 } from '@/lib/imaging/drawing/layer';
-import { readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
+import { readPixels, sizeOf, type Pixels } from '@/lib/imaging/drawing/pixels';
+import type { Crop } from '@/lib/imaging/edits';
+import { flattenedSize } from '@/lib/imaging/flatten/flatten';
+import { warpedPage } from '@/lib/imaging/flatten/warp';
 import { scaled, shrinkToEdge, type Size } from '@/lib/imaging/geometry';
 import { SKSL_LUMA } from '@/lib/imaging/luma';
 
@@ -103,6 +106,11 @@ export interface PageView {
   size: Size;
   at(size: Size, margin?: number): Layer;
 }
+
+export const viewOf = (scope: DrawScope, photo: SkImage, crop: Crop): PageView => ({
+  size: flattenedSize(sizeOf(photo), crop),
+  at: (size, margin) => warpedPage(scope, photo, crop, size, 'bilinear', margin),
+});
 
 export const samplePage = (scope: DrawScope, page: PageView) =>
   withLuma(readPixels(drawToImage(scope, page.at(gridOf(page.size)))));

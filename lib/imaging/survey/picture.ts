@@ -93,7 +93,7 @@ export function isPicture(cells: Cells, bare: Uint8Array): boolean {
   const { pattern, spread } = huesOf(cells.ground);
   // Where a sheet's edges were found, it takes more to doubt that it is paper.
   const isCropped = borderOf(cells).some((cell) => seesOutside(cells, cell));
-  if (isCropped && (isCard(cells, Math.min(pattern, steps)) || isCertificate(cells))) return true;
+  if (isCropped && (isCard(cells.sample, Math.min(pattern, steps)) || isCertificate(cells))) return true;
   const isColourful = pattern > 0.09 || spread > 12;
   if (isColourful && writing < 0.005 && marks < 0.02) return true;
   if (marks < 0.001 && (!isCropped || percentile(cells.ground.luma, 0.9) < DARKEST_PAPER)) return true;

@@ -2,20 +2,19 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { inDrawScope, negativeOf } from '@/lib/imaging/drawing/layer';
-import { sizeOf, type Pixels } from '@/lib/imaging/drawing/pixels';
+import { readPixels, type Pixels } from '@/lib/imaging/drawing/pixels';
 import type { Crop } from '@/lib/imaging/edits';
-import { flattenedSize } from '@/lib/imaging/flatten/flatten';
-import { warpedPage } from '@/lib/imaging/flatten/warp';
 
 import { findBarePaper } from './barePaper';
 import { blocksOf } from './hiddenPaper';
 import { measureInk } from './ink';
 import { measureLamp, type Lamp } from './lamp';
 import { hasLightWriting } from './lightWriting';
-import { mapPage, overviewOf, sampleOutside, samplePage, type PageView } from './maps';
+import { mapPage, overviewOf, sampleOutside, samplePage, viewOf, type PageView } from './maps';
 import { isPicture } from './picture';
 import { rangeOf } from './range';
 import { colorBetween, percentile } from './sample';
+import { withoutSlivers } from './slivers';
 import { yellowStock } from './stock';
 import { whitePointsOf } from './whitePoints';
 
@@ -46,13 +45,10 @@ export interface Survey extends Lamp {
 }
 
 export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Survey {
-  const size = flattenedSize(sizeOf(photo), crop);
-  const fullEdge = Math.max(size.width, size.height);
   return inDrawScope(graphics, (scope) => {
-    const flat: PageView = {
-      size,
-      at: (each, margin) => warpedPage(scope, photo, crop, each, 'bilinear', margin),
-    };
+    const flat = viewOf(scope, photo, crop);
+    const { size } = flat;
+    const fullEdge = Math.max(size.width, size.height);
     const sample = samplePage(scope, flat);
     const isLightOnDark = hasLightWriting(sample);
     const isBoard = isLightOnDark && percentile(sample.luma, 0.5) < BRIGHTEST_BOARD;
@@ -78,7 +74,11 @@ export function surveyPage(graphics: Graphics, photo: SkImage, crop: Crop): Surv
       stock: isBoard ? null : yellowStock(cells.ground),
       black: ink.black,
       maps: {
-        white: whitePointsOf(scope, ground, cells, bare, ink),
+        white: withoutSlivers(
+          whitePointsOf(scope, ground, cells, bare, ink),
+          readPixels(overview),
+          samples.outside,
+        ),
         ink: ink.local,
         blocks: blocksOf(cells.ground, bare),
       },

@@ -1,14 +1,21 @@
-import { flatGrid, type Grid } from './bend';
-import { valueAt } from './curve';
-import { seenFromSide, type Plane } from './plane';
+import type { Point } from '@/lib/imaging/geometry';
+
+import { valueAt } from '../curve';
+import { flatGrid, pointAt, resampled, type Grid } from '../grid';
+import { seenFromSide, type Plane } from '../plane';
+
+/** Cells of 8 mm on A4, which follow a fold to within a millimetre. */
+const NODES_TO_A_PAGE = 30;
+const FEWEST_NODES = 5;
+/** Against a side's squared distance from the lens: how much it is taken to rise as its opposite does, and not to rise. */
+const LIKE_OPPOSITE = 0.1;
+const LYING_LOW = 0.01;
 
 /** A value at even steps along each of the four sides, clockwise. It is 0 at the corners. */
 export type AlongSides = number[][];
 
-/** A mesh over the photographed sheet, and where its nodes lie once the sheet is laid flat. */
 export interface Sheet {
-  seen: Grid;
-  flat: Grid;
+  grid: Grid;
   widening: number;
 }
 
@@ -29,13 +36,17 @@ function blendAcross({ x, y }: Grid, values: AlongSides, side: 0 | 1, opposite: 
  */
 function liftsOf(plane: Plane, bows: AlongSides): AlongSides {
   const lens = bows.map((_, side) => seenFromSide(plane, side, plane.lens).inward);
-  const [tie, low] = [0.03, 0.01];
   return bows.map((bow, side) =>
     bow.map((own, at) => {
       const other = bows[(side + 2) % 4][bow.length - 1 - at];
       const [ownLever, otherLever] = [own - lens[side], other - lens[(side + 2) % 4]];
-      const [ownWeight, otherWeight] = [ownLever ** 2 + tie + low, otherLever ** 2 + tie + low];
-      return (own * ownLever * otherWeight + tie * other * otherLever) / (ownWeight * otherWeight - tie ** 2);
+      const [ownWeight, otherWeight] = [ownLever, otherLever].map(
+        (lever) => lever ** 2 + LIKE_OPPOSITE + LYING_LOW,
+      );
+      return (
+        (own * ownLever * otherWeight + LIKE_OPPOSITE * other * otherLever) /
+        (ownWeight * otherWeight - LIKE_OPPOSITE ** 2)
+      );
     }),
   );
 }
@@ -64,14 +75,27 @@ function unroll(
   return total / lines;
 }
 
+/** The point that a nearly even grid takes to x and y. */
+function sourceOf(grid: Grid, x: number, y: number): Point {
+  const source = { x, y };
+  for (let round = 0; round < 3; round++) {
+    const reached = pointAt(grid, source.x, source.y);
+    source.x += x - reached.x;
+    source.y += y - reached.y;
+  }
+  return source;
+}
+
 /** The sheet that has these sides. Paper does not stretch, so it lies flat by its lengths in space. */
 export function sheetWithin(plane: Plane, bows: AlongSides): Sheet {
-  const [columns, rows] = [plane.width, plane.height].map((length) => Math.max(5, Math.round(23 * length)));
+  const [columns, rows] = [plane.width, plane.height].map((length) =>
+    Math.max(FEWEST_NODES, Math.round(NODES_TO_A_PAGE * length)),
+  );
   const [seen, flat] = [flatGrid(columns, rows), flatGrid(columns, rows)];
   const lifts = liftsOf(plane, bows);
   const [down, left] = [blendAcross(flat, bows, 0, -1), blendAcross(flat, bows, 1, -1)];
   const liftAcross = blendAcross(flat, lifts, 1, 1);
-  const lift = blendAcross(flat, lifts, 0, 1).map((each, node) => (each + liftAcross[node]) * 1);
+  const lift = blendAcross(flat, lifts, 0, 1).map((each, node) => each + liftAcross[node]);
   for (let node = 0; node < lift.length; node++) {
     seen.x[node] -= left[node] / plane.width;
     seen.y[node] += down[node] / plane.height;
@@ -79,11 +103,12 @@ export function sheetWithin(plane: Plane, bows: AlongSides): Sheet {
   const inSpace = [
     seen.x.map((x, node) => (x - lift[node] * (x - plane.lens.x)) * plane.width),
     seen.y.map((y, node) => (y - lift[node] * (y - plane.lens.y)) * plane.height),
-    lift.map((share) => share * plane.lens.height * 1),
+    lift.map((share) => share * plane.lens.height),
   ];
   const [width, height] = [
     unroll(inSpace, flat.x, columns, 1, columns),
     unroll(inSpace, flat.y, rows, columns, 1),
   ];
-  return { seen, flat, widening: width / plane.width / (height / plane.height) };
+  const grid = resampled(seen, (x, y) => sourceOf(flat, x, y));
+  return { grid, widening: width / plane.width / (height / plane.height) };
 }

@@ -1,6 +1,8 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 import type { Point, Size } from '@/lib/imaging/geometry';
 
-import { nearestLayer, type DrawScope, type Layer } from './layer';
+import type { DrawScope, Layer } from './layer';
 import { BlendMode, VertexMode } from './skiaEnums';
 
 /** Nodes spread evenly over a picture, row by row, each with the point of another picture that it shows. */
@@ -19,8 +21,8 @@ function trianglesOf({ columns, rows }: Mesh): number[] {
   return corners;
 }
 
-/** `source` through a mesh. Unlike other layers it is drawn at once, as a mesh is no shader. */
-export function meshLayer(scope: DrawScope, source: Layer, mesh: Mesh, size: Size): Layer {
+/** `source` through a mesh, in an image that lasts as long as the scope. A mesh is no shader, so it cannot be a layer. */
+export function drawMesh(scope: DrawScope, source: Layer, mesh: Mesh, size: Size): SkImage {
   const { graphics, disposeLater } = scope;
   const { columns, rows, sources } = mesh;
   const places = sources.map((_, node) => ({
@@ -33,6 +35,5 @@ export function meshLayer(scope: DrawScope, source: Layer, mesh: Mesh, size: Siz
   const paint = disposeLater(graphics.skia.Paint());
   paint.setBlendMode(BlendMode.Src);
   paint.setShader(source.shader);
-  const image = graphics.render(size, (canvas) => canvas.drawVertices(vertices, BlendMode.Src, paint));
-  return nearestLayer(scope, disposeLater(image));
+  return disposeLater(graphics.render(size, (canvas) => canvas.drawVertices(vertices, BlendMode.Src, paint)));
 }
