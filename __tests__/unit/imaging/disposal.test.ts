@@ -1,14 +1,16 @@
+import { curledPhoto } from '@/__tests__/support/curledPage';
 import { paintPicture } from '@/__tests__/support/pictures';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { FILTERS } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
 import { flatten } from '@/lib/imaging/flatten/flatten';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
-import { importPhoto } from '@/lib/imaging/import/photo';
+import { decodeImage, importPhoto } from '@/lib/imaging/import/photo';
 import { inspectPage } from '@/lib/imaging/inspect/inspection';
 import { isSamePrint } from '@/lib/imaging/inspect/printChange';
 import { renderPage } from '@/lib/imaging/page';
 import { surveyPage } from '@/lib/imaging/survey/survey';
+import { uprightRotation } from '@/lib/imaging/upright/upright';
 import { PAGE_QUALITY } from '@/lib/pdf/options';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
@@ -59,4 +61,16 @@ test('inspecting, importing, previewing and finishing a page leave no Skia objec
 
   expect(made.length).toBeGreaterThan(100);
   expect(made.filter((object) => !object.isDeleted())).toHaveLength(0);
+});
+
+test('turning a page upright leaves no Skia object behind', async () => {
+  const graphics = await loadGraphics();
+  const photo = decodeImage(graphics, curledPhoto(graphics, { spin: 90, edge: 800 }).jpeg);
+  const made = watchObjects();
+
+  expect(uprightRotation(graphics, photo, { corners: FULL_FRAME, rotation: 0, focalLength: null })).toBe(270);
+
+  expect(made.length).toBeGreaterThan(20);
+  expect(made.filter((object) => !object.isDeleted())).toHaveLength(0);
+  photo.dispose();
 });

@@ -2,6 +2,8 @@ import type { Pixels } from '@/lib/imaging/drawing/pixels';
 import type { Point } from '@/lib/imaging/geometry';
 
 const TILES = 1500;
+/** So that the work is the same however dense the page. */
+const MOST_MARKS = 240;
 const PROBES_A_SIDE = 4;
 const PROBE_PIXELS = 2;
 /** In grey levels: a fainter corner is grain, and a stronger one is no likelier to be writing. */
@@ -40,5 +42,5 @@ export function findMarks({ rgba, width, height }: Pixels): Point[] {
       marks.push({ x: markX + PROBE_PIXELS / 2, y: markY + PROBE_PIXELS / 2, rank });
     }
   }
-  return marks.sort((a, b) => b.rank - a.rank);
+  return marks.sort((a, b) => b.rank - a.rank).slice(0, MOST_MARKS);
 }

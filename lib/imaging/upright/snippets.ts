@@ -1,20 +1,20 @@
 import type { Pixels } from '@/lib/imaging/drawing/pixels';
+import type { Point } from '@/lib/imaging/geometry';
 
 import { bandAt, readingOf, type Band, type Reading } from './band';
-import { findMarks } from './marks';
 
 /** About five letters of a line, in pixels along it and across it. */
 export interface Snippet extends Pick<Band, 'middle' | 'height'> {
   isSideways: boolean;
   along: number;
   slope: number;
-  /** Highest where the line is long, even, clear of others and large enough to read. */
+  /** Up to 3, where the line is long, even, clear of others and large enough to read. */
   promise: number;
 }
 
-const MOST_MARKS_TRIED = 260;
-const MOST_SNIPPETS = 48;
-const SNIPPETS_EACH_WAY = 8;
+/** Lines of real print reach this often, and runs of letters across the lines seldom. */
+const GOOD_PROMISE = 2;
+/** In pixels. First spans of up to 96, alone or mixed, did no better on real pages, receipts and cards. */
 const FIRST_SPAN = 36;
 const LEAST_SPAN = 13;
 const READABLE_HEIGHT = 6;
@@ -24,6 +24,8 @@ const SPAN = 1.8;
 const MOST_DRIFT = 0.7;
 const MOST_HEIGHT_RATIO = 1.6;
 const LEAST_CONTRAST_RATIO = 0.35;
+/** What a flattened page may leave of a line's slope. */
+const LINE_SLOPE = 0.02;
 
 const continues = (band: Band, next: Band | null): next is Band =>
   next !== null &&
@@ -60,34 +62,34 @@ function snippetAt(reading: Reading, isSideways: boolean, along: number, across:
   };
 }
 
-function isCovered(snippets: Snippet[], x: number, y: number): boolean {
-  for (let at = 0; at < snippets.length; at++) {
-    const { isSideways, middle, height } = snippets[at];
-    const across = (isSideways ? x : y) - middle;
-    if (across > height || across < -height) continue;
-    if (Math.abs((isSideways ? y : x) - snippets[at].along) < SPAN * height) return true;
+export const areInLine = (a: Snippet, b: Snippet) =>
+  Math.abs(a.middle - b.middle) < Math.max(a.height, b.height) + LINE_SLOPE * Math.abs(a.along - b.along);
+
+function isCovered(snippets: Snippet[], along: number, across: number): boolean {
+  for (let at = snippets.length - 1; at >= 0; at--) {
+    const { middle, height } = snippets[at];
+    if (across - middle > height || middle - across > height) continue;
+    if (Math.abs(along - snippets[at].along) < SPAN * height) return true;
   }
   return false;
 }
 
-/** The best, with some of each direction, so that a few lines that cross the rest are heard too. */
-function shortlist(snippets: Snippet[]): Snippet[] {
-  const ranked = snippets.sort((a, b) => b.promise - a.promise);
-  const bestOf = (isSideways: boolean) =>
-    ranked.filter((snippet) => snippet.isSideways === isSideways).slice(0, SNIPPETS_EACH_WAY);
-  return [...new Set([...bestOf(false), ...bestOf(true), ...ranked])].slice(0, MOST_SNIPPETS);
-}
-
-/** Pieces of the lines of a grey page, whichever way they run. The work is the same however dense the page. */
-export function findSnippets(page: Pixels): Snippet[] {
-  const [rows, columns] = [readingOf(page, false), readingOf(page, true)];
+/**
+ * Pieces of the lines that run one way through the marks of a grey page, the most promising first. The search
+ * ends once `enough` of them are good.
+ */
+export function findSnippets(page: Pixels, marks: Point[], isSideways: boolean, enough: number): Snippet[] {
+  const reading = readingOf(page, isSideways);
   const snippets: Snippet[] = [];
-  for (const { x, y } of findMarks(page).slice(0, MOST_MARKS_TRIED)) {
-    if (isCovered(snippets, x, y)) continue;
-    const level = snippetAt(rows, false, x, y);
-    const sideways = snippetAt(columns, true, y, x);
-    const better = (sideways?.promise ?? 0) > (level?.promise ?? 0) ? sideways : level;
-    if (better) snippets.push(better);
+  for (let at = 0, good = 0; at < marks.length && good < enough; at++) {
+    const { x, y } = marks[at];
+    const along = isSideways ? y : x;
+    const across = isSideways ? x : y;
+    if (isCovered(snippets, along, across)) continue;
+    const snippet = snippetAt(reading, isSideways, along, across);
+    if (!snippet) continue;
+    snippets.push(snippet);
+    if (snippet.promise >= GOOD_PROMISE) good++;
   }
-  return shortlist(snippets);
+  return snippets.sort((a, b) => b.promise - a.promise);
 }
