@@ -42,6 +42,7 @@ test.each([
   ['batch camera', 'c', 'photoDiscarded', 'camera'],
   ['batch camera done', 'c', 'photoDiscarded', 'enhance 1'],
   ['single', 'c', 'photoDiscarded', 'enhance 1'],
+  ['single', 'e', 'photoDiscarded', 'pages'],
   ['single', '', 'photoDiscarded', 'leave'],
   ['single camera', '', 'backFromCamera', 'leave'],
   ['batch camera', 'c', 'backFromCamera', 'leave'],
@@ -49,7 +50,6 @@ test.each([
   ['cardFront review camera', 'e', 'backFromCamera', 'card'],
   ['cardBack review camera', 'e', 'backFromCamera', 'leave'],
 
-  ['retaking', 'cww', 'photosAdded', 'stay'],
   ['retaking', 'cww', 'backFromCamera', 'crop 2'],
   ['retaking review', 'ee', 'backFromCamera', 'crop 2 review'],
   ['single', 'cw', 'turnToPhoto 1', 'crop 1'],

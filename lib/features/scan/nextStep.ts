@@ -45,11 +45,9 @@ function cropNext(draft: Draft): Step | undefined {
   return page && { to: 'crop', pageId: page.id };
 }
 
-const firstNewPage = ({ pages }: Draft) => pages.find((page) => page.isNew);
-
 function afterCapture(draft: Draft): Step {
   if (draft.purpose === 'text') return { to: 'readText' };
-  const page = draft.purpose === 'scan' && firstNewPage(draft);
+  const page = draft.purpose === 'scan' && draft.pages.find(({ isNew }) => isNew);
   return page ? { to: 'enhance', pageId: page.id } : review(draft);
 }
 
@@ -70,7 +68,7 @@ function beforeRetake(draft: Draft): Step | undefined {
 
 function afterDiscard(draft: Draft, passed: Passed): Step {
   const isTakingPhotos = passed.camera && !passed.done;
-  return firstNewPage(draft) && !isTakingPhotos ? afterCapture(draft) : beforeCrop(draft, passed);
+  return draft.pages.length > 0 && !isTakingPhotos ? afterCapture(draft) : beforeCrop(draft, passed);
 }
 
 function whereItWasLeft(draft: Draft): Step {
@@ -86,7 +84,7 @@ export function nextStep(draft: Draft, event: ScanEvent, passed: Passed): Step {
     case 'openCamera':
       return CAMERA;
     case 'photosAdded':
-      return (!pageToRetake(draft) && cropNext(draft)) || { to: 'stay' };
+      return cropNext(draft) ?? { to: 'stay' };
     case 'photoDiscarded':
       return cropNext(draft) ?? afterDiscard(draft, passed);
     case 'backFromCamera':
