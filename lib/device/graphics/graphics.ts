@@ -9,6 +9,7 @@ import { whileActive } from './whileActive';
 export const graphics = createGraphics(Skia, {
   // Its surfaces have no colour space, and Skia draws on those without converting.
   managesColor: false,
+  decodesLazily: true,
   watch: () => watchGpu(Skia),
   ...(Platform.OS === 'ios' && { whileAllowed: whileActive }),
 });

@@ -31,6 +31,8 @@ export interface Backend {
   copyToMemory(image: SkImage): SkImage | null;
   /** Whether a picture with a colour profile is converted to sRGB as it is drawn. */
   managesColor: boolean;
+  /** Whether opening a file reads only its header. CanvasKit decodes all of it at once. */
+  decodesLazily: boolean;
   /** Called before a piece of work. What it returns says, after the work, whether the GPU did all of it. */
   watch(): () => boolean;
   /** Waits until the app may draw. `work` runs again if that right was lost meanwhile, after `discard`. */
@@ -41,7 +43,7 @@ export interface Backend {
 }
 
 /** Offscreen drawing: on the GPU on phones and in the browser, on the CPU in Node. */
-export interface Graphics extends Pick<Backend, 'managesColor' | 'whileAllowed'> {
+export interface Graphics extends Pick<Backend, 'managesColor' | 'decodesLazily' | 'whileAllowed'> {
   skia: SkiaApi;
   /** The compiled form of an SkSL source, compiled once. */
   effect(source: string): SkRuntimeEffect;
@@ -65,10 +67,11 @@ export interface Graphics extends Pick<Backend, 'managesColor' | 'whileAllowed'>
 const DRAWING_ATTEMPTS = 2;
 
 export function createGraphics(skia: SkiaApi, differences: Partial<Backend> = {}): Graphics {
-  const { makeSurface, copyToMemory, managesColor, watch, whileAllowed }: Backend = {
+  const { makeSurface, copyToMemory, managesColor, decodesLazily, watch, whileAllowed }: Backend = {
     makeSurface: ({ width, height }, options) => skia.Surface.MakeOffscreen(width, height, options),
     copyToMemory: (image) => image.makeNonTextureImage(),
     managesColor: true,
+    decodesLazily: false,
     watch: () => () => true,
     whileAllowed: async (work) => work(),
     ...differences,
@@ -95,6 +98,7 @@ export function createGraphics(skia: SkiaApi, differences: Partial<Backend> = {}
   return {
     skia,
     managesColor,
+    decodesLazily,
     whileAllowed,
     effect(source) {
       const effect = effects.get(source) ?? skia.RuntimeEffect.Make(source);

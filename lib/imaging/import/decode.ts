@@ -8,7 +8,7 @@ import { AlphaType, ColorType } from '@/lib/imaging/drawing/skiaEnums';
 
 import { isSrgbJpeg, P3_TO_SRGB } from './colorSpace';
 
-/** Only the header is read here: Skia decodes the pixels again for every draw that misses its cache. */
+/** On phones only the header is read here, and Skia decodes the pixels again for every draw that misses its cache. */
 export function openEncoded({ skia }: Graphics, bytes: Uint8Array): SkImage {
   // On phones Skia reads the whole underlying buffer, whatever the view.
   const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
@@ -53,7 +53,8 @@ export function decodeImage(graphics: Graphics, bytes: Uint8Array, maxEdge = Inf
     alphaType === AlphaType.Opaque &&
     (colorType === ColorType.RGBA_8888 || colorType === ColorType.BGRA_8888);
   const needsConverting = !graphics.managesColor && !isSrgbJpeg(bytes);
-  if (isPlain && !needsConverting && Math.max(width, height) <= maxEdge) return graphics.toMemory(encoded);
+  if (isPlain && !needsConverting && Math.max(width, height) <= maxEdge)
+    return graphics.decodesLazily ? graphics.toMemory(encoded) : encoded;
   const draw = needsConverting ? drawThroughP3 : drawOnWhite;
   try {
     return inDrawScope(graphics, (scope) => graphics.toMemory(draw(scope, encoded, maxEdge)));
