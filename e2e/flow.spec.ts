@@ -142,6 +142,42 @@ test('Pages shows nine at once, keeps its place through an edit, and rotates a p
   expect(sheets.map(({ width, height }) => width > height)).toEqual([true, ...Array(9).fill(false)]);
 });
 
+test('the next photo is read while this one shows, and no thumbnail is drawn during a scroll', async ({
+  page,
+}) => {
+  await page.evaluate(() => {
+    const { getFile } = FileSystemFileHandle.prototype;
+    window.photosRead = [];
+    FileSystemFileHandle.prototype.getFile = function () {
+      if (/^\d-.*jpg$/.test(this.name)) window.photosRead.push(parseInt(this.name, 10));
+      return getFile.call(this);
+    };
+  });
+  const photosRead = () => page.evaluate(() => window.photosRead);
+  await page.setViewportSize({ width: 390, height: 480 });
+  await openTool(page, 'Images to PDF', repeated(photos, 7));
+  await expect.poll(photosRead).toEqual([2]);
+  await tap(page, 'Confirm all');
+  await chooseChip(page, 'Original');
+  expect(await photosRead()).toEqual([2, 3, 4, 5, 6, 7]);
+
+  const scrolling = page.evaluate(async () => {
+    const counts = new Set();
+    for (let frame = 0; frame < 90; await new Promise(requestAnimationFrame)) {
+      const grid = document.querySelector('[role=radiogroup][aria-label=Pages]');
+      if (!grid || grid.scrollHeight <= grid.clientHeight) continue;
+      grid.scrollTop = ++frame % 2 ? 2 : 0;
+      counts.add(window.photosRead.length);
+    }
+    return counts.size;
+  });
+  await tap(page, 'Apply to all pages', 'Next');
+  // One page may have been begun before the scroll.
+  expect(await scrolling).toBeLessThanOrEqual(2);
+  await expect(page.getByTestId('page-6').locator('[aria-busy=false]')).toBeVisible();
+  await expect(page.getByTestId('page-7').locator('[aria-busy=true] img')).toBeAttached();
+});
+
 test('"Passwords do not match" goes when the first field is corrected', async ({ page }) => {
   await openTool(page, 'Import file', typedFile('words.txt', 'Some words to keep.'));
   await tap(page, 'Make PDF');

@@ -146,7 +146,9 @@ test('a reload in the middle of a batch brings back every page with its edits', 
   await expect(heading(page, 'Resume unsaved scan?')).toBeVisible();
   await tap(page, 'Resume');
   await confirmCrop(page);
-  await tap(page, 'Done', 'Next', 'Filter page 1');
+  await tap(page, 'Done', 'Next');
+  await chooseChip(page, 'Page 1');
+  await tap(page, 'Filter page 1');
   await expect(control(page, 'radio', 'Light/B&W')).toBeChecked();
   await expect(control(page, 'slider', 'Contrast')).toHaveAttribute('aria-valuenow', '5');
   await tap(page, 'Next', 'Save');

@@ -1,5 +1,4 @@
 import { IconButton } from '@/components/ui/controls/IconButton';
-import type { DraftPage } from '@/lib/features/scan/draft';
 import { say } from '@/lib/i18n';
 
 const WAYS = [
@@ -9,22 +8,22 @@ const WAYS = [
 
 interface PageTurnerProps {
   noun: 'page' | 'photo';
-  pages: DraftPage[];
-  page: DraftPage;
+  pageIds: string[];
+  pageId: string;
   onTurn(pageId: string): unknown;
 }
 
 /** A header's two arrows, when the page is one of several. */
-export function PageTurner({ noun, pages, page, onTurn }: PageTurnerProps) {
-  const index = pages.indexOf(page);
-  if (index < 0 || pages.length < 2) return null;
+export function PageTurner({ noun, pageIds, pageId, onTurn }: PageTurnerProps) {
+  const index = pageIds.indexOf(pageId);
+  if (index < 0 || pageIds.length < 2) return null;
   return WAYS.map(({ name, icon, step }) => (
     <IconButton
       key={name}
       icon={icon}
       label={say(`scan.${name}.${noun}`)}
-      disabled={!pages[index + step]}
-      onPress={() => onTurn(pages[index + step].id)}
+      disabled={!pageIds[index + step]}
+      onPress={() => onTurn(pageIds[index + step])}
     />
   ));
 }

@@ -6,7 +6,7 @@ import { addPhotos } from '@/lib/features/scan/capture';
 import { AUTOMATIC, isSameCropState } from '@/lib/features/scan/cropChoice';
 import { completeCrop, takeCropStep } from '@/lib/features/scan/cropSteps';
 import { CROP_STEPS } from '@/lib/features/scan/draft';
-import { currentDraft, startDraft } from '@/lib/features/scan/draftStore';
+import { changeDraft, currentDraft, startDraft } from '@/lib/features/scan/draftStore';
 import { confirmCrop, editCrop, restoreCrop } from '@/lib/features/scan/editing';
 import { finishPages } from '@/lib/features/scan/finishing';
 import { flatPreview, keptSurvey } from '@/lib/features/scan/previews';
@@ -67,6 +67,7 @@ beforeAll(async () => {
   for (const step of [...CROP_STEPS, 'confirm']) {
     killedBefore[step] = device.copy();
     await takeCropStep(page().id);
+    await changeDraft(() => ({}));
   }
   automatic = page().crop;
   moved = mapQuad(automatic.corners, ({ x, y }, index) => ({ x: index ? x : x + 0.003, y }));

@@ -1,6 +1,7 @@
 import { memoryDevice } from '@/__tests__/support/memoryDevice';
 import { choices, draftOf, photo, pickedFile, restart } from '@/__tests__/support/nodeApp';
 import { graphics } from '@/lib/device/graphics/graphics';
+import { drawThumbnail } from '@/lib/features/scan/ahead';
 import { addCapture, addPhotos } from '@/lib/features/scan/capture';
 import { MAX_PAGES } from '@/lib/features/scan/draft';
 import { photoPath } from '@/lib/features/scan/draftFolder';
@@ -39,14 +40,17 @@ test('a scan takes 100 pages and names the photo that would be one too many', as
 
 test('unsaved scans are listed newest first, each with its own first page', async () => {
   const drafts = [];
-  for (const pageCount of [1, 3, 2, 1]) drafts.unshift(await draftOf(pageCount));
+  for (const pageCount of [1, 3, 2, 1]) {
+    await drawThumbnail((await draftOf(pageCount)).pages[0].id);
+    drafts.unshift(currentDraft());
+  }
   await closeDraft();
   // The order on disk says nothing, and looking at an old scan does not make it new.
   device.files = new Map([...device.files].sort());
   await resumeDraft(drafts[3]);
   await closeDraft();
   expect(await findUnsavedDrafts()).toMatchObject(
-    drafts.map(({ id, pages }) => ({ id, pageCount: pages.length, picturePath: pages[0].preview.path })),
+    drafts.map(({ id, pages }) => ({ id, pageCount: pages.length, picturePath: pages[0].thumbnail.path })),
   );
 });
 

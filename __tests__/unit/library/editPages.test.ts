@@ -33,12 +33,13 @@ import {
 import { choicesOf } from '@/lib/features/documents/exportChoices';
 import { listUnsavedTexts, openNewText } from '@/lib/features/ocr/unsavedText';
 import { createFolder, deleteFolder } from '@/lib/features/organise/folders';
+import { drawThumbnail } from '@/lib/features/scan/ahead';
 import { addCapture, setRetake } from '@/lib/features/scan/capture';
 import { completeCrop } from '@/lib/features/scan/cropSteps';
 import { draftForm } from '@/lib/features/scan/draftForm';
 import { closeDraft, currentDraft, discardDraft } from '@/lib/features/scan/draftStore';
 import { editCrop, editLook, movePage, removePage } from '@/lib/features/scan/editing';
-import { drawThumbnail, flatPreview } from '@/lib/features/scan/previews';
+import { flatPreview } from '@/lib/features/scan/previews';
 import { findUnsavedDrafts, resumeDraft } from '@/lib/features/scan/recovery';
 import { changesNothing } from '@/lib/features/scan/savedPages';
 import { saveScan } from '@/lib/features/scan/saveScan';
@@ -209,9 +210,9 @@ describe('an edit', () => {
     const ids = await openEdit(lease);
     expect(new Set(ids).size).toBe(100);
     expect(read).not.toHaveBeenCalled();
-    await drawThumbnail(ids[99], new AbortController().signal);
-    expect(read.mock.calls).toEqual([[row.processedPath]]);
     expect(device.writes).toEqual([expect.stringMatching(/\.json$/)]);
+    await drawThumbnail(ids[99]);
+    expect(read.mock.calls).toEqual([[row.processedPath]]);
   });
 
   test('that was only looked at, or whose changes were taken back, leaves nothing', async () => {

@@ -20,7 +20,7 @@ let device;
 beforeEach(async () => (device = await restart(memoryDevice())));
 
 const firstPage = () => currentDraft().pages[0];
-const surveyPath = () => `${firstPage().preview.path}.survey`;
+const surveyPath = () => firstPage().survey.path;
 const finished = async () => (await finishPages(currentDraft(), 'high', {}).next()).value;
 
 async function draftOfScene(purpose, scene) {

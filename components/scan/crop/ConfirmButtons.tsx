@@ -5,6 +5,7 @@ import { advance } from '@/components/scan/advance';
 import { Button } from '@/components/ui/controls/Button';
 import { ButtonRow } from '@/components/ui/controls/ButtonRow';
 import { runTask } from '@/lib/features/feedback/tasks';
+import { preparePageLater } from '@/lib/features/scan/ahead';
 import { confirmAll, mayBeSure } from '@/lib/features/scan/confirming';
 import type { DraftPage } from '@/lib/features/scan/draft';
 import { currentDraft } from '@/lib/features/scan/draftStore';
@@ -27,6 +28,7 @@ export function ConfirmButtons({ page: { id, isConfirmed }, from }: ConfirmButto
 
   async function confirm() {
     if (!isConfirmed) await confirmCrop(id);
+    if (!from) await preparePageLater(id);
     await close();
   }
 

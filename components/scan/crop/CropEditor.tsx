@@ -10,6 +10,7 @@ import type { Size } from '@/lib/imaging/geometry';
 
 import { CropStage } from './CropStage';
 import { CropResult } from './result/CropResult';
+import { useCropAhead } from './useCropAhead';
 import type { EditCrop } from './useCropHistory';
 import type { CropPhoto } from './useCropPhoto';
 import { useCropSteps } from './useCropSteps';
@@ -28,6 +29,7 @@ export function CropEditor({ page, photo, onEdit, onTurnShown }: CropEditorProps
   const photoShows = Boolean(photo && stage);
   const toCome = useCropSteps(page, photoShows);
   const live = useLiveCrop(page.crop, toCome.includes('bend'));
+  useCropAhead(page.id, photoShows && toCome.length === 0, live);
   useEffect(() => onTurnShown(live.rotation), [live.rotation, onTurnShown]);
 
   if (photo === null) {

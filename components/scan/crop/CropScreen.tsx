@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { advance } from '@/components/scan/advance';
 import { offerToDiscardPhoto } from '@/components/scan/leaving';
@@ -8,11 +9,11 @@ import { ActionBar, type NamedAction } from '@/components/ui/controls/ActionBar'
 import { Button } from '@/components/ui/controls/Button';
 import { AlwaysDark } from '@/components/ui/frames/Themed';
 import { ask } from '@/components/ui/overlays/ask';
-import { useDraft } from '@/hooks/useDraft';
 import { setRetake } from '@/lib/features/scan/capture';
 import { AUTOMATIC, isSameCropState } from '@/lib/features/scan/cropChoice';
 import type { Draft, DraftPage } from '@/lib/features/scan/draft';
 import { originalPath } from '@/lib/features/scan/draftFolder';
+import { useDraftStore } from '@/lib/features/scan/draftStore';
 import { restoreCrop } from '@/lib/features/scan/editing';
 import type { Origin } from '@/lib/features/scan/nextStep';
 import { isPiece } from '@/lib/features/scan/pageIds';
@@ -27,8 +28,9 @@ import { useCropHistory } from './useCropHistory';
 import { useCropPhoto } from './useCropPhoto';
 
 interface PageCropProps {
-  draft: Draft;
   page: DraftPage;
+  path: string;
+  subtitle: string;
   from?: Origin;
 }
 
@@ -50,9 +52,12 @@ const askAboutChanges = () =>
     ],
   });
 
-function PageCrop({ draft, page, from }: PageCropProps) {
+function PageCrop({ page, path, subtitle, from }: PageCropProps) {
   const [onArrival] = useState(page);
-  const photo = useCropPhoto(originalPath(draft, page.id));
+  const photo = useCropPhoto(path);
+  const newIds = useDraftStore(
+    useShallow(({ draft }) => draft?.pages.filter(({ isNew }) => isNew).map(({ id }) => id) ?? []),
+  );
   const { edit, undo, canUndo } = useCropHistory(page.id);
   const [shownRotation, setShownRotation] = useState(page.crop.rotation);
   // Rotate must not add to an automatic turn that the user has yet to see.
@@ -97,14 +102,14 @@ function PageCrop({ draft, page, from }: PageCropProps) {
   return (
     <ScanFrame
       title={say('crop.title')}
-      subtitle={placeInDraft(draft, page)}
+      subtitle={subtitle}
       icon="crop"
       onBack={from || page.isConfirmed ? backFromRecrop : backFromNewPhoto}
       action={
         <PageTurner
           noun="photo"
-          pages={draft.pages.filter(({ isNew }) => isNew)}
-          page={page}
+          pageIds={newIds}
+          pageId={page.id}
           onTurn={(pageId) => advance({ type: 'turnToPhoto', pageId, from })}
         />
       }
@@ -122,11 +127,14 @@ interface CropScreenProps {
 }
 
 export function CropScreen({ pageId, from }: CropScreenProps) {
-  const draft = useDraft();
-  const page = draft?.pages.find(({ id }) => id === pageId);
-  return (
-    <AlwaysDark>
-      {draft && page && <PageCrop key={pageId} draft={draft} page={page} from={from} />}
-    </AlwaysDark>
+  // Only this page's part of the draft, as the others change many times while they are worked out.
+  const shown = useDraftStore(
+    useShallow(({ draft }) => {
+      const page = draft?.pages.find(({ id }) => id === pageId);
+      return (
+        draft && page && { page, path: originalPath(draft, pageId), subtitle: placeInDraft(draft, page) }
+      );
+    }),
   );
+  return <AlwaysDark>{shown && <PageCrop key={pageId} {...shown} from={from} />}</AlwaysDark>;
 }

@@ -38,8 +38,8 @@ export function EnhanceScreen({ pageId, from }: EnhanceScreenProps) {
       action={
         <PageTurner
           noun="page"
-          pages={pages}
-          page={page}
+          pageIds={pages.map(({ id }) => id)}
+          pageId={pageId}
           onTurn={(other) => advance({ type: 'turnToPage', pageId: other, from })}
         />
       }

@@ -9,8 +9,7 @@ import { FILTERS, type Filter } from '@/lib/imaging/edits';
 import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 interface FilterStripProps {
-  /** In the order of `FILTERS`. */
-  thumbnails: string[];
+  thumbnails: Partial<Record<Filter, string>>;
   value: Filter;
   onChange(filter: Filter): unknown;
 }
@@ -26,7 +25,7 @@ export function FilterStrip({ thumbnails, value, onChange }: FilterStripProps) {
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {FILTERS.map((filter, index) => {
+      {FILTERS.map((filter) => {
         const chosen = filter === value;
         const label = say(`enhance.filter.${filter}`);
         return (
@@ -39,7 +38,7 @@ export function FilterStrip({ thumbnails, value, onChange }: FilterStripProps) {
             style={styles.option}
           >
             <Image
-              source={thumbnails[index]}
+              source={thumbnails[filter]}
               cachePolicy="none"
               accessibilityLabel=""
               contentPosition="top"

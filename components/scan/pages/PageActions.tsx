@@ -30,11 +30,16 @@ async function askToDelete(pageId: string, index: number): Promise<void> {
   await removePage(pageId);
 }
 
+/** A quick second tap must not be lost, so this waits for no disk, and touches the place to put off the redrawing. */
+function rotate(pageId: string): void {
+  usePlace.setState({ pageId });
+  void attempt(() => rotatePage(pageId));
+}
+
 const ACTIONS = [
   { name: 'recrop', icon: 'crop', act: (pageId: string) => advance({ type: 'recrop', pageId }) },
   { name: 'refilter', icon: 'auto-fix', act: (pageId: string) => advance({ type: 'refilter', pageId }) },
-  // It does not wait for the disk, or a quick second tap would be dropped.
-  { name: 'rotate', icon: 'rotate-right', act: (pageId: string) => void attempt(() => rotatePage(pageId)) },
+  { name: 'rotate', icon: 'rotate-right', act: rotate },
   { name: 'move', icon: 'swap-horizontal', act: askWhereTo },
   { name: 'delete', icon: 'delete-outline', act: askToDelete },
 ] as const;

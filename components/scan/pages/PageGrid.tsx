@@ -16,11 +16,7 @@ import { GUTTER } from '@/lib/theme/metrics';
 
 import { columnsIn, offsetToShow, TILE_GAP } from './gridLayout';
 import { PageTile } from './PageTile';
-
-function drop({ key, toIndex }: SortableGridDragEndParams<DraftPage>): void {
-  void attempt(() => movePage(key, toIndex));
-  usePlace.setState({ pageId: key });
-}
+import { useTilesAtRest } from './useTilesAtRest';
 
 interface PageGridProps {
   pages: DraftPage[];
@@ -32,6 +28,8 @@ export function PageGrid({ pages, chosenIndex }: PageGridProps) {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [view, setView] = useState<Size>();
   const [contentHeight, setContentHeight] = useState(0);
+  const [isDragging, setIsDragging] = useState(false);
+  useTilesAtRest(view, isDragging);
   const renderTile = useCallback<SortableGridRenderItem<DraftPage>>(
     ({ item, index }) => <PageTile page={item} number={index + 1} isChosen={index === chosenIndex} />,
     [chosenIndex],
@@ -42,6 +40,12 @@ export function PageGrid({ pages, chosenIndex }: PageGridProps) {
     const y = offsetToShow(view, chosenIndex, usePlace.getState().gridOffset);
     scroller.current?.scrollTo({ y, animated: false });
   }, [chosenIndex, contentHeight, scroller, view]);
+
+  function drop({ key, toIndex }: SortableGridDragEndParams<DraftPage>): void {
+    setIsDragging(false);
+    void attempt(() => movePage(key, toIndex));
+    usePlace.setState({ pageId: key });
+  }
 
   return (
     <Animated.ScrollView
@@ -62,6 +66,7 @@ export function PageGrid({ pages, chosenIndex }: PageGridProps) {
         scrollableRef={scroller}
         activeItemScale={1.05}
         inactiveItemOpacity={1}
+        onDragStart={() => setIsDragging(true)}
         onDragEnd={drop}
       />
     </Animated.ScrollView>

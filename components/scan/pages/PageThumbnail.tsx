@@ -11,6 +11,7 @@ import { usePageThumbnail } from './usePageThumbnail';
 interface PageThumbnailProps {
   page: DraftPage;
   aspectRatio: number;
+  mayDraw?: boolean;
 }
 
 /** For a picture that was drawn before Rotate, so that the tap shows at once. */
@@ -23,11 +24,14 @@ function turnedBy(degrees: number, aspectRatio: number): ViewStyle {
   };
 }
 
-export function PageThumbnail({ page, aspectRatio }: PageThumbnailProps) {
+export function PageThumbnail({ page, aspectRatio, mayDraw = true }: PageThumbnailProps) {
   const colors = usePalette();
-  const thumbnail = usePageThumbnail(page);
+  const { thumbnail, isCurrent } = usePageThumbnail(page, mayDraw);
   return (
-    <View style={[styles.frame, { aspectRatio, backgroundColor: colors.hairline }]}>
+    <View
+      aria-busy={!isCurrent && thumbnail !== null}
+      style={[styles.frame, { aspectRatio, backgroundColor: colors.hairline }]}
+    >
       {thumbnail ? (
         <View style={[styles.margin, turnedBy(page.crop.rotation - thumbnail.rotation, aspectRatio)]}>
           <Image
@@ -35,7 +39,7 @@ export function PageThumbnail({ page, aspectRatio }: PageThumbnailProps) {
             cachePolicy="none"
             accessibilityLabel=""
             contentFit="contain"
-            style={styles.picture}
+            style={[styles.picture, !isCurrent && styles.outdated]}
           />
         </View>
       ) : (
@@ -53,4 +57,5 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   margin: { position: 'absolute', padding: SPACE.s },
   picture: { flex: 1 },
+  outdated: { opacity: 0.55 },
 });

@@ -12,6 +12,7 @@ import { RADIUS, SPACE } from '@/lib/theme/metrics';
 
 import { TILE_RATIO } from './gridLayout';
 import { PageThumbnail } from './PageThumbnail';
+import { useIsAtRest } from './useTilesAtRest';
 
 interface PageTileProps {
   page: DraftPage;
@@ -21,6 +22,7 @@ interface PageTileProps {
 
 export const PageTile = memo(function PageTile({ page, number, isChosen }: PageTileProps) {
   const colors = usePalette();
+  const isAtRest = useIsAtRest(number - 1);
   const side = page.side !== null && say(`common.side.${page.side}`);
   return (
     <Tappable
@@ -31,7 +33,7 @@ export const PageTile = memo(function PageTile({ page, number, isChosen }: PageT
       onPress={() => usePlace.setState({ pageId: page.id })}
       style={styles.tile}
     >
-      <PageThumbnail page={page} aspectRatio={TILE_RATIO} />
+      <PageThumbnail page={page} aspectRatio={TILE_RATIO} mayDraw={isAtRest} />
       {isChosen && <View style={[styles.ring, { borderColor: colors.brand }]} />}
       <View style={[styles.badge, { backgroundColor: isChosen ? colors.brand : colors.hairline }]}>
         <Label preset="smallControl" color={isChosen ? 'onBrand' : 'text'}>

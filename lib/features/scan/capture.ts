@@ -21,6 +21,7 @@ import {
 } from './draft';
 import { capturePath, photoPath } from './draftFolder';
 import { changeDraft, currentDraft } from './draftStore';
+import { filesOfPage } from './keptFiles';
 import { storeOriginals, type Original } from './originals';
 import { captureNumber, isPiece } from './pageIds';
 
@@ -79,7 +80,8 @@ async function addPhoto(file: PickedFile, pageId: string, job?: Job): Promise<vo
   }
   await changeDraft((current) => withNewPages(current, originals));
   await discardFiles([capturePath(draft, pageId)]);
-  if (draft.retakeOf) await discardFiles([photoPath(draft, draft.retakeOf)]);
+  const retaken = pageToRetake(draft);
+  if (retaken) await discardFiles(filesOfPage(draft, retaken));
 }
 
 /** Adds a photo from the camera to the open draft. It is the first thing written. */

@@ -1,6 +1,7 @@
 import { Cancelled, TransientError } from '@/lib/errors';
 import { checkpoint, partOf, type Job } from '@/lib/job';
 
+import { preparePage } from './ahead';
 import { takeCropStep } from './cropSteps';
 import type { Draft, DraftPage } from './draft';
 import { currentDraft, draftPage } from './draftStore';
@@ -12,10 +13,12 @@ const awaitsDetector = ({ pending }: DraftPage) => pending.includes('corners');
 export const mayBeSure = ({ pages }: Draft) =>
   pages.filter((page) => !page.isConfirmed && (awaitsDetector(page) || page.detection?.sure));
 
-async function confirmIfSure(pageId: string): Promise<void> {
+async function confirmIfSure(pageId: string, job: Job): Promise<void> {
   while (awaitsDetector(draftPage(pageId))) await takeCropStep(pageId);
   const { isConfirmed, detection } = draftPage(pageId);
-  if (!isConfirmed && detection?.sure) await confirmCrop(pageId);
+  if (!detection?.sure) return;
+  if (!isConfirmed) await confirmCrop(pageId);
+  await preparePage(pageId, job);
 }
 
 /**
@@ -26,7 +29,7 @@ export async function confirmSureCrops(job: Job = {}): Promise<void> {
   const waiting = mayBeSure(currentDraft());
   for (const [index, { id }] of waiting.entries()) {
     await checkpoint(job, index, waiting.length);
-    await confirmIfSure(id).catch((error: unknown) => {
+    await confirmIfSure(id, job).catch((error: unknown) => {
       if (error instanceof Cancelled || error instanceof TransientError) throw error;
     });
   }
@@ -36,5 +39,6 @@ export async function confirmSureCrops(job: Job = {}): Promise<void> {
 export async function confirmAll(pageId: string, job: Job): Promise<void> {
   const share = 1 / (1 + mayBeSure(currentDraft()).filter(({ id }) => id !== pageId).length);
   await confirmCrop(pageId);
+  await preparePage(pageId, job);
   await confirmSureCrops(partOf(job, share, 1));
 }

@@ -7,10 +7,11 @@ import { bendBetween, followPaper } from '@/lib/imaging/bend/followPaper';
 import { detectPage } from '@/lib/imaging/detect/detector';
 import { FULL_FRAME } from '@/lib/imaging/geometry';
 import { uprightRotation } from '@/lib/imaging/upright/upright';
+import { nextTurn } from '@/lib/job';
 
 import type { CropStep, DraftPage } from './draft';
 import { originalPath } from './draftFolder';
-import { changePage, currentDraft, draftPage } from './draftStore';
+import { changePageInMemory, currentDraft, draftPage } from './draftStore';
 import { isPiece } from './pageIds';
 import { withPhoto } from './photoSlot';
 
@@ -54,13 +55,15 @@ export function takeCropStep(pageId: string): Promise<void> {
     const [step, ...pending] = page.pending;
     const answer = await withPhoto(originalPath(currentDraft(), pageId), (photo) => STEPS[step](photo, page));
     if (draftPage(pageId).crop !== page.crop) return;
-    // An answer that cannot be stored is still pending on disk, so nothing is lost.
-    await changePage(pageId, () => ({ ...answer, pending })).catch(() => {});
+    changePageInMemory(pageId, { ...answer, pending });
   });
 }
 
 /** The page once nothing of its crop is pending. */
 export async function completeCrop(pageId: string): Promise<DraftPage> {
-  while (draftPage(pageId).pending.length > 0) await takeCropStep(pageId);
+  while (draftPage(pageId).pending.length > 0) {
+    await takeCropStep(pageId);
+    await nextTurn();
+  }
   return draftPage(pageId);
 }

@@ -24,6 +24,10 @@ export type CropStep = (typeof CROP_STEPS)[number];
 const point = z.object({ x: z.number(), y: z.number() });
 const quad = z.tuple([point, point, point, point]).readonly();
 const slider = z.int().min(-100).max(100);
+/** A file that is current while `crop` is the page's `cropKey`. */
+const keptForCrop = z.object({ path: z.string(), crop: z.string() });
+/** A file that is current while `edits` is the page's `editsKey`. */
+const keptForEdits = z.object({ path: z.string(), edits: z.string() });
 
 const pageSchema = z.object({
   /** Starts with the capture's number, so that the photos alone give the order. */
@@ -47,8 +51,12 @@ const pageSchema = z.object({
   isConfirmed: z.boolean(),
   /** Until the page has been confirmed and has reached Pages, or a card's form. */
   isNew: z.boolean(),
-  /** The flattened page at screen size, current while `crop` is the `cropKey` of the page's own. */
-  preview: z.object({ path: z.string(), crop: z.string() }).optional(),
+  /** The flattened page at screen size, with no filter. */
+  preview: keptForCrop.optional(),
+  survey: keptForCrop.optional(),
+  /** The page as Save will want it. */
+  finished: keptForEdits.extend({ quality: z.enum(QUALITIES) }).optional(),
+  thumbnail: keptForEdits.extend({ rotation: z.literal(ROTATIONS) }).optional(),
   /** Of a page of the document being edited. The files are that document's, and the draft only reads them. */
   saved: z
     .object({
@@ -137,6 +145,5 @@ const checksum = (text: string) =>
 export const cropKey = ({ corners, rotation, focalLength, bend }: Crop) =>
   JSON.stringify({ corners, rotation, focalLength, bend: bend && checksum(bend.shifts) });
 
-/** The page's flattened preview on disk, if it shows the crop that the page has now. */
-export const currentPreviewPath = ({ preview, crop }: DraftPage) =>
-  preview?.crop === cropKey(crop) ? preview.path : null;
+export const editsKey = ({ crop, look }: Pick<DraftPage, 'crop' | 'look'>) =>
+  [cropKey(crop), look.filter, look.brightness, look.contrast].join();

@@ -19,7 +19,6 @@ export const originalPath = (draft: Draft, pageId: string) =>
 /** The bytes as the camera or picker gave them, kept until the original is safely written. */
 export const capturePath = (draft: DraftName, pageId: string) => `${draftFolder(draft)}/${pageId}.capture`;
 export const previewFolder = (draft: DraftName) => `${draftFolder(draft)}/previews`;
-export const previewPath = (draft: DraftName, id: string) => `${previewFolder(draft)}/${id}.jpg`;
 const manifestPath = (draft: DraftName, generation: number) =>
   `${draftFolder(draft)}/draft-${generation}.json`;
 

@@ -53,10 +53,22 @@ export function changeDraft(change: (draft: Draft) => Partial<Draft>): Promise<v
   });
 }
 
+const withPageChanged = (
+  { pages }: Draft,
+  pageId: string,
+  change: (page: DraftPage) => Partial<DraftPage>,
+) => ({
+  pages: pages.map((page) => (page.id === pageId ? { ...page, ...change(page) } : page)),
+});
+
 export function changePage(pageId: string, change: (page: DraftPage) => Partial<DraftPage>): Promise<void> {
-  return changeDraft(({ pages }) => ({
-    pages: pages.map((page) => (page.id === pageId ? { ...page, ...change(page) } : page)),
-  }));
+  return changeDraft((draft) => withPageChanged(draft, pageId, change));
+}
+
+/** For what can be worked out again. It reaches the disk with the next change that does. */
+export function changePageInMemory(pageId: string, changes: Partial<DraftPage>): void {
+  const draft = currentDraft();
+  useDraftStore.setState({ draft: { ...draft, ...withPageChanged(draft, pageId, () => changes) } });
 }
 
 /** Adds a file to a draft's folder, unless the draft has closed by its turn. */

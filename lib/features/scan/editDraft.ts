@@ -4,6 +4,7 @@ import type { Document, Page } from '@/lib/storage/records';
 
 import { emptyDraft, type Draft } from './draft';
 import type { DraftName } from './draftFolder';
+import { withoutKeptFiles } from './keptFiles';
 import { pageFromRow } from './savedPages';
 
 const EDIT_ID = /^(.+)_(\d+)$/;
@@ -46,5 +47,5 @@ export async function freshEdit(document: Document): Promise<Draft | null> {
 export const withoutDocument = (draft: Draft): Draft => ({
   ...draft,
   editOf: undefined,
-  pages: draft.pages.filter(({ saved }) => !saved).map((page) => ({ ...page, preview: undefined })),
+  pages: draft.pages.filter(({ saved }) => !saved).map(withoutKeptFiles),
 });

@@ -4,9 +4,8 @@ import { discardFiles } from '@/lib/storage/library';
 import { afterChoice, type CropChoice, type CropState } from './cropChoice';
 import { completeCrop } from './cropSteps';
 import { pagesOfSamePhoto, type DraftPage } from './draft';
-import { photoPath } from './draftFolder';
 import { changeDraft, changePage, draftPage, currentDraft } from './draftStore';
-import { flatPreview } from './previews';
+import { filesOfPage } from './keptFiles';
 
 export const editCrop = (pageId: string, changes: Partial<CropChoice>) =>
   changePage(pageId, (page) => afterChoice(page, changes));
@@ -24,8 +23,6 @@ export async function confirmCrop(pageId: string): Promise<void> {
   await changeDraft(({ pages }) => ({
     pages: pages.map((page) => (alike.includes(page) ? { ...page, isConfirmed: true } : page)),
   }));
-  // Flattening now, while the photo is in memory, saves decoding it again for Enhance and Pages.
-  (await flatPreview(pageId)).image.dispose();
 }
 
 /** The next photo then starts afresh: Enhance opens on it, and in front/back mode it is a front. */
@@ -66,7 +63,7 @@ async function removePages(removed: DraftPage[]): Promise<void> {
     removedIds: [...draft.removedIds, ...ids],
     awaitsBack: removed.includes(last) ? asksAgain : draft.awaitsBack,
   }));
-  await discardFiles(ids.map((id) => photoPath(draft, id)));
+  await discardFiles(removed.flatMap((page) => filesOfPage(draft, page)));
 }
 
 export const removePage = async (pageId: string) => removePages([draftPage(pageId)]);

@@ -5,13 +5,13 @@ import { say } from '@/lib/i18n';
 import { cutLongPicture, isLongPicture } from '@/lib/imaging/cut/longPicture';
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import { MAX_TEXTURE_EDGE } from '@/lib/imaging/drawing/graphics';
-import { encodeOriginal, importPhoto } from '@/lib/imaging/import/photo';
+import { encodeOriginal, importPhoto, importWithoutDecoding } from '@/lib/imaging/import/photo';
 import { readHeader } from '@/lib/imaging/import/photoFile';
 import { checkpoint, type Job } from '@/lib/job';
 import { writeIfItFits } from '@/lib/storage/freeSpace';
 import { discardFiles } from '@/lib/storage/library';
 
-import { MAX_PAGES, type Draft } from './draft';
+import { MAX_PAGES, nextToCrop, type Draft } from './draft';
 import { photoPath } from './draftFolder';
 import { pieceId } from './pageIds';
 import { forgetPhoto, holdPhoto } from './photoSlot';
@@ -28,15 +28,27 @@ export interface Original {
   focalLength: number | null;
 }
 
-async function storeWhole(draft: Draft, { id, name, bytes }: Capture): Promise<Original> {
-  const { jpeg, image, focalLength } = await importPhoto(graphics, bytes, name, decodeOnDevice);
-  holdPhoto(photoPath(draft, id), image);
-  await writeIfItFits(photoPath(draft, id), jpeg);
-  return { pageId: id, focalLength };
+async function importAndHold(path: string, { name, bytes }: Capture) {
+  forgetPhoto();
+  const photo = await importPhoto(graphics, bytes, name, decodeOnDevice);
+  holdPhoto(path, photo.image);
+  return photo;
+}
+
+async function storeWhole(draft: Draft, capture: Capture): Promise<Original> {
+  const path = photoPath(draft, capture.id);
+  // The pixels of a photo that queues behind another would be gone before Crop opened on it.
+  const queues = nextToCrop(draft) && !draft.retakeOf;
+  const { jpeg, focalLength } =
+    (queues && (await importWithoutDecoding(capture.bytes, capture.name))) ||
+    (await importAndHold(path, capture));
+  await writeIfItFits(path, jpeg);
+  return { pageId: capture.id, focalLength };
 }
 
 /** All of the pieces or none, so that a picture never loses its end unnoticed. */
 async function storePieces(draft: Draft, { id, name, bytes }: Capture, job: Job): Promise<Original[]> {
+  forgetPhoto();
   const pieces = await cutLongPicture(graphics, bytes, name, decodeOnDevice);
   const count = pieces.length;
   if (draft.pages.length + count > MAX_PAGES)
@@ -62,7 +74,6 @@ async function storePieces(draft: Draft, { id, name, bytes }: Capture, job: Job)
 export async function storeOriginals(draft: Draft, capture: Capture, job: Job = {}): Promise<Original[]> {
   const { name, bytes } = capture;
   const header = readHeader(bytes, name);
-  forgetPhoto();
   if (isLongPicture(header)) {
     if (draft.purpose !== 'card') return storePieces(draft, capture, job);
     // A side of a card is one picture, and this one would be shrunk until it could not be read.

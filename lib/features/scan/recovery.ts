@@ -5,7 +5,7 @@ import { discardFiles, library, query } from '@/lib/storage/library';
 import type { Document } from '@/lib/storage/records';
 
 import { describeMissing, withNewPages } from './capture';
-import { currentPreviewPath, emptyDraft, missingFromPick, type Draft } from './draft';
+import { emptyDraft, missingFromPick, type Draft } from './draft';
 import {
   capturePath,
   lastCapturedAt,
@@ -71,7 +71,7 @@ function firstPicture(name: DraftName, manifest: Draft | null, photoIds: string[
   const page = manifest?.pages.find(({ id }) => photoIds.includes(id));
   const pageId = page?.id ?? photoIds.at(0);
   return (
-    (page && currentPreviewPath(page)) ??
+    (page?.thumbnail ?? page?.preview)?.path ??
     page?.saved?.processedPath ??
     (pageId ? photoPath(name, pageId) : null)
   );

@@ -3,11 +3,8 @@ import type { Quality } from '@/lib/pdf/options';
 import { library } from '@/lib/storage/library';
 import type { Page } from '@/lib/storage/records';
 
-import { cropKey, type Draft, type DraftPage } from './draft';
+import { editsKey, type Draft, type DraftPage } from './draft';
 import { captureNumber } from './pageIds';
-
-const editsKey = ({ crop, look }: Pick<DraftPage, 'crop' | 'look'>) =>
-  [cropKey(crop), look.filter, look.brightness, look.contrast].join();
 
 /** A saved page as a draft holds it. Its crop counts as the user's, so nothing bends or turns it unasked. */
 export function pageFromRow(row: Page, quality: Quality | null): DraftPage {

@@ -3,6 +3,9 @@ import { joinBytes } from '@/lib/bytes';
 const MARKER = 0xff;
 const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
+const QUANTISATION_TABLES = 0xdb;
+/** Baseline, extended and progressive. */
+const COMMON_FRAMES = [0xc0, 0xc1, 0xc2];
 const COMMENT = 0xfe;
 const JFIF = 0xe0;
 const COLOR_PROFILE = 0xe2;
@@ -35,6 +38,11 @@ export function splitJpeg(jpeg: Uint8Array): Uint8Array[] | null {
   }
   return at < 0 ? null : segments;
 }
+
+/** Has all that a decoder needs, in a coding that every decoder reads. */
+export const isOrdinaryJpeg = (segments: Uint8Array[]) =>
+  segments.some((segment) => COMMON_FRAMES.includes(segment[1]) && segment[4] === 8) &&
+  [QUANTISATION_TABLES, START_OF_SCAN].every((code) => segments.some((segment) => segment[1] === code));
 
 export const isProfile = (segment: Uint8Array) =>
   segment[1] === COLOR_PROFILE && String.fromCharCode(...segment.subarray(4, 15)) === 'ICC_PROFILE';

@@ -6,7 +6,7 @@ import { MAX_TEXTURE_EDGE, type Graphics } from '@/lib/imaging/drawing/graphics'
 import { encodeJpeg } from '@/lib/imaging/drawing/jpeg';
 
 import { decodeWhenAllowed } from './decode';
-import { joinWithoutMetadata, splitJpeg } from './jpegSegments';
+import { isOrdinaryJpeg, joinWithoutMetadata, splitJpeg } from './jpegSegments';
 import { isCutShort, isPlatformFormat, readFocalLength, readHeader } from './photoFile';
 
 export { decodeImage } from './decode';
@@ -93,4 +93,12 @@ export async function importPhoto(
     photo.image.dispose();
     throw error;
   }
+}
+
+/** The same without its pixels, for an ordinary JPEG that is whole and needs no shrinking. Null for any other file. */
+export async function importWithoutDecoding(bytes: Uint8Array, name: string) {
+  const { type, width, height, orientation } = readHeader(bytes, name);
+  const segments = type === 'jpg' && Math.max(width, height) <= MAX_TEXTURE_EDGE && splitJpeg(bytes);
+  if (!segments || width * height === 0 || !isOrdinaryJpeg(segments)) return null;
+  return { jpeg: joinWithoutMetadata(segments, orientation), focalLength: await readFocalLength(bytes) };
 }
