@@ -119,3 +119,35 @@ export function frameBoard(pen: Pen, random: Random, { width, height }: Size): v
   );
   pen.box(tinted(random, random.between(0.4, 0.85), 0.03), -rim, -rim, width + 2 * rim, height + 2 * rim);
 }
+
+/** Pens, cables, fingers and larger things that lie right across the paper's edges. */
+export function crossEdges(pen: Pen, random: Random, paper: Size): void {
+  const scale = Math.sqrt(paper.width * paper.height);
+  for (let count = random.pick([1, 2, 3, 5]); count > 0; count--) {
+    const thing = random.pick([pencil, pencil, cable, cable, thumb, mug]);
+    place(
+      pen,
+      random,
+      thing,
+      around(random, paper, random.between(0.85, 1.15)),
+      scale * random.between(1, 1.7),
+    );
+  }
+}
+
+/** Things that lie where the paper would, and a table that ends there. */
+export function strew(pen: Pen, random: Random, paper: Size): void {
+  const scale = Math.sqrt(paper.width * paper.height);
+  const floor: Thing = () =>
+    pen.box(anyColor(random), -5 * scale, 0, 10 * scale, scale * random.pick([0.1, 3]));
+  for (let count = random.pick([0, 1, 2, 4, 7]); count > 0; count--) {
+    const thing = random.pick([pencil, cable, mug, slab, keyboard, floor, floor]);
+    place(
+      pen,
+      random,
+      thing,
+      around(random, paper, random.between(0.4, 1.3)),
+      scale * random.between(0.8, 2),
+    );
+  }
+}

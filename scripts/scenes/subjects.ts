@@ -6,17 +6,18 @@ import { SHEET_MILLIMETRES, type Paper } from './paper';
 import type { Pen } from './pen';
 import type { Random } from './random';
 
-const inset = ({ width, height }: Size, margin: number, x = 0): Area => ({
+export const inset = ({ width, height }: Size, margin: number, x = 0): Area => ({
   x: x + margin,
   y: margin,
   width: width - 2 * margin,
   height: height - 2 * margin,
 });
-const white = (random: Random) => tinted(random, random.between(0.72, 0.97), random.pick([0.01, 0.03, 0.06]));
-const ink = (random: Random) => tinted(random, random.between(0.05, 0.4), 0.06);
-const curl = (random: Random, most: number) => [0, 1, 2, 3].map(() => most * random.between(-1, 1));
+export const white = (random: Random) =>
+  tinted(random, random.between(0.72, 0.97), random.pick([0.01, 0.03, 0.06]));
+export const ink = (random: Random) => tinted(random, random.between(0.05, 0.4), 0.06);
+export const curl = (random: Random, most: number) => [0, 1, 2, 3].map(() => most * random.between(-1, 1));
 
-function fill(pen: Pen, random: Random, area: Area): void {
+export function fill(pen: Pen, random: Random, area: Area): void {
   const marks = random.pick([
     [prose],
     [handwriting],
