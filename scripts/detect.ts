@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { detectPage } from '@/lib/imaging/detect/detector';
+import { unlessWhole } from '@/lib/imaging/detect/search';
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import { MAX_TEXTURE_EDGE } from '@/lib/imaging/drawing/graphics';
 import { openPhoto, refuseOversizedFile } from '@/lib/imaging/import/photo';
@@ -17,7 +18,7 @@ runCommand(async () => {
   for (const file of files) {
     const { image } = await openPhoto(graphics, await readFile(file), file, MAX_TEXTURE_EDGE);
     const start = performance.now();
-    const found = disposing((disposeLater) => detectPage(graphics, disposeLater(image)));
+    const found = disposing((disposeLater) => unlessWhole(detectPage(graphics, disposeLater(image))));
     const ms = Number((performance.now() - start).toFixed(1));
     const corners = found?.corners.map(({ x, y }) => [x, y].map((value) => Number(value.toFixed(5)))) ?? null;
     lines.push(JSON.stringify({ file, corners, sure: found?.sure ?? false, ms }));

@@ -8,14 +8,19 @@ import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { FULL_FRAME, mapQuad, type Quad } from '@/lib/imaging/geometry';
 import { decodeImage } from '@/lib/imaging/import/photo';
 
-export interface Label {
+export interface Truth {
+  /** Null for a picture that is best left whole: no document, or a flat one. */
+  truth: Quad | null;
+  /** Whether it is a flat scan or a screenshot. */
+  isFlat: boolean;
+}
+
+export interface Label extends Truth {
   path: string;
   source: string;
   /** The scene. Photos of one group are never split between fitting and testing. */
   group: string;
   kind: string;
-  /** Null for a photo that is best left whole: no document, or a flat scan. */
-  truth: Quad | null;
 }
 
 const labelsRule = z.array(
@@ -36,6 +41,7 @@ export function readLabels(path: string): Label[] {
   return labelsRule.parse(JSON.parse(readFileSync(path, 'utf8'))).map(({ file, corners, ...label }) => ({
     ...label,
     path: join(dirname(path), file),
+    isFlat: label.kind === 'flat',
     truth:
       corners && label.kind !== 'flat'
         ? mapQuad(FULL_FRAME, (_, at) => ({ x: corners[at][0], y: corners[at][1] }))

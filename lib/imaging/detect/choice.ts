@@ -1,41 +1,46 @@
 import { outlineOf, type Candidates } from '@/lib/imaging/detect/candidates/candidates';
-import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
+import type { Quad } from '@/lib/imaging/geometry';
 
 import { overlap } from './overlap';
 
 export interface Choice {
-  /** Null when the photo is best left whole. */
+  /** Null when no page is found. For a flat scan it is the whole frame. */
   outline: Quad | null;
   /** The share of all belief that is in outlines which agree with this one. */
   confidence: number;
 }
 
-const CONTENDERS = 16;
-const NEGLIGIBLE = 0.003;
+const CONTENDERS = 32;
+const FINALISTS = 4;
+const NEGLIGIBLE = 0.002;
+/** The fit spreads belief over near misses, and this gathers it again. Chosen by cross-validation, as is the next. */
+const SHARPNESS = 1.5;
+const SCORE_OF_NO_PAGE = 1;
+const OWN_BELIEF = 0.5;
 
 /** 1 for outlines that are the same, falling to 0 where one would be no use for the other. */
 const agreement = (a: Quad, b: Quad) => Math.min(1, Math.max(0, (overlap(a, b) - 0.86) / 0.09));
 
 /** Near-identical candidates split the vote, so the winner is the one that most belief agrees with. */
 export function choose(candidates: Pick<Candidates, 'corners' | 'size'>, scores: Float32Array): Choice {
-  const top = scores.reduce((best, score) => Math.max(best, score), 0);
-  const odds = scores.map((score) => Math.exp(score - top));
-  const total = odds.reduce((sum, value) => sum + value, Math.exp(-top));
-  const likely = [{ outline: FULL_FRAME, belief: (Math.exp(-top) + (odds[0] ?? 0)) / total }];
-  for (let at = 1; at < odds.length; at++) {
-    if (odds[at] > NEGLIGIBLE * total)
-      likely.push({ outline: outlineOf(candidates, at), belief: odds[at] / total });
-  }
-  const contenders = likely.sort((a, b) => b.belief - a.belief).slice(0, CONTENDERS);
+  const top = scores.reduce((best, score) => Math.max(best, score), SCORE_OF_NO_PAGE);
+  const oddsOf = (score: number) => Math.exp(SHARPNESS * (score - top));
+  const odds = Array.from(scores, oddsOf);
+  const total = odds.reduce((sum, value) => sum + value, oddsOf(SCORE_OF_NO_PAGE));
+  const contenders = [...odds.keys()]
+    .filter((at) => odds[at] > NEGLIGIBLE * total)
+    .sort((a, b) => odds[b] - odds[a])
+    .slice(0, CONTENDERS)
+    .map((at) => ({ outline: outlineOf(candidates, at), belief: odds[at] / total }));
+  const beliefIn = (outline: Quad) =>
+    contenders.reduce((sum, other) => sum + other.belief * agreement(outline, other.outline), 0);
   const [best] = contenders
-    .slice(0, 4)
+    .slice(0, FINALISTS)
     .map(({ outline, belief }) => {
-      const confidence = contenders.reduce(
-        (sum, other) => sum + other.belief * agreement(outline, other.outline),
-        0,
-      );
-      return { outline, confidence, merit: confidence + belief / 2 };
+      const confidence = beliefIn(outline);
+      return { outline, confidence, merit: confidence + OWN_BELIEF * belief };
     })
     .sort((a, b) => b.merit - a.merit);
-  return { outline: best.outline === FULL_FRAME ? null : best.outline, confidence: best.confidence };
+  const noPage = oddsOf(SCORE_OF_NO_PAGE) / total;
+  return best && best.confidence > noPage ? best : { outline: null, confidence: noPage };
 }

@@ -1,9 +1,13 @@
-import { findCandidates, type Effort } from '@/lib/imaging/detect/candidates/candidates';
+import { findCandidates } from '@/lib/imaging/detect/candidates/candidates';
+import { cutsOffWriting } from '@/lib/imaging/detect/refine/cutWriting';
+import { refineOutline } from '@/lib/imaging/detect/refine/refine';
+import type { ReadStrips } from '@/lib/imaging/detect/refine/strips';
 import { FITTED_WEIGHTS } from '@/lib/imaging/detect/score/fittedWeights';
 import { scoreCandidates, type Weights } from '@/lib/imaging/detect/score/scorer';
-import { quadArea, type Quad } from '@/lib/imaging/geometry';
+import { FULL_FRAME, quadArea, type Quad, type Size } from '@/lib/imaging/geometry';
 
 import { choose, type Choice } from './choice';
+import { FULL_EFFORT, LIVE_EFFORT, type Effort } from './effort';
 import { toCrop } from './framing';
 import type { Maps } from './maps';
 
@@ -13,20 +17,38 @@ export interface Detection {
   sure: boolean;
 }
 
-export const LIVE_EFFORT: Effort = { lines: 14, quads: 350 };
-export const FULL_EFFORT: Effort = { lines: 28, quads: 1200 };
-
-/** In cross-validation, at least 97% of crops above this are usable. */
+/** The belief that a crop needs to be sure, and that a picture needs to be called flat. */
 const SURE = 0.88;
+const SURELY_FLAT = 0.6;
 /** A crop that keeps more of the photo than this is not worth making. */
 const WHOLE = 0.985;
 
-export function searchMaps(maps: Maps, effort: Effort, weights: Weights = FITTED_WEIGHTS): Choice {
-  const candidates = findCandidates(maps, effort);
+/** The detection, if it is one that crops the photo. */
+export const unlessWhole = (found: Detection | null) =>
+  found && quadArea(found.corners) <= WHOLE ? found : null;
+
+function searchMaps(maps: Maps, effort: Effort, weights: Weights): Choice {
+  const candidates = findCandidates(maps, effort, weights.rim);
   return choose(candidates, scoreCandidates(candidates, weights).scores);
 }
 
-export function conclude({ outline, confidence }: Choice, refine = (rough: Quad) => rough): Detection | null {
-  const corners = outline && toCrop(refine(outline));
-  return corners && quadArea(corners) < WHOLE ? { corners, sure: confidence > SURE } : null;
+/** All of the live pass but its shaders. */
+export function findOutline(maps: Maps, weights = FITTED_WEIGHTS): Detection | null {
+  const { outline, confidence } = searchMaps(maps, LIVE_EFFORT, weights);
+  const corners = outline && toCrop(outline);
+  return unlessWhole(corners && { corners, sure: confidence > SURE });
+}
+
+/** All of the full pass but its shaders. */
+export function findPage(
+  maps: Maps,
+  photo: Size,
+  read: ReadStrips,
+  weights = FITTED_WEIGHTS,
+): Detection | null {
+  const { outline, confidence } = searchMaps(maps, FULL_EFFORT, weights);
+  const corners = outline && toCrop(refineOutline(outline, photo, read));
+  if (!corners) return null;
+  if (quadArea(corners) > WHOLE) return confidence > SURELY_FLAT ? { corners: FULL_FRAME, sure: true } : null;
+  return { corners, sure: confidence > SURE && !cutsOffWriting(corners, photo, read) };
 }

@@ -7,13 +7,15 @@ export interface Line {
   nx: number;
   ny: number;
   offset: number;
+  /** How far a bent line lies off that, towards (nx, ny), at a place along it. */
+  bowAt?(along: number): number;
 }
 
 const BIN = 2;
 /** An edge votes for lines within this many angle steps of its own direction. */
 const VOTE_SPREAD = 2;
 const MEMBER_SPREAD = 7;
-const FEWEST_VOTES = 6;
+const FEWEST_VOTES = 0.6;
 /** Each line found makes its neighbours in angle less urgent, so wood grain cannot take every place. */
 const CROWDING = 0.85;
 
@@ -27,11 +29,17 @@ export function frameLines({ width, height }: Size): Line[] {
 }
 
 /** Writes to `found` the edges within `reach` of the line that run roughly its way, and returns how many. */
-export function edgesNear(edges: Edges, { nx, ny, offset }: Line, reach: number, found: Int32Array): number {
+export function edgesNear(
+  edges: Edges,
+  { nx, ny, offset }: Line,
+  reach: number,
+  found: Int32Array,
+  spread = MEMBER_SPREAD,
+): number {
   const { x, y, firstOf } = edges;
   const middle = Math.round((Math.atan2(ny, nx) * ANGLES) / Math.PI) + 2 * ANGLES;
   let count = 0;
-  for (let step = middle - MEMBER_SPREAD; step <= middle + MEMBER_SPREAD; step++) {
+  for (let step = middle - spread; step <= middle + spread; step++) {
     for (let edge = firstOf[step % ANGLES], end = firstOf[(step % ANGLES) + 1]; edge < end; edge++) {
       const away = x[edge] * nx + y[edge] * ny - offset;
       if (away < reach && away > -reach) found[count++] = edge;
@@ -65,12 +73,12 @@ function refit(line: Line, { x, y }: Edges, weight: Float32Array, members: Int32
 }
 
 /** The strongest straight lines, best first: take the top vote, refit it, withdraw its edges, repeat. */
-export function findLines(edges: Edges, size: Size, most: number): Line[] {
+export function findLines(edges: Edges, say: Float32Array, size: Size, most: number): Line[] {
   const { x, y, angle: angleOf } = edges;
   const middle = Math.ceil(Math.hypot(size.width, size.height) / 2 / BIN) + 1;
   const bins = 2 * middle + 1;
   const votes = new Float32Array(ANGLES * bins);
-  const unspent = edges.weight.slice();
+  const unspent = say.slice();
   function vote(edge: number, amount: number): void {
     const atX = x[edge] / BIN;
     const atY = y[edge] / BIN;

@@ -1,7 +1,7 @@
-import type { Size } from '@/lib/imaging/geometry';
+import type { Point, Size } from '@/lib/imaging/geometry';
 
 import type { Line } from './lines';
-import { CHANNELS, ON_LINE, OVERHANG, STRIDE, type Profile } from './profiles';
+import { bowAt, CHANNELS, ON_LINE, OVERHANG, STRIDE, type Profile } from './profiles';
 
 /** The frame's own sides come first among the lines. */
 export const FRAME_LINES = 4;
@@ -29,23 +29,41 @@ const SHORTEST_SIDE = 14 / STRIDE;
 const SMALLEST_SHARE = 0.025;
 /** A stretch with edges along less of it than this is not a side. */
 const LEAST_EDGE = 0.3;
+const LEAST_RIM = 0.008;
+/** In pixels: a side that leaves the middle of the writing further out than this faces the wrong way. */
+const STRAY_FOCUS = 20;
 
 function crossLines(lines: Line[], profiles: Profile[], { width, height }: Size) {
   const count = lines.length;
   const [x, y, station] = [0, 1, 2].map(() => new Float32Array(count * count));
   /** 1 where turning right from the first line runs forwards on the second, -1 backwards, 0 for no corner. */
   const bend = new Int8Array(count * count);
-  for (let a = 0, pair = 0; a < count; a++) {
+  for (let a = 0; a < count; a++) {
     const { nx, ny, offset } = lines[a];
-    for (let b = 0; b < count; b++, pair++) {
+    for (let b = 0, pair = a * count; b < a; b++, pair++) {
       const other = lines[b];
       const sine = nx * other.ny - ny * other.nx;
       if (sine < SHARPEST && sine > -SHARPEST) continue;
-      x[pair] = (offset * other.ny - other.offset * ny) / sine;
-      y[pair] = (nx * other.offset - other.nx * offset) / sine;
-      if (Math.abs(x[pair]) > width / 2 + OVERHANG - 1 || Math.abs(y[pair]) > height / 2 + OVERHANG - 1)
+      let [atX, atY, here, there] = [0, 0, offset, other.offset];
+      // Bent lines cross near where their chords do, and each round comes nearer.
+      for (let round = lines[a].bowAt || other.bowAt ? 4 : 1; round > 0; round--) {
+        atX = (here * other.ny - there * ny) / sine;
+        atY = (nx * there - other.nx * here) / sine;
+        if (round === 1) break;
+        here = offset + bowAt(profiles[a], atY * nx - atX * ny);
+        there = other.offset + bowAt(profiles[b], atY * other.nx - atX * other.ny);
+      }
+      if (Math.abs(atX) > width / 2 + OVERHANG - 1 || Math.abs(atY) > height / 2 + OVERHANG - 1) continue;
+      const along = (atY * nx - atX * ny - profiles[a].start) / STRIDE;
+      const alongOther = (atY * other.nx - atX * other.ny - profiles[b].start) / STRIDE;
+      if (along < 0 || along >= profiles[a].stations || alongOther < 0 || alongOther >= profiles[b].stations)
         continue;
-      station[pair] = (y[pair] * nx - x[pair] * ny - profiles[a].start) / STRIDE;
+      const mirrored = b * count + a;
+      x[pair] = x[mirrored] = atX;
+      y[pair] = y[mirrored] = atY;
+      station[pair] = along;
+      station[mirrored] = alongOther;
+      bend[mirrored] = sine > 0 ? -1 : 1;
       bend[pair] = sine > 0 ? 1 : -1;
     }
   }
@@ -53,7 +71,7 @@ function crossLines(lines: Line[], profiles: Profile[], { width, height }: Size)
 }
 
 /** Every convex quadrilateral of the lines. Lines join in their order, until there are `most`. */
-export function listQuads(lines: Line[], profiles: Profile[], size: Size, most: number): Quads {
+export function listQuads(lines: Line[], profiles: Profile[], size: Size, focus: Point, most: number): Quads {
   const total = lines.length;
   const { x, y, station, bend } = crossLines(lines, profiles, size);
   const sideIndex = new Int32Array(4 * most);
@@ -62,6 +80,7 @@ export function listQuads(lines: Line[], profiles: Profile[], size: Size, most: 
   const sides = { count: 0, line: new Int32Array(4 * most), sense: new Int8Array(4 * most), low, high };
   const known = new Int16Array(total * total * total);
   const smallest = 2 * SMALLEST_SHARE * size.width * size.height;
+  const depthOfFocus = lines.map(({ nx, ny, offset }) => offset - focus.x * nx - focus.y * ny);
   let count = 0;
 
   /** Whether the line, between its crossings with two others, is a side when run in this sense. */
@@ -70,11 +89,14 @@ export function listQuads(lines: Line[], profiles: Profile[], size: Size, most: 
     const to = station[line * total + after];
     if (sense * (to - from) < SHORTEST_SIDE) return false;
     if (line < FRAME_LINES) return sense > 0;
+    if (sense * depthOfFocus[line] < -STRAY_FOCUS) return false;
     const { sums } = profiles[line];
     const first = ((from + 0.5) | 0) * CHANNELS;
     const last = ((to + 0.5) | 0) * CHANNELS;
     const edge = sense * (sums[last + ON_LINE.looseEdge] - sums[first + ON_LINE.looseEdge]);
-    return edge > LEAST_EDGE * sense * (sums[last] - sums[first]) + 1;
+    const rim = sense * (sums[last + ON_LINE.looseRim] - sums[first + ON_LINE.looseRim]);
+    const length = sense * (sums[last] - sums[first]);
+    return edge > LEAST_EDGE * length + 0.75 && rim > LEAST_RIM * length;
   }
 
   function addSide(slot: number, before: number, line: number, after: number, sense: number): void {

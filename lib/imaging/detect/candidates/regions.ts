@@ -1,5 +1,7 @@
 import type { Maps } from '@/lib/imaging/detect/maps';
 
+import { CELL, type Overview } from './overview';
+
 /** What is summed over the inside of a candidate. */
 export const REGION = {
   area: 0,
@@ -11,9 +13,9 @@ export const REGION = {
   print: 6,
   chalk: 7,
   clutter: 8,
+  writing: 9,
 };
-export const REGION_CHANNELS = 9;
-export const CELL = 3;
+export const REGION_CHANNELS = 10;
 
 /**
  * Running sums along each row of a coarse grid. Adding them up along an outline gives the sum over its
@@ -28,13 +30,17 @@ export interface Regions {
   totals: Float64Array;
 }
 
-export function sumRegions({ width, height, gradient, ink, color }: Maps): Regions {
-  const [columns, rows] = [Math.floor(width / CELL), Math.floor(height / CELL)];
+export function sumRegions(
+  { width, gradient, ink, color }: Maps,
+  { columns, rows, writing }: Overview,
+): Regions {
   const sums = new Float32Array(rows * (columns + 1) * REGION_CHANNELS);
   const totals = new Float64Array(REGION_CHANNELS);
   const diagonal = 4 * (width + 1);
   for (let row = 0, to = 0; row < rows; row++) {
-    let [luma, blue, red, lumaSquared, tintSquared, print, chalk, clutter] = [0, 0, 0, 0, 0, 0, 0, 0];
+    let [luma, blue, red, lumaSquared, tintSquared, print, chalk, clutter, written] = [
+      0, 0, 0, 0, 0, 0, 0, 0, 0,
+    ];
     for (
       let column = 0, at = 4 * ((row * CELL + 1) * width + 1);
       column < columns;
@@ -54,6 +60,7 @@ export function sumRegions({ width, height, gradient, ink, color }: Maps): Regio
       sums[to + 6] = print += (ink[at - diagonal] + ink[at] + ink[at + diagonal]) / 255;
       sums[to + 7] = chalk += (ink[at + 1 - diagonal] + ink[at + 1] + ink[at + 1 + diagonal]) / 255;
       sums[to + 8] = clutter += CELL * busy;
+      sums[to + 9] = written += CELL * writing[row * columns + column];
     }
     for (let channel = 0; channel < REGION_CHANNELS; channel++) totals[channel] += CELL * sums[to + channel];
     to += REGION_CHANNELS;

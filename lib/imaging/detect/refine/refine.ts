@@ -11,11 +11,11 @@ import {
 } from '@/lib/imaging/geometry';
 
 import { fitSide, type SideFit } from './sideFit';
-import type { Stretch, Strip } from './strips';
+import type { ReadStrips, Stretch, Strip } from './strips';
 
 // On the labelled photos, other values tried for these and the side fit moved the mean overlap by under 0.002.
 /** As a fraction of the photo's long edge. */
-const REACH = 0.05;
+const REACH = 0.035;
 const DOUBT = 0.2;
 const LEAST_SUPPORT = 0.08;
 
@@ -35,7 +35,7 @@ function runsAlongFrame({ from, to, photo }: Strip): boolean {
 }
 
 /** Fits each side afresh at the photo's own detail, and takes the corners from where the sides meet. */
-export function refineOutline(outline: Quad, photo: Size, read: (stretches: Stretch[]) => Strip[]): Quad {
+export function refineOutline(outline: Quad, photo: Size, read: ReadStrips): Quad {
   const strips = read(outline.map((_, side) => stretchOf(outline, side, photo, REACH)));
   const sides = strips.map((strip): Pick<SideFit, 'start' | 'end'> => {
     const fit = runsAlongFrame(strip) ? null : fitSide(strip, DOUBT);

@@ -20,21 +20,26 @@ export interface Stretch {
 /** The photo along a stretch, straightened: a row for each station, running from outside the page to inside. */
 export interface Strip extends Stretch {
   photo: Size;
-  /** Brightness and two colour differences, four bytes to a sample. */
+  /** Four bytes to a sample: by default, brightness and two colour differences. */
   samples: Uint8Array;
 }
 
-// Averaging along the side quietens texture and leaves the edge as sharp as it was.
-const STRIP = `
+/** `shader` makes each sample, and begins with `STRIP_INPUTS`. */
+export type ReadStrips = (stretches: Stretch[], shader?: string) => Strip[];
+
+export const STRIP_INPUTS = `
 uniform shader source;
 uniform float2 origin;
 uniform float2 along;
 uniform float2 inward;
+float3 photo(float2 spot) { return source.eval(origin + spot.x * inward + spot.y * along).rgb; }`;
+
+// Averaging along the side quietens texture and leaves the edge as sharp as it was.
+const COLORS = `${STRIP_INPUTS}
 half4 main(float2 at) {
   float3 rgb = float3(0.0);
   for (float tap = 0.5; tap < 6.0; tap += 1.0) {
-    float2 spot = at + float2(fract(tap / 3.0), tap / 6.0) - 0.5;
-    rgb += source.eval(origin + spot.x * inward + spot.y * along).rgb / 6.0;
+    rgb += photo(at + float2(fract(tap / 3.0), tap / 6.0) - 0.5) / 6.0;
   }
   float luma = dot(rgb, float3(${LUMA.join()}));
   return half4(luma, saturate(rgb.br - luma + 0.5), 1.0);
@@ -50,11 +55,16 @@ export function placeOf({ from, to, reach }: Stretch, station: number, depth: nu
   };
 }
 
-export function readStrips(graphics: Graphics, photo: SkImage, stretches: Stretch[]): Strip[] {
+export function readStrips(
+  graphics: Graphics,
+  photo: SkImage,
+  stretches: Stretch[],
+  shader = COLORS,
+): Strip[] {
   const panels = stretches.map((stretch) => {
     const [origin, along, inward] = [placeOf(stretch, 0, 0), placeOf(stretch, 1, 0), placeOf(stretch, 0, 1)];
     const steps = [along, inward].flatMap(({ x, y }) => [x - origin.x, y - origin.y]);
-    return { shader: STRIP, uniforms: [origin.x, origin.y, ...steps] };
+    return { shader, uniforms: [origin.x, origin.y, ...steps] };
   });
   const size = { width: DEPTHS, height: STATIONS };
   const rows = inDrawScope(graphics, (scope) => readPanels(scope, photo, size, panels));

@@ -1,7 +1,38 @@
 // What the scorer reads, in the order that it is written. After changing a list, fit the weights again.
 
+/** The surface on either hand of an edge pixel. */
+const HAND = ['Drift', 'OffPaper', 'OffTint', 'Strength', 'Clutter', 'Writing', 'FarWriting'] as const;
+
+/** Written by `describeEdges`. */
+const RIM_FEATURE_NAMES = [
+  ...HAND.map((name) => `inner${name}` as const),
+  ...HAND.map((name) => `outer${name}` as const),
+  'strength',
+  'ridge',
+  'straightness',
+  'step',
+  'stepSize',
+  'tintStep',
+  'awayFromFocus',
+  'alongFromFocus',
+  'paperLuma',
+] as const;
+
 /** The band beside a side, on either hand. */
-const BAND = ['Luma', 'Blue', 'Red', 'Print', 'Chalk', 'FarPrint', 'Clutter', 'Drift'] as const;
+const BAND = [
+  'Luma',
+  'Blue',
+  'Red',
+  'Print',
+  'Chalk',
+  'FarPrint',
+  'Clutter',
+  'Drift',
+  'Writing',
+  'FarWriting',
+  'UnlikeAcross',
+  'Blur',
+] as const;
 
 /** Written by `describeSide`. */
 const SIDE_FEATURE_NAMES = [
@@ -29,6 +60,13 @@ const SIDE_FEATURE_NAMES = [
   'edgeElsewhereOnLine',
   'stepRunOn',
   'bothStepRunOns',
+  'rim',
+  'looseRim',
+  'rimLength',
+  'weakerHalfOfRim',
+  'rimElsewhereOnLine',
+  'bow',
+  'isSquare',
 ] as const;
 
 /** Written by `describeShape`. */
@@ -59,9 +97,14 @@ const CONTENT_FEATURE_NAMES = [
   'clutterOutside',
   'shareOfPrint',
   'shareOfChalk',
+  'writingInside',
+  'writingLeftOut',
+  'shareOfWriting',
   'wholeFrame',
   'weakestEdge',
   'weakestLooseEdge',
+  'weakestRim',
+  'shareOfRim',
   'leastStep',
   'mostStep',
   'mostRunOn',
@@ -71,11 +114,27 @@ const CONTENT_FEATURE_NAMES = [
   'allOutsideBands',
 ] as const;
 
+/** Written by `describePhoto`. */
+const PHOTO_FEATURE_NAMES = [
+  'paperLuma',
+  'paperTint',
+  'lumaSpread',
+  'writing',
+  'clutter',
+  'stillShare',
+  'squareShare',
+  'aspect',
+  'rimLength',
+] as const;
+
 export const FEATURE_NAMES = {
+  photo: PHOTO_FEATURE_NAMES,
+  rim: RIM_FEATURE_NAMES,
   side: SIDE_FEATURE_NAMES,
   quad: [...SHAPE_FEATURE_NAMES, ...CONTENT_FEATURE_NAMES],
 };
 
+export const RIM_FEATURES = FEATURE_NAMES.rim.length;
 export const SIDE_FEATURES = FEATURE_NAMES.side.length;
 export const SHAPE_FEATURES = SHAPE_FEATURE_NAMES.length;
 export const QUAD_FEATURES = FEATURE_NAMES.quad.length;

@@ -9,13 +9,14 @@ export interface NamedWeights extends Weights {
 
 /** Weights fitted to other features would still give scores, and wrong crops with them. */
 export function checkFeatures(weights: NamedWeights): Weights {
-  for (const layer of ['side', 'quad'] as const) {
+  const layers = { ...weights, rim: weights.rim.hidden };
+  for (const layer of ['rim', 'side', 'photo', 'quad'] as const) {
     const [fitted, described] = [weights.features[layer], FEATURE_NAMES[layer]];
     const at = [...described, undefined].findIndex((name, place) => name !== fitted[place]);
     const problem =
       at >= 0
         ? `${layer} feature ${at} is ${described[at] ?? 'gone'}, and was fitted as ${fitted[at] ?? 'nothing'}`
-        : weights[layer].some((unit) => unit.length !== fitted.length + 1) &&
+        : layers[layer].some((unit) => unit.length !== fitted.length + 1) &&
           `the ${layer} layer has another width`;
     if (problem)
       throw new Error(`The detector's weights do not match its features: ${problem}. Run npm run fit.`);

@@ -13,12 +13,37 @@ const apart = (squared: number) => squared / (squared + 0.01);
  * Makes the function that describes what a candidate holds: its inside against its outside,
  * and whether its four sides agree.
  */
-export function contentDescriber(sideFeatures: Float32Array, enclosed: Float32Array, totals: Float64Array) {
+export function contentDescriber(
+  sideFeatures: Float32Array,
+  enclosed: Float32Array,
+  totals: Float64Array,
+  allRim: number,
+) {
   const inner = new Float64Array(REGION_CHANNELS);
   const outer = new Float64Array(REGION_CHANNELS);
   const prior = totals.map((total) => (total * PRIOR_AREA) / totals[REGION.area]);
-  const { luma: LUMA, blue: BLUE, red: RED, lumaSquared, tintSquared, print, chalk, clutter } = REGION;
-  const { onFrame, edge, looseEdge, step, runOn, insideLuma: inside, outsideLuma: outside } = SIDE;
+  const {
+    luma: LUMA,
+    blue: BLUE,
+    red: RED,
+    lumaSquared,
+    tintSquared,
+    print,
+    chalk,
+    clutter,
+    writing,
+  } = REGION;
+  const {
+    onFrame,
+    edge,
+    looseEdge,
+    step,
+    runOn,
+    rim,
+    rimLength,
+    insideLuma: inside,
+    outsideLuma: outside,
+  } = SIDE;
   const { blue: bandBlue, red: bandRed } = BAND;
 
   return (sideIndex: Int32Array, first: number, out: Float32Array, at: number): void => {
@@ -61,10 +86,17 @@ export function contentDescriber(sideFeatures: Float32Array, enclosed: Float32Ar
     out[at++] = outer[clutter];
     out[at++] = (inner[print] * innerArea) / (totals[print] + 20);
     out[at++] = (inner[chalk] * innerArea) / (totals[chalk] + 20);
+    const written = inner[writing] > 0 ? inner[writing] : 0;
+    const leftOut = totals[writing] - written * innerArea;
+    out[at++] = written / (written + 0.1);
+    out[at++] = leftOut > 0 ? leftOut / (leftOut + 150) : 0;
+    out[at++] = (written * innerArea) / (totals[writing] + 20);
 
     let frames = 0;
     let weakest = 1;
     let loosest = 1;
+    let weakestRim = 1;
+    let ownRim = 0;
     let leastStep = 1;
     let mostStep = -1;
     let mostRunOn = 0;
@@ -92,6 +124,8 @@ export function contentDescriber(sideFeatures: Float32Array, enclosed: Float32Ar
       if (difference < likestOutside) likestOutside = difference;
       if (sideFeatures[side + edge] < weakest) weakest = sideFeatures[side + edge];
       if (sideFeatures[side + looseEdge] < loosest) loosest = sideFeatures[side + looseEdge];
+      if (sideFeatures[side + rim] < weakestRim) weakestRim = sideFeatures[side + rim];
+      ownRim += sideFeatures[side + rimLength];
       if (sideFeatures[side + step] < leastStep) leastStep = sideFeatures[side + step];
       if (sideFeatures[side + step] > mostStep) mostStep = sideFeatures[side + step];
       if (sideFeatures[side + runOn] > mostRunOn) mostRunOn = sideFeatures[side + runOn];
@@ -99,6 +133,8 @@ export function contentDescriber(sideFeatures: Float32Array, enclosed: Float32Ar
     out[at++] = frames === 4 ? 1 : 0;
     out[at++] = weakest;
     out[at++] = loosest;
+    out[at++] = weakestRim;
+    out[at++] = ownRim / (allRim + 0.1);
     out[at++] = frames === 4 ? 0 : leastStep;
     out[at++] = frames === 4 ? 0 : mostStep;
     out[at++] = mostRunOn;

@@ -1,5 +1,6 @@
 import {
   BAND,
+  BAND_CHANNELS,
   CHANNELS,
   ENCLOSED,
   LEFT_BAND,
@@ -10,13 +11,20 @@ import {
   type Profile,
 } from '@/lib/imaging/detect/candidates/profiles';
 import { REGION_CHANNELS } from '@/lib/imaging/detect/candidates/regions';
-import { MAP_EDGE } from '@/lib/imaging/detect/maps';
 
 import { SIDE } from './features';
 
 /** In stations: the stretch next to a corner, and the gap left at the corner itself. */
-const CORNER_STRETCH = 4;
+const CORNER_STRETCH = 3;
 const CORNER_GAP = 0.5;
+
+/** How a line lies in its map. */
+export interface Setting {
+  onFrame: boolean;
+  /** Whether it runs exactly along the rows or the columns. */
+  isSquare: boolean;
+  longEdge: number;
+}
 
 function stretch(profile: Profile, from: number, length: number, channel: number): number {
   return (sumUpTo(profile, from + length, channel) - sumUpTo(profile, from, channel)) / length;
@@ -31,16 +39,16 @@ export function describeSide(
   low: number,
   high: number,
   sense: number,
-  onFrame: boolean,
+  { onFrame, isSquare, longEdge }: Setting,
   out: Float32Array,
   at: number,
 ): void {
-  const { sums, stations } = profile;
+  const { sums, stations, bows } = profile;
   const from = ((low + 0.5) | 0) * CHANNELS;
   const to = ((high + 0.5) | 0) * CHANNELS;
   const visible = sums[to] - sums[from];
   const each = 1 / (visible || 1);
-  const length = (visible * STRIDE) / MAP_EDGE;
+  const length = (visible * STRIDE) / longEdge;
   const edge = (sums[to + ON_LINE.edge] - sums[from + ON_LINE.edge]) * each;
   const step = sense * (sums[to + ON_LINE.step] - sums[from + ON_LINE.step]) * each;
   const runBefore = stretch(profile, low - CORNER_GAP - CORNER_STRETCH, CORNER_STRETCH, ON_LINE.edge);
@@ -58,7 +66,7 @@ export function describeSide(
     hand < 2;
     hand++, band = RIGHT_BAND + LEFT_BAND - band
   ) {
-    for (let channel = band; channel <= band + BAND.drift; channel++)
+    for (let channel = band; channel < band + BAND_CHANNELS; channel++)
       out[at++] = (sums[to + channel] - sums[from + channel]) * each;
   }
   const outside = inside + SIDE.outsideLuma - SIDE.insideLuma;
@@ -81,7 +89,7 @@ export function describeSide(
   out[at++] = first < last ? first : last;
   out[at++] = first + last;
   out[at++] = runBefore + runAfter;
-  out[at++] = ((sums[stations * CHANNELS + ON_LINE.edge] - edge * visible) * STRIDE) / MAP_EDGE;
+  out[at++] = ((sums[stations * CHANNELS + ON_LINE.edge] - edge * visible) * STRIDE) / longEdge;
 
   // A step that carries on past a corner means that the page does too.
   const polarity = step * sense < 0 ? -1 : 1;
@@ -89,7 +97,19 @@ export function describeSide(
     polarity * stretch(profile, low - CORNER_GAP - CORNER_STRETCH, CORNER_STRETCH, ON_LINE.step);
   const stepAfter = polarity * stretch(profile, high + CORNER_GAP, CORNER_STRETCH, ON_LINE.step);
   out[at++] = stepBefore > stepAfter ? stepBefore : stepAfter;
-  out[at] = stepBefore + stepAfter;
+  out[at++] = stepBefore + stepAfter;
+
+  const rim = (sums[to + ON_LINE.rim] - sums[from + ON_LINE.rim]) * each;
+  const middle = ((low + high + 1) / 2) | 0;
+  const firstHalf = (sums[middle * CHANNELS + ON_LINE.rim] - sums[from + ON_LINE.rim]) * each;
+  const bow = bows[middle] - (bows[from / CHANNELS] + bows[to / CHANNELS]) / 2;
+  out[at++] = rim;
+  out[at++] = (sums[to + ON_LINE.looseRim] - sums[from + ON_LINE.looseRim]) * each;
+  out[at++] = rim * length;
+  out[at++] = 2 * firstHalf < rim ? firstHalf : rim - firstHalf;
+  out[at++] = ((sums[stations * CHANNELS + ON_LINE.rim] - rim * visible) * STRIDE) / longEdge;
+  out[at++] = (bow * bow) / (bow * bow + 16);
+  out[at] = isSquare ? 1 : 0;
 }
 
 /** The side's share of the sums over the inside of any candidate that it belongs to. */

@@ -1,24 +1,30 @@
 import { findCandidates, outlineOf } from '@/lib/imaging/detect/candidates/candidates';
-import type { Maps } from '@/lib/imaging/detect/maps';
+import type { Classifier } from '@/lib/imaging/detect/score/layers';
 import { overlap } from '@/lib/imaging/detect/overlap';
 import { QUAD_FEATURES, SIDE_FEATURES } from '@/lib/imaging/detect/score/features';
 import type { Described } from '@/lib/imaging/detect/score/scorer';
-import { FULL_EFFORT } from '@/lib/imaging/detect/search';
-import { FULL_FRAME, type Quad } from '@/lib/imaging/geometry';
+import { FULL_EFFORT, LIVE_EFFORT } from '@/lib/imaging/detect/effort';
+import { FULL_FRAME } from '@/lib/imaging/geometry';
 
-/** One picture's candidates, and how well each overlaps the truth. The first is the whole frame. */
+import type { View } from '@/scripts/fit/pictures/views';
+
+/** One picture's candidates. The first is the whole frame. */
 export interface Example extends Described {
-  overlaps: Float32Array;
-  hasDocument: boolean;
+  /** What each candidate is worth, as its overlap with the truth, and last what "no page found" is. */
+  worths: Float32Array;
 }
 
-export function makeExample(maps: Maps, truth: Quad | null): Example {
-  const candidates = findCandidates(maps, FULL_EFFORT);
-  const { count, sideIndex, sideFeatures, quadFeatures } = candidates;
-  const overlaps = new Float32Array(count).map((_, at) =>
-    overlap(truth ?? FULL_FRAME, outlineOf(candidates, at)),
-  );
-  return { count, sideIndex, sideFeatures, quadFeatures, overlaps, hasDocument: truth !== null };
+/** A crop that overlaps the page by less than this is worse than finding none. */
+const WORTH_OF_GIVING_UP = 0.7;
+
+export function makeExample({ maps, isLive, truth, isFlat }: View, rim: Classifier): Example {
+  const candidates = findCandidates(maps, isLive ? LIVE_EFFORT : FULL_EFFORT, rim);
+  const page = isFlat ? FULL_FRAME : truth;
+  const worths = new Float32Array(candidates.count + 1).map((_, at) => {
+    if (at === candidates.count) return page ? WORTH_OF_GIVING_UP : 1;
+    return page ? overlap(page, outlineOf(candidates, at)) : 0;
+  });
+  return { ...candidates, worths };
 }
 
 function pickRows(table: Float32Array, width: number, rows: number[]): Float32Array {
@@ -39,6 +45,6 @@ export function keepOnly(example: Example, candidates: number[]): Example {
     sideIndex: Int32Array.from(used, (side) => places.get(side)!),
     sideFeatures: pickRows(example.sideFeatures, SIDE_FEATURES, sides),
     quadFeatures: pickRows(example.quadFeatures, QUAD_FEATURES, candidates),
-    overlaps: pickRows(example.overlaps, 1, candidates),
+    worths: pickRows(example.worths, 1, [...candidates, example.count]),
   };
 }
