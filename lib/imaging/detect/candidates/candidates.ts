@@ -10,7 +10,7 @@ import { FULL_FRAME, mapQuad, type Quad, type Size } from '@/lib/imaging/geometr
 
 import { withBentLines } from './bentLines';
 import { EDGE_LENGTH, findEdges } from './edges';
-import { findLines, frameLines, type Line } from './lines';
+import { findLines, frameLines } from './lines';
 import { takeOverview } from './overview';
 import { profileLines } from './profiles';
 import { FRAME_LINES, listQuads } from './quads';
