@@ -1,16 +1,14 @@
-import { writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { format, resolveConfig } from 'prettier';
 import { z } from 'zod';
 
 import { detectOutline, detectPage } from '@/lib/imaging/detect/detector';
 import { FEATURE_NAMES } from '@/lib/imaging/detect/score/features';
-import type { Weights } from '@/lib/imaging/detect/score/scorer';
 import { disposing } from '@/lib/imaging/drawing/disposal';
 import { runCommand } from '@/scripts/support/command';
 import { loadGraphics } from '@/scripts/support/nodeGraphics';
+import { writeWeights } from '@/scripts/support/weights';
 
 import { openLabelled, readLabels } from './labels';
 import { gatherViews } from './pictures/pictures';
@@ -20,13 +18,6 @@ import { accuracyOf, dealFolds, isUsable } from './validate';
 const USAGE = 'Usage: fit LABELS.json [--validate group|source] [--cache FOLDER]';
 const WEIGHTS = join(__dirname, '../../lib/imaging/detect/score/weights.json');
 const FOLDS = { group: 5, source: Infinity };
-
-async function writeWeights(weights: Weights): Promise<void> {
-  const json = JSON.stringify({ features: FEATURE_NAMES, ...weights }, (_, value) =>
-    typeof value === 'number' ? Number(value.toPrecision(4)) : value,
-  );
-  writeFileSync(WEIGHTS, await format(json, { ...(await resolveConfig(WEIGHTS)), parser: 'json' }));
-}
 
 const inPercent = (shares: Record<string, number>) =>
   Object.fromEntries(Object.entries(shares).map(([name, share]) => [name, Number((100 * share).toFixed(1))]));
@@ -40,7 +31,7 @@ runCommand(async () => {
   const labels = readLabels(positionals[0]);
   const graphics = await loadGraphics();
   const fitWithout = fitterOn(gatherViews(graphics, labels, values.cache));
-  if (!by) return writeWeights(fitWithout(new Set()));
+  if (!by) return writeWeights(WEIGHTS, { features: FEATURE_NAMES, ...fitWithout(new Set()) });
 
   const results = dealFolds(labels, by, FOLDS[by]).flatMap((fold) => {
     // A scene can span sources: the photos with no document share desks with the receipts.

@@ -1,7 +1,7 @@
 import type { Network } from '@/lib/imaging/upright/network';
 import { inkOf, PATCH } from '@/lib/imaging/upright/patches';
+import { optimiser } from '@/scripts/fit/training/optimiser';
 import { seededRandom } from '@/scripts/scenes/random';
-import { adam } from '@/scripts/support/adam';
 
 import type { Example } from './examples';
 import { addGradient } from './gradient';
@@ -41,7 +41,7 @@ export function train(examples: Example[], seed: number): Network {
   const random = seededRandom(seed);
   const network = makeNetwork((inputs) => random.between(-1, 1) * Math.sqrt(3 / inputs));
   const gradient = makeNetwork(() => 0);
-  const step = adam(rowsOf(network), rowsOf(gradient), DECAY);
+  const step = optimiser(rowsOf(network), rowsOf(gradient), DECAY);
   const draws = EPOCHS * examples.length;
   for (let drawn = 1; drawn <= draws; drawn++) {
     const { patch, belief } = random.pick(examples);

@@ -1,5 +1,7 @@
+type Row = number[] | Float32Array;
+
 /** Adam with decoupled weight decay, over rows of weights and of their slopes. A step uses the slopes up. */
-export function optimiser(values: number[][], slopes: number[][], decay: number) {
+export function optimiser(values: Row[], slopes: Row[], decay: number) {
   const [means, squares] = [0, 1].map(() => values.map((row) => new Float64Array(row.length)));
   let steps = 0;
   return (rate: number) => {
