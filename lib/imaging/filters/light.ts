@@ -15,29 +15,29 @@ import { paperLevels } from './paperLevels';
 const THRESHOLD = 'mix(ink, 1, 0.4) * max(mean, 0.75)';
 
 // Grey levels need one channel each, so the page reads one map and not two.
-const BLACK_AND_SPAN = `
+const WHITE_AND_SPAN = `
 uniform shader white;
 uniform shader depth;
 
 half4 main(float2 at) {
   half paper = white.eval(at).r;
   half span = max(paper * depth.eval(at).r, 0.004);
-  return half4(paper - span, span, 0, 1);
+  return half4(paper, span, 0, 1);
 }`;
 
 const SOFT_THRESHOLD = `${SKSL_LUMA}
 uniform shader page;
-uniform shader blackAndSpan;
+uniform shader whiteAndSpan;
 
 half4 main(float2 at) {
-  half2 levels = blackAndSpan.eval(at).rg;
-  return saturate((luma(page.eval(at)) - levels.r) / levels.g).rrr1;
+  half2 levels = whiteAndSpan.eval(at).rg;
+  return saturate(1 + (luma(page.eval(at)) - levels.r) / levels.g).rrr1;
 }`;
 
 /** Black on white, by a soft threshold that follows the local mean. Pictures keep their greys. */
 export function light(scope: DrawScope, page: Layer, survey: Survey): Layer {
   const { white, depth } = paperLevels(scope, { ...survey, greying: 1 }, THRESHOLD);
-  const levels = shaderLayer(scope, BLACK_AND_SPAN, [white, imageLayer(scope, depth, white.size)]);
+  const levels = shaderLayer(scope, WHITE_AND_SPAN, [white, imageLayer(scope, depth, white.size)]);
   const written = survey.board ? negativeOf(scope, page) : page;
   return shaderLayer(scope, SOFT_THRESHOLD, [
     written,

@@ -7,6 +7,9 @@ const DEEPEST_WEDGE = 0.2;
 /** A band that is printed to the page's edge is as wide at both ends, and a wedge is not. */
 const FULLEST_WEDGE = 0.85;
 const THINNEST_BAND = 3;
+/** A fingertip has parallel sides too, but it is narrow, in cells, and its end is round. */
+const WIDEST_FINGERTIP = 30;
+const FULLEST_FINGERTIP = 0.95;
 /** How unlike the desk may be: just across the crop's side, and further in, under the page's own shadow. */
 const BESIDE = { shading: 2.5, tint: 0.12 };
 export const IN_SHADOW = { shading: 6, tint: 0.22 };
@@ -27,12 +30,13 @@ export function isAlike(a: number[], b: number[], { shading, tint }: typeof BESI
 const goesOnOutside = (cells: Cells, cell: number) =>
   seesOutside(cells, cell) && isAlike(colorAt(cells.ground, cell), colorAt(cells.outside, cell), BESIDE);
 
-function isWedge(cells: Cells, patch: number[]): boolean {
+function isWedgeOrFingertip(cells: Cells, patch: number[]): boolean {
   const depth = patch.reduce((deepest, cell) => Math.max(deepest, depthOf(cells, cell) + 1), 0);
   const base = patch.filter((cell) => depthOf(cells, cell) === 0 && seesOutside(cells, cell));
+  const fullest = base.length > WIDEST_FINGERTIP ? FULLEST_WEDGE : FULLEST_FINGERTIP;
   return (
     depth < DEEPEST_WEDGE * Math.max(cells.width, cells.height) &&
-    (depth < THINNEST_BAND || boundsOf(cells, patch).fill < FULLEST_WEDGE) &&
+    (depth < THINNEST_BAND || boundsOf(cells, patch).fill < fullest) &&
     2 * base.filter((cell) => goesOnOutside(cells, cell)).length > base.length
   );
 }
@@ -54,7 +58,7 @@ function isBlank(cells: Cells, bare: Uint8Array, seen: Uint8Array, patch: number
   return strokes <= MOST_STROKES * patch.length && onPaper >= 0.8 * outline;
 }
 
-/** The wedges of desk that a straight crop leaves beside bent paper. They go on outside the crop, and print does not. */
+/** Fingertips, and the wedges of desk that a straight crop leaves. They go on outside the crop, and print does not. */
 export function findDesk(cells: Cells, bare: Uint8Array): Uint8Array {
   const [desk, seen] = [new Uint8Array(bare.length), new Uint8Array(bare.length)];
   const claim = (cell: number) => void (desk[cell] = 1 - bare[cell]);
@@ -63,7 +67,7 @@ export function findDesk(cells: Cells, bare: Uint8Array): Uint8Array {
     const surface = colorAt(cells.outside, start);
     const isDesk = (cell: number) => !bare[cell] && isAlike(colorAt(cells.ground, cell), surface, IN_SHADOW);
     const patch = flood(cells, start, seen, isDesk);
-    if (!isWedge(cells, patch) || !isBlank(cells, bare, seen, patch)) continue;
+    if (!isWedgeOrFingertip(cells, patch) || !isBlank(cells, bare, seen, patch)) continue;
     for (const cell of patch) {
       claim(cell);
       eachNeighbor(cells, cell, claim);
