@@ -1,5 +1,6 @@
 import { curledPhoto } from '@/__tests__/support/curledPage';
 import { paintPicture } from '@/__tests__/support/pictures';
+import { followPaper } from '@/lib/imaging/bend/followPaper';
 import { reencodeJpeg } from '@/lib/imaging/drawing/jpeg';
 import { FILTERS } from '@/lib/imaging/edits';
 import { applyLook } from '@/lib/imaging/filters/applyLook';
@@ -16,8 +17,8 @@ import { loadGraphics } from '@/scripts/support/nodeGraphics';
 
 /** Collects every Skia object that is handed out from now on. */
 function watchObjects() {
-  const { Image, Surface, Shader, ColorFilter, RuntimeEffect } = CanvasKit as any;
-  const kinds = [Image, Surface, Shader, ColorFilter];
+  const { Image, Surface, Shader, ColorFilter, RuntimeEffect, Vertices } = CanvasKit as any;
+  const kinds = [Image, Surface, Shader, ColorFilter, Vertices];
   const made: { isDeleted(): boolean }[] = [];
   for (const owner of [
     CanvasKit,
@@ -73,4 +74,18 @@ test('turning a page upright leaves no Skia object behind', async () => {
   expect(made.length).toBeGreaterThan(20);
   expect(made.filter((object) => !object.isDeleted())).toHaveLength(0);
   photo.dispose();
+});
+
+test('following a curled page and finishing it leave no Skia object behind', async () => {
+  const graphics = await loadGraphics();
+  const { jpeg, corners } = curledPhoto(graphics, { edge: 600 });
+  const made = watchObjects();
+
+  const { image } = await importPhoto(graphics, jpeg, 'page.jpg');
+  const crop = followPaper(graphics, image, { corners, rotation: 0, focalLength: null });
+  renderPage(graphics, image, crop, { filter: 'auto', brightness: 0, contrast: 0 }, PAGE_QUALITY.high);
+  image.dispose();
+
+  expect(crop.bend).toBeDefined();
+  expect(made.filter((object) => !object.isDeleted())).toHaveLength(0);
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { between, cameraWith } from '@/__tests__/support/arbitraries';
 import { ROTATIONS, type Crop } from '@/lib/imaging/edits';
 import { flattenedSize } from '@/lib/imaging/flatten/flatten';
 import { photoToPage, trueAspect } from '@/lib/imaging/flatten/perspective';
@@ -19,8 +20,6 @@ import { SHEET_MILLIMETRES } from '@/scripts/scenes/paper';
 
 const seeded = { seed: 3, numRuns: 500 };
 const PHOTO = { width: 3024, height: 4032 };
-const between = (low: number, high: number) =>
-  fc.noBias(fc.integer({ min: 0, max: 10_000 })).map((step) => low + ((high - low) * step) / 10_000);
 const size = fc.record({
   width: fc.integer({ min: 1, max: 4096 }),
   height: fc.integer({ min: 1, max: 4096 }),
@@ -32,22 +31,6 @@ const cropOf = (corners: Quad, rest: Partial<Crop> = {}): Crop => ({
   focalLength: null,
   ...rest,
 });
-
-const cameraWith = (lens: fc.Arbitrary<number>) =>
-  fc
-    .record({
-      lean: between(0, 40),
-      towards: between(0, 2 * Math.PI),
-      spin: between(-20, 20),
-      lens,
-      fill: between(0.5, 0.85),
-      shift: fc.record({ x: between(-0.05, 0.05), y: between(-0.05, 0.05) }),
-    })
-    .map(({ lean, towards, ...rest }) => ({
-      ...rest,
-      tilt: lean * Math.cos(towards),
-      pan: lean * Math.sin(towards),
-    }));
 
 const anywhere = fc.record({ x: between(0, 1), y: between(0, 1) });
 const anyConvexShape = fc.tuple(anywhere, anywhere, anywhere, anywhere).filter(isConvex);
