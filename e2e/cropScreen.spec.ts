@@ -8,6 +8,7 @@ import {
   onPhoto,
   openCrop,
   openCropBeforeDetection,
+  openCropOn,
   PAPER,
   placeOf,
   savedPicture,
@@ -24,6 +25,7 @@ import {
   storedFiles,
   tap,
   text,
+  typedFile,
 } from './support/steps';
 import { expect, test } from './support/test';
 import { centreOf, press } from './support/touch';
@@ -98,6 +100,17 @@ test('Recrop reopens the original with the last corners, and Back can drop what 
 test('a photo with no page opens on the full frame, and says so', async ({ page }) => {
   await openCrop(page, { paper: [] });
   await expect(text(page, 'No page edges found')).toBeVisible();
+  await expectCorners(page, WHOLE);
+});
+
+test('a screenshot is kept whole, and is told so calmly', async ({ page }) => {
+  const paragraph = '<p>The tenant shall keep every room in good order, and return all keys before noon.</p>';
+  await page.setContent(
+    `<body style="font: 16px sans-serif; margin: 24px"><h1>Lease</h1>${paragraph.repeat(12)}`,
+  );
+  await openCropOn(page, typedFile('screenshot.png', await page.screenshot()));
+  await expect(text(page, 'This picture is already flat, so it is kept whole.')).toBeVisible();
+  await expect(text(page, 'None found')).toBeVisible();
   await expectCorners(page, WHOLE);
 });
 
