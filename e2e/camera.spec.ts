@@ -8,6 +8,7 @@ import {
   control,
   heading,
   pickFiles,
+  storedManifest,
   storedOriginals,
   tap,
   text,
@@ -137,6 +138,7 @@ test('the hundredth page stops Hands-free and the shutter, with a notice', async
   await chooseChip(page, 'Batch');
   await photograph(page);
   await expect(text(page, /^1 page$/)).toBeVisible();
+  await expect.poll(() => storedManifest(page)).toContain('"finished"');
   await page.evaluate(async () => {
     const drafts = await (await navigator.storage.getDirectory()).getDirectoryHandle('drafts');
     const [folder] = await Array.fromAsync(drafts.values());

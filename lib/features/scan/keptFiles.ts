@@ -33,7 +33,8 @@ export const readKept = async (path: string | null) => (path ? readFile(path).ca
 export type FilesToKeep = { [Of in Kind]?: Source<Of> & { bytes: Uint8Array } };
 
 async function replaceKept(pageId: string, files: FilesToKeep): Promise<void> {
-  const draft = currentDraft();
+  // This throws if the page's scan has closed, so that its files never land in the next one.
+  const [draft, page] = [currentDraft(), draftPage(pageId)];
   const written: [Kind, { path: string }][] = [];
   for (const kind of KINDS) {
     if (!files[kind]) continue;
@@ -42,7 +43,7 @@ async function replaceKept(pageId: string, files: FilesToKeep): Promise<void> {
     await writeIntoDraft(draft, path, bytes);
     written.push([kind, { ...source, path }]);
   }
-  const replaced = written.flatMap(([kind]) => draftPage(pageId)[kind]?.path ?? []);
+  const replaced = written.flatMap(([kind]) => page[kind]?.path ?? []);
   await changePage(pageId, () => Object.fromEntries(written));
   await discardFiles(replaced);
 }
