@@ -10,7 +10,7 @@ import { JITTER, movement, TREMOR } from './steadying';
 
 /** The least time between the two inspections that must agree. A phone's looks are further apart than this. */
 const STEADY_MS = 400;
-/** Of 105 photos of pages, 103 measure 0.44 or more. Blurred by one pixel, none is over 0.37. */
+/** Of 101 photos of pages, 99 measure 0.43 or more. Blurred by one pixel, none is over 0.37. */
 export const SHARP = 0.4;
 /** A photo is shrunk by another filter than the frames are, and measures about 15% less. */
 const SHARP_PHOTO = 0.34;

@@ -14,7 +14,7 @@ const LAST = CELLS - 1 - FIRST;
 /** A thumb that holds the page down stays within this many cells of its edge. */
 const THUMB_CELLS = 4;
 
-/** Pale skin is 0.3 from white paper in tint. At this, no shadow in 105 photos was taken for a hand. */
+/** Pale skin is 0.3 from white paper in tint. At this, no shadow in 101 photos was taken for a hand. */
 const PAPER_TINT = 0.22;
 /** A shadow leaves more of the light than this. */
 const PAPER_LIGHT = 0.25;
