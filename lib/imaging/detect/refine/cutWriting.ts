@@ -15,6 +15,11 @@ const FAINTEST_INK = 30;
 const LEAST_SWING = 0.6;
 /** Beside a word, the ground varies by less than this share of the word's own contrast. */
 const CALM = 0.15;
+/** A line that a side cuts has ink within this many depths on both hands, on paper that varies by less than this share. */
+const BESIDE_SIDE = 6;
+const SAME_PAPER = 0.15;
+/** One may be a pen or a cable. No true side of 157 labelled documents has two. */
+const FEWEST_LINES = 2;
 
 // How far brightness goes there and back along the side, and its extremes. Letters do so again and again,
 // and an edge does not.
@@ -91,11 +96,36 @@ function hasWriting(strip: Strip): boolean {
   return false;
 }
 
-/** Whether writing lies just beyond a side, as on a letterhead that is as dark as the desk. */
+/** Whether ink runs across the middle of the strip at this station, on the same ground as the page's inside. */
+function isCrossed({ samples }: Strip, station: number): boolean {
+  const middle = 4 * (station * DEPTHS + DEPTHS / 2);
+  let [inkBeyond, inkWithin, lightest, darkest] = [0, 0, 0, 255];
+  for (let away = -BESIDE_SIDE; away < BESIDE_SIDE; away++) {
+    const at = middle + 4 * away;
+    if (samples[at] > FAINTEST_INK && away < 0) inkBeyond++;
+    else if (samples[at] > FAINTEST_INK) inkWithin++;
+    lightest = Math.max(lightest, samples[at + 1]);
+    darkest = Math.min(darkest, samples[at + 1]);
+  }
+  const inside = samples[4 * (station * DEPTHS + DEPTHS - 1) + 1];
+  const unevenness = Math.max(lightest, inside) - Math.min(darkest, inside);
+  return 2 * Math.min(inkBeyond, inkWithin) > BESIDE_SIDE && unevenness < SAME_PAPER * inside;
+}
+
+function isCrossedByLines(strip: Strip): boolean {
+  let lines = 0;
+  for (let station = 0; station < STATIONS; station++) if (isCrossed(strip, station)) lines++;
+  return lines >= FEWEST_LINES;
+}
+
+/** Whether a side runs through lines of writing, or has some just beyond it, as on a letterhead as dark as the desk. */
 export function cutsOffWriting(crop: Quad, photo: Size, read: ReadStrips): boolean {
-  const beyond = crop.map((_, side) => {
-    const stretch = stretchOf(crop, side, photo, REACH / 2);
-    return { ...stretch, from: placeOf(stretch, 0, -1), to: placeOf(stretch, STATIONS, -1) };
-  });
-  return read(beyond, FLICKER).some(hasWriting);
+  const sides = crop.map((_, side) => stretchOf(crop, side, photo, REACH / 2));
+  const beyond = sides.map((side) => ({
+    ...side,
+    from: placeOf(side, 0, -1),
+    to: placeOf(side, STATIONS, -1),
+  }));
+  const strips = read([...sides, ...beyond], FLICKER);
+  return strips.some((strip, at) => (at < sides.length ? isCrossedByLines(strip) : hasWriting(strip)));
 }
