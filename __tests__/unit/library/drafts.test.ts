@@ -119,11 +119,12 @@ test('under 50 MB free, saving is refused and the draft stays in memory and on d
 
 test('saving holds one decoded photo at a time', async () => {
   await draftOf(5);
-  const { toMemory } = graphics;
+  const { Image } = graphics.skia;
+  const decode = Image.MakeImageFromEncoded.bind(Image);
   const alive = new Set();
   let most = 0;
-  const watch = jest.spyOn(graphics, 'toMemory').mockImplementation((source) => {
-    const image = toMemory(source);
+  const watch = jest.spyOn(Image, 'MakeImageFromEncoded').mockImplementation((source) => {
+    const image = decode(source);
     const dispose = image.dispose.bind(image);
     most = Math.max(most, alive.add(image).size);
     return Object.assign(image, { dispose: () => alive.delete(image) && dispose() });
