@@ -2,7 +2,7 @@ import { memoryDevice } from '@/__tests__/support/memoryDevice';
 import { choices, photo, pickedFile, restart } from '@/__tests__/support/nodeApp';
 import { graphics } from '@/lib/device/graphics/graphics';
 import { pageImagePaths } from '@/lib/features/documents/documents';
-import { drawThumbnail, preparePageLater, takeCropStepAhead } from '@/lib/features/scan/ahead';
+import { drawThumbnail, preparePage, preparePageLater, takeCropStepAhead } from '@/lib/features/scan/ahead';
 import { addPhotos } from '@/lib/features/scan/capture';
 import { confirmAll } from '@/lib/features/scan/confirming';
 import { photoPath } from '@/lib/features/scan/draftFolder';
@@ -97,13 +97,15 @@ test('a kill at any write of a redrawn page leaves no half of a file in use', as
   async function redraw(fault) {
     await resume(confirmed.copy());
     await editLook(idOf(1), { filter: 'original' });
+    (await borrowPhoto(pathOf(1))).release();
     Object.assign(device, { writes: [], fault });
-    await drawThumbnail(idOf(1));
+    await preparePage(idOf(1));
     const writeCount = device.writes.length;
     await resume(device);
     return { writeCount, result: (await drawThumbnail(idOf(1))).uri + (await savedPages())[1] };
   }
   const { writeCount, result } = await redraw(null);
+  expect(writeCount).toBeGreaterThan(3);
   for (let at = 0; at < writeCount; at++)
     expect((await redraw({ kind: 'kill', at })).result === result).toBe(true);
 });

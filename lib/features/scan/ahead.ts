@@ -58,27 +58,31 @@ async function keepThumbnail(page: DraftPage, bytes: Uint8Array, others?: FilesT
 /** Lets the screen draw, and is where the work can be stopped. */
 const pause = (signal?: AbortSignal) => checkpoint({ signal }, 0, 1);
 
-/** Keeps the page as Save will want it, and gives its thumbnail. */
-async function finishAhead(page: DraftPage, signal?: AbortSignal): Promise<Thumbnail> {
+/** Keeps the page as Save will want it. */
+async function finishAhead(page: DraftPage, signal?: AbortSignal): Promise<void> {
   const [survey, files] = await surveyOf(page);
   await pause(signal);
   const quality = likelyQuality(currentDraft());
   const { jpeg, thumbnail } = await drawPage(page, quality, survey);
-  return keepThumbnail(page, thumbnail, {
+  await keepThumbnail(page, thumbnail, {
     ...files,
     finished: { edits: editsKey(page), quality, bytes: jpeg },
   });
 }
 
-/** From a picture of the page that is smaller than its photo, if there is one. */
-async function quickThumbnail(page: DraftPage): Promise<Uint8Array | null> {
+/** By way of the preview, in steps: finishing the page would hold the thread twice as long as any of them. */
+async function redrawThumbnail(page: DraftPage, signal?: AbortSignal): Promise<Uint8Array> {
   const saved = await savedJpeg(page);
   if (saved) return thumbnailOfJpeg(saved);
-  if (!previewPath(page)) return null;
+  if (!previewPath(page)) (await borrowPhoto(originalPath(currentDraft(), page.id))).release();
+  await pause(signal);
   const flat = await flatPreview(page.id);
-  return graphics
-    .whileAllowed(() => renderThumbnail(graphics, flat, page.look, THUMBNAIL_EDGE))
-    .finally(() => flat.image.dispose());
+  try {
+    await pause(signal);
+    return await graphics.whileAllowed(() => renderThumbnail(graphics, flat, page.look, THUMBNAIL_EDGE));
+  } finally {
+    flat.image.dispose();
+  }
 }
 
 export function drawThumbnail(pageId: string, signal?: AbortSignal): Promise<Thumbnail> {
@@ -86,9 +90,7 @@ export function drawThumbnail(pageId: string, signal?: AbortSignal): Promise<Thu
     await pause(signal);
     const page = await completeCrop(pageId);
     const kept = await keptThumbnail(page);
-    if (kept?.edits === editsKey(page)) return kept;
-    const quick = await quickThumbnail(page);
-    return quick ? keepThumbnail(page, quick) : finishAhead(page, signal);
+    return kept?.edits === editsKey(page) ? kept : keepThumbnail(page, await redrawThumbnail(page, signal));
   });
 }
 
