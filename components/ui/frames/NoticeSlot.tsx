@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/content/Banner';
@@ -17,9 +17,14 @@ const SUCCESS_MS = 5000;
 /** A notice younger than this was raised on the way out, and is meant for the next screen. */
 const HANDOVER_MS = 1500;
 
-function dismissIfSeen(): void {
-  const { notice } = useNotice.getState();
-  if (notice && Date.now() - notice.at > HANDOVER_MS) dismissNotice();
+function dismissOnLeaving(): () => void {
+  const onArrival = useNotice.getState().notice;
+  return () => {
+    const { notice } = useNotice.getState();
+    // An offer is handed over only once, however quickly its screen is left.
+    const wasOffered = notice?.offer && notice === onArrival;
+    if (notice && (wasOffered || Date.now() - notice.at > HANDOVER_MS)) dismissNotice();
+  };
 }
 
 export function NoticeSlot() {
@@ -27,7 +32,7 @@ export function NoticeSlot() {
   const notice = useNotice((state) => (isFocused ? state.notice : null));
   const anyFailure = useLoadFailure();
   const failure = isFocused ? anyFailure : null;
-  useFocusEffect(useCallback(() => dismissIfSeen, []));
+  useFocusEffect(dismissOnLeaving);
 
   useEffect(() => {
     // iOS has no live regions.
