@@ -131,7 +131,9 @@ test('a text PDF is already at minimum size, has no OCR, and is protected from T
   await textDocument(page, 'Words');
   const files = await storedFiles(page);
   await row(page, 'Words').click();
-  await tap(page, 'Compress', 'Compress');
+  await tap(page, 'Compress');
+  await expect(heading(page, 'Compress PDF')).toBeVisible();
+  await tap(page, 'Compress');
   await expect(text(page, 'Already at minimum size')).toBeVisible();
   expect(await storedFiles(page)).toEqual(files);
   await tap(page, 'Close');
