@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { besideSide, type Plane } from '@/lib/imaging/bend/plane';
 import {
   drawToImage,
   nearestLayer,
@@ -10,8 +11,6 @@ import {
 import { readPixels } from '@/lib/imaging/drawing/pixels';
 import { fromUnitSquare, invert, project } from '@/lib/imaging/flatten/perspective';
 import { FULL_FRAME, mapQuad } from '@/lib/imaging/geometry';
-
-import { besideSide, type Plane } from '../plane';
 
 /** Stations along a side, and beyond each of its ends, where the paper's real corner may be. */
 export const ON_SIDE = 60;

@@ -1,7 +1,7 @@
+import { median, valueAt, valueBetween } from '@/lib/imaging/bend/curve';
+import { besideSide, lengthOfSide } from '@/lib/imaging/bend/plane';
 import { FULL_FRAME, mapQuad, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
 
-import { median, valueAt, valueBetween } from '../curve';
-import { besideSide, lengthOfSide } from '../plane';
 import { cutsWriting } from './cutOff';
 import { ON_SIDE, STATIONS, alongAt, stationAt, type EdgeMap } from './edgeMap';
 import { traceEdge, type Trace } from './trace';

@@ -1,8 +1,7 @@
+import { valueAt } from '@/lib/imaging/bend/curve';
+import { flatGrid, pointAt, resampled, type Grid } from '@/lib/imaging/bend/grid';
+import { seenFromSide, type Plane } from '@/lib/imaging/bend/plane';
 import type { Point } from '@/lib/imaging/geometry';
-
-import { valueAt } from '../curve';
-import { flatGrid, pointAt, resampled, type Grid } from '../grid';
-import { seenFromSide, type Plane } from '../plane';
 
 /** Cells of 8 mm on A4, which follow a fold to within a millimetre. */
 const NODES_TO_A_PAGE = 30;

@@ -1,4 +1,5 @@
-import { blend, placeAt, type Nodes } from '../grid';
+import { blend, placeAt, type Nodes } from '@/lib/imaging/bend/grid';
+
 import { addEquation, noEquations, solve, type Equations } from './leastSquares';
 import type { Stroke } from './strokes';
 

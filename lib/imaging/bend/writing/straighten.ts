@@ -1,12 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { placeAt, resampled, type Grid } from '@/lib/imaging/bend/grid';
+import type { Plane } from '@/lib/imaging/bend/plane';
 import { drawToImage, halvedLayer, nearestLayer, type DrawScope } from '@/lib/imaging/drawing/layer';
 import { drawMesh } from '@/lib/imaging/drawing/mesh';
 import { project } from '@/lib/imaging/flatten/perspective';
 import { inWholePixels, scaled } from '@/lib/imaging/geometry';
 
-import { placeAt, resampled, type Grid } from '../grid';
-import type { Plane } from '../plane';
 import { noSag, refitted, sagAt } from './sag';
 import { SLICE_THICKNESS, readSlices } from './slices';
 import { amountOf, findStrokes, meanSlope, type Stroke } from './strokes';
