@@ -32,7 +32,10 @@ test('with no touch, a photo under a lamp and a shadow has white paper, shaded r
     const shading = AREAS.shadedRows.flatMap((row) => colourIn(row, across));
     expect(shading.filter((level) => level < 190 || level > 240)).toEqual([]);
   }
-  const stroke = Array.from({ length: 100 }, (_, step) => colourIn(AREAS.highlighters[0], step / 100));
+  // Over the whole stroke, since one row's mean depends on which letters it happens to hit.
+  const stroke = Array.from({ length: 1000 }, (_, step) =>
+    colourIn(AREAS.highlighters[0], step / 1000, (step % 10) / 9),
+  );
   const [red, , blue] = meanColour(stroke);
   expect(red - blue).toBeGreaterThan(100);
 });
