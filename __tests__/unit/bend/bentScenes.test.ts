@@ -194,3 +194,13 @@ test('a side does not follow a printed curve that has writing beyond it', () => 
   const crop = followPaper(graphics, scene.image, scene.plain);
   expect(shownAt(scene, a4, crop, 0.5, 0).y).toBeLessThan(3);
 });
+
+test("a detected side that stopped at a printed rule goes on to the paper's edge", () => {
+  const scene = photograph({
+    bends: ARCH,
+    paper: { ...LEASE, decorate: (pen) => pen.box('#1010E0', 15, 285, 180, 2) },
+  });
+  const corners = mapQuad(FULL_FRAME, ({ x, y }) => scene.locate({ x: 210 * x, y: 287 * y }));
+  const crop = followPaper(graphics, scene.image, { ...scene.plain, corners });
+  expect(shownAt(scene, a4, crop, 0.5, 1).y).toBeGreaterThan(296);
+});

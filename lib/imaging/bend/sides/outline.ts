@@ -2,7 +2,7 @@ import { median, valueAt, valueBetween } from '@/lib/imaging/bend/curve';
 import { besideSide, lengthOfSide } from '@/lib/imaging/bend/plane';
 import { FULL_FRAME, mapQuad, type Point, type Quad, type Size } from '@/lib/imaging/geometry';
 
-import { cutsWriting } from './cutOff';
+import { cutsWriting, paperReaches } from './between';
 import { ON_SIDE, STATIONS, alongAt, stationAt, type EdgeMap } from './edgeMap';
 import { traceEdge, type Trace } from './trace';
 
@@ -17,6 +17,8 @@ const DOG_EAR_SLOPE = 0.5;
 const LEAST_SEEN = 0.35;
 /** In pages. An edge that never comes this near to a side is another one. */
 const TOUCHING = 0.015;
+/** Unless the side stopped at a printed rule, with up to this much of the same paper beyond it. */
+const MARGIN = 0.06;
 
 /** How far inside a straight side the paper's edge is at each station, in pages. */
 export type Edge = number[];
@@ -78,10 +80,9 @@ export function findSides(plane: Size, maps: EdgeMap[], anchoring: number): Side
     const stations = trustedStations(trace, lengthOfSide(plane, side) / ON_SIDE, first, last);
     if (stations.length < LEAST_SEEN * ON_SIDE) return UNSEEN;
     const edge = bridged(trace.inward, stations);
-    const touchesSide = edge
-      .slice(Math.max(0, first - 2), last + 3)
-      .some((inward) => Math.abs(inward) < TOUCHING);
-    if (!touchesSide || cutsWriting(maps[side], edge)) return UNSEEN;
+    const gap = Math.min(...edge.slice(Math.max(0, first - 2), last + 3).map(Math.abs));
+    const isOwn = gap < TOUCHING || (gap < MARGIN && median(edge) < 0 && paperReaches(maps[side], edge));
+    if (!isOwn || cutsWriting(maps[side], edge)) return UNSEEN;
     return { edge, seen: stations.length / (last - first + 1) };
   });
 }
