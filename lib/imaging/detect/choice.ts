@@ -11,12 +11,15 @@ export interface Choice {
 }
 
 const CONTENDERS = 32;
-const FINALISTS = 4;
+const FINALISTS = 8;
 const NEGLIGIBLE = 0.002;
-/** The fit spreads belief over near misses, and this gathers it again. Chosen by cross-validation, as is the next. */
+/** The fit spreads belief over near misses, and this gathers it again. It and those below were chosen by cross-validation. */
 const SHARPNESS = 1.5;
-const SCORE_OF_NO_PAGE = 1;
-const OWN_BELIEF = 0.5;
+const SCORE_OF_NO_PAGE = 1.5;
+/** An outline with less belief than this is seldom a page. */
+const LEAST_BELIEF = 0.42;
+/** Between outlines that the same belief agrees with, their own decides. */
+const OWN_BELIEF = 0.15;
 
 /** 1 for outlines that are the same, falling to 0 where one would be no use for the other. */
 const agreement = (a: Quad, b: Quad) => Math.min(1, Math.max(0, (overlap(a, b) - 0.86) / 0.09));
@@ -42,5 +45,7 @@ export function choose(candidates: Pick<Candidates, 'corners' | 'size'>, scores:
     })
     .sort((a, b) => b.merit - a.merit);
   const noPage = oddsOf(SCORE_OF_NO_PAGE) / total;
-  return best && best.confidence > noPage ? best : { outline: null, confidence: noPage };
+  return best && best.confidence > Math.max(noPage, LEAST_BELIEF)
+    ? best
+    : { outline: null, confidence: noPage };
 }

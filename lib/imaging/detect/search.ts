@@ -17,8 +17,8 @@ export interface Detection {
   sure: boolean;
 }
 
-/** The belief that a crop needs to be sure, and that a picture needs to be called flat. */
-const SURE = 0.88;
+/** The belief that a crop needs to be sure, and that a picture needs to be called flat. Chosen by cross-validation. */
+const SURE = 0.92;
 const SURELY_FLAT = 0.6;
 /** A crop that keeps more of the photo than this is not worth making. */
 const WHOLE = 0.985;

@@ -15,7 +15,7 @@ export interface Example extends Described {
 }
 
 /** A crop that overlaps the page by less than this is worse than finding none. */
-const WORTH_OF_GIVING_UP = 0.7;
+const WORTH_OF_GIVING_UP = 0.5;
 
 export function makeExample({ maps, isLive, truth, isFlat }: View, rim: Classifier): Example {
   const candidates = findCandidates(maps, isLive ? LIVE_EFFORT : FULL_EFFORT, rim);

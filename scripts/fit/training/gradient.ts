@@ -6,7 +6,7 @@ import { addToUnit } from './optimiser';
 /** How far the scorer may pick its own favourite among good candidates. At 1 it grows overconfident, and loses two points. */
 const OWN_SAY = 0.35;
 /** A candidate with this much less overlap deserves 1/e of the belief. */
-const OVERLAP_SCALE = 0.02;
+const OVERLAP_SCALE = 0.012;
 const NEGLIGIBLE = 0.002;
 
 function softmax(values: Float32Array): Float32Array {

@@ -8,15 +8,16 @@ import { addGradient } from './gradient';
 import { optimiser } from './optimiser';
 import { standardise } from './standardise';
 
-const SIDE_UNITS = 16;
+// In cross-validation, more epochs or less decay did no better. Hermes has no time for more units.
+const SIDE_UNITS = 24;
 const QUAD_UNITS = 24;
-const EPOCHS = { first: 6, final: 12 };
+const EPOCHS = { first: 6, final: 9 };
 const RATE = 0.008;
-const DECAY = 0.1;
+const DECAY = 0.3;
 const BATCH = 32;
 /** Of an example's candidates, how many rivals of the truth are kept, and how many are trained on between looks. */
 const RIVALS = { kept: 120, trainedOn: 24 };
-const EPOCHS_PER_LOOK = 4;
+const EPOCHS_PER_LOOK = 3;
 const SEED = 1;
 
 const rowsOf = ({ side, summary, photo, quad, score }: Scorer) => [
@@ -65,7 +66,7 @@ function withRivals(example: Example, scorer: Scorer, rivals: number, random: Ra
 }
 
 /**
- * Roughs a scorer out on `first`, and makes the function that finishes it on any part of `all`,
+ * Roughs a scorer out on `first`, and makes the function that finishes it on other examples,
  * so that in each example belief goes to the candidates that overlap the truth.
  */
 export function scorerTrainer(first: Example[]) {

@@ -12,7 +12,7 @@ const PATIENCE = 1.5;
 const SHARPEST_FOLD = 0.8;
 const WIDEST_TURN = 0.7;
 /** A walk that keeps this close to its line adds nothing to it. */
-const LEAST_BEND = 2.5;
+const LEAST_BEND = 3.5;
 /** Walks whose ends are this close went the same way. */
 const SAME_END = 5;
 const FEWEST_POINTS = 14;
@@ -98,14 +98,9 @@ export function withBentLines(
   const members = new Int32Array(count);
   return lines.flatMap((line) => {
     const { nx, ny, offset } = line;
-    let start = -1;
-    for (
-      let member = known.length < most ? edgesNear(edges, line, 0.8, members, 2) - 1 : -1;
-      member >= 0;
-      member--
-    )
-      if (start < 0 || say[members[member]] > say[start]) start = members[member];
-    if (start < 0) return line;
+    const near = members.subarray(0, known.length < most ? edgesNear(edges, line, 0.8, members, 2) : 0);
+    if (near.length === 0) return line;
+    const start = near.reduce((best, edge) => (say[edge] >= say[best] ? edge : best));
     const path = [...walk(start, ny, -nx).reverse(), start, ...walk(start, -ny, nx)];
     const isBent = path.some((edge) => Math.abs(xs[edge] * nx + ys[edge] * ny - offset) > LEAST_BEND);
     if (!isBent || path.length < FEWEST_POINTS) return line;

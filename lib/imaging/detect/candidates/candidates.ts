@@ -12,7 +12,7 @@ import { withBentLines } from './bentLines';
 import { EDGE_LENGTH, findEdges } from './edges';
 import { findLines, frameLines } from './lines';
 import { takeOverview } from './overview';
-import { profileLines } from './profiles';
+import { profileLines } from './profileLines';
 import { FRAME_LINES, listQuads } from './quads';
 import { REGION_CHANNELS, sumRegions } from './regions';
 import { describeEdges } from './rims';
@@ -31,7 +31,7 @@ export interface Candidates {
 }
 
 /** The say that an edge has for its strength alone, since the classifier has not met every kind of rim. */
-const BENEFIT_OF_DOUBT = 0.15;
+const BENEFIT_OF_DOUBT = 0.3;
 
 export function findCandidates(maps: Maps, effort: Effort, rimClassifier: Classifier): Candidates {
   const size = { width: maps.width, height: maps.height };
@@ -49,9 +49,10 @@ export function findCandidates(maps: Maps, effort: Effort, rimClassifier: Classi
   const straight = findLines(edges, say, size, effort.lines);
   const lines = [...frameLines(size), ...withBentLines(straight, edges, say, size, effort.bentLines)];
   const profiles = profileLines(lines, { maps, overview, regions, edges, rims });
-  const settings = lines.map(({ nx, ny }, at) => ({
+  const settings = lines.map(({ nx, ny, bowAt }, at) => ({
     onFrame: at < FRAME_LINES,
     isSquare: Math.abs(nx * ny) < 0.002,
+    isBent: bowAt !== undefined,
     longEdge,
   }));
   const { count, sides, sideIndex, corners } = listQuads(lines, profiles, size, overview.focus, effort.quads);

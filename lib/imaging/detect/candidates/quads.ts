@@ -29,7 +29,6 @@ const SHORTEST_SIDE = 14 / STRIDE;
 const SMALLEST_SHARE = 0.025;
 /** A stretch with edges along less of it than this is not a side. */
 const LEAST_EDGE = 0.3;
-const LEAST_RIM = 0.008;
 /** In pixels: a side that leaves the middle of the writing further out than this faces the wrong way. */
 const STRAY_FOCUS = 20;
 
@@ -94,9 +93,7 @@ export function listQuads(lines: Line[], profiles: Profile[], size: Size, focus:
     const first = ((from + 0.5) | 0) * CHANNELS;
     const last = ((to + 0.5) | 0) * CHANNELS;
     const edge = sense * (sums[last + ON_LINE.looseEdge] - sums[first + ON_LINE.looseEdge]);
-    const rim = sense * (sums[last + ON_LINE.looseRim] - sums[first + ON_LINE.looseRim]);
-    const length = sense * (sums[last] - sums[first]);
-    return edge > LEAST_EDGE * length + 0.75 && rim > LEAST_RIM * length;
+    return edge > LEAST_EDGE * sense * (sums[last] - sums[first]) + 0.75;
   }
 
   function addSide(slot: number, before: number, line: number, after: number, sense: number): void {

@@ -4,6 +4,7 @@ import { LUMA } from '@/lib/imaging/luma';
 import { stretchOf } from './refine';
 import { DEPTHS, placeOf, STATIONS, STRIP_INPUTS, type ReadStrips, type Strip } from './strips';
 
+// The limits were chosen on the labelled photos, each cropped at its true corners and with a fifth cut off.
 /** How far beyond a side to look, as a fraction of the photo's long edge. A deep letterhead fits. */
 const REACH = 0.14;
 /** The least that counts as writing is a word: this fraction of the photo's long edge, and this many stations. */

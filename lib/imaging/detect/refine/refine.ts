@@ -15,7 +15,7 @@ import type { ReadStrips, Stretch, Strip } from './strips';
 
 // On the labelled photos, other values tried for these and the side fit moved the mean overlap by under 0.002.
 /** As a fraction of the photo's long edge. */
-const REACH = 0.035;
+const REACH = 0.05;
 const DOUBT = 0.2;
 const LEAST_SUPPORT = 0.08;
 

@@ -66,6 +66,8 @@ const SIDE_FEATURE_NAMES = [
   'weakerHalfOfRim',
   'rimElsewhereOnLine',
   'bow',
+  'kink',
+  'isBent',
   'isSquare',
 ] as const;
 

@@ -23,11 +23,23 @@ export interface Setting {
   onFrame: boolean;
   /** Whether it runs exactly along the rows or the columns. */
   isSquare: boolean;
+  isBent: boolean;
   longEdge: number;
 }
 
 function stretch(profile: Profile, from: number, length: number, channel: number): number {
   return (sumUpTo(profile, from + length, channel) - sumUpTo(profile, from, channel)) / length;
+}
+
+/** 0 to 1: how far a bent side strays from an even arch, as where it has wandered onto another edge. */
+function kinkOf(bows: Float32Array, first: number, last: number, bow: number): number {
+  let most = 0;
+  for (let at = first + 1; at < last; at += 2) {
+    const part = (at - first) / (last - first);
+    const stray = bows[at] - bows[first] - part * (bows[last] - bows[first] + 4 * bow * (1 - part));
+    if (stray * stray > most) most = stray * stray;
+  }
+  return most / (most + 9);
 }
 
 /**
@@ -39,7 +51,7 @@ export function describeSide(
   low: number,
   high: number,
   sense: number,
-  { onFrame, isSquare, longEdge }: Setting,
+  { onFrame, isSquare, isBent, longEdge }: Setting,
   out: Float32Array,
   at: number,
 ): void {
@@ -109,6 +121,8 @@ export function describeSide(
   out[at++] = 2 * firstHalf < rim ? firstHalf : rim - firstHalf;
   out[at++] = ((sums[stations * CHANNELS + ON_LINE.rim] - rim * visible) * STRIDE) / longEdge;
   out[at++] = (bow * bow) / (bow * bow + 16);
+  out[at++] = isBent ? kinkOf(bows, from / CHANNELS, to / CHANNELS, bow) : 0;
+  out[at++] = isBent ? 1 : 0;
   out[at] = isSquare ? 1 : 0;
 }
 

@@ -1,8 +1,8 @@
 import type { Size } from '@/lib/imaging/geometry';
 
-import { anyColor, tinted } from './colors';
-import type { Pen } from './pen';
-import type { Random } from './random';
+import { anyColor, tinted } from '@/scripts/scenes/colors';
+import type { Pen } from '@/scripts/scenes/pen';
+import type { Random } from '@/scripts/scenes/random';
 import { crumple } from './shading';
 
 /** Draws around the origin, out to `reach`. */

@@ -1,17 +1,17 @@
 import { bindWithWire, leafOfBook, stackSheets, tapedNotebook, thicken, windSpiral } from './books';
 import { furnishWall, seatClass } from './classroom';
 import { CLOTHS, spreadCloth } from './cloths';
-import { crossEdges, strew } from './clutter';
-import { anyColor, nearTo, tinted } from './colors';
-import type { Paper } from './paper';
-import type { Pen } from './pen';
-import type { Random } from './random';
-import { randomPhotoSize, sceneAround } from './randomScene';
-import type { SceneOptions } from './scene';
+import { crossEdges, strew } from '@/scripts/scenes/clutter';
+import { anyColor, nearTo, tinted } from '@/scripts/scenes/colors';
+import type { Paper } from '@/scripts/scenes/paper';
+import type { Pen } from '@/scripts/scenes/pen';
+import type { Random } from '@/scripts/scenes/random';
+import { randomPhotoSize, sceneAround } from '@/scripts/scenes/randomScene';
+import type { SceneOptions } from '@/scripts/scenes/scene';
 import { crumple, dropShadow, mixLamps, shadeByArm } from './shading';
-import type { SheetBend } from './sheetBend';
+import type { SheetBend } from '@/scripts/scenes/sheetBend';
 import { cover, framedForm, invoice, letterhead } from './stationery';
-import { SUBJECTS } from './subjects';
+import { SUBJECTS } from '@/scripts/scenes/subjects';
 
 export const anySheet = (random: Random): Paper =>
   random.pick([SUBJECTS.page, SUBJECTS.page, SUBJECTS.page, invoice, invoice, SUBJECTS.receipt])(random);

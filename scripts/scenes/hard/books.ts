@@ -1,12 +1,12 @@
 import type { Size } from '@/lib/imaging/geometry';
 
-import { anyColor, tinted } from './colors';
-import { handwriting } from './marks';
-import type { Paper } from './paper';
-import type { Pen } from './pen';
-import type { Random } from './random';
+import { anyColor, tinted } from '@/scripts/scenes/colors';
+import { handwriting } from '@/scripts/scenes/marks';
+import type { Paper } from '@/scripts/scenes/paper';
+import type { Pen } from '@/scripts/scenes/pen';
+import type { Random } from '@/scripts/scenes/random';
 import { dropShadow, shadeAcross } from './shading';
-import { fill, inset, white } from './subjects';
+import { fill, inset, white } from '@/scripts/scenes/subjects';
 
 /** One page of an open book, and the rest of the book, which lies under it and beside it. */
 export function leafOfBook(random: Random): { paper: Paper; rest(pen: Pen): void } {

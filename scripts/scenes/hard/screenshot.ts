@@ -3,10 +3,10 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Graphics } from '@/lib/imaging/drawing/graphics';
 import { scaleToEdge } from '@/lib/imaging/geometry';
 
-import { anyColor, tinted } from './colors';
-import { picture, prose, table, typeset, type Area } from './marks';
-import { createPen, type Pen } from './pen';
-import type { Random } from './random';
+import { anyColor, tinted } from '@/scripts/scenes/colors';
+import { picture, prose, table, typeset, type Area } from '@/scripts/scenes/marks';
+import { createPen, type Pen } from '@/scripts/scenes/pen';
+import type { Random } from '@/scripts/scenes/random';
 
 /** In points: phones, a tablet and a laptop. */
 const SCREENS = [

@@ -1,10 +1,10 @@
 import { BlendMode, TileMode } from '@/lib/imaging/drawing/skiaEnums';
 import type { Size } from '@/lib/imaging/geometry';
 
-import { tinted } from './colors';
-import type { Area } from './marks';
-import type { Pen } from './pen';
-import type { Random } from './random';
+import { tinted } from '@/scripts/scenes/colors';
+import type { Area } from '@/scripts/scenes/marks';
+import type { Pen } from '@/scripts/scenes/pen';
+import type { Random } from '@/scripts/scenes/random';
 
 /** Multiplies an area by colours that blend from its left to its right. */
 export function shadeAcross(pen: Pen, colors: string[], { x, y, width, height }: Area): void {

@@ -1,8 +1,8 @@
-import { anyColor, tinted } from './colors';
-import { picture, prose, table, typeset } from './marks';
-import { SHEET_MILLIMETRES, type Paper } from './paper';
-import type { Random } from './random';
-import { curl, fill, ink, inset, white } from './subjects';
+import { anyColor, tinted } from '@/scripts/scenes/colors';
+import { picture, prose, table, typeset } from '@/scripts/scenes/marks';
+import { SHEET_MILLIMETRES, type Paper } from '@/scripts/scenes/paper';
+import type { Random } from '@/scripts/scenes/random';
+import { curl, fill, ink, inset, white } from '@/scripts/scenes/subjects';
 
 const TITLES = ['Northgate Dental', 'INVOICE', 'Annual report 2041', 'Harbour & Sons Ltd', 'Your order'];
 const FOOTERS = ['Sheet 2 of 5', 'Ref. 4471-B, keep for your records', 'Registered office: 12 Mill Lane'];

@@ -1,10 +1,10 @@
-import { frameBoard } from './clutter';
-import { anyColor, tinted } from './colors';
-import { handwriting, picture, prose, typeset } from './marks';
-import type { Paper } from './paper';
-import type { Pen } from './pen';
-import type { Random } from './random';
-import { ink, inset } from './subjects';
+import { frameBoard } from '@/scripts/scenes/clutter';
+import { anyColor, tinted } from '@/scripts/scenes/colors';
+import { handwriting, picture, prose, typeset } from '@/scripts/scenes/marks';
+import type { Paper } from '@/scripts/scenes/paper';
+import type { Pen } from '@/scripts/scenes/pen';
+import type { Random } from '@/scripts/scenes/random';
+import { ink, inset } from '@/scripts/scenes/subjects';
 
 /** The wall around a board: rails, posters, doors, the floor and the board's own wings. */
 export function furnishWall(pen: Pen, random: Random, { size, color }: Paper): void {
