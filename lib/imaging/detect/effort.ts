@@ -7,6 +7,6 @@ export interface Effort {
   quads: number;
 }
 
-// The live pass's time goes with its maps' area. Twice the full pass's candidates gained nothing on the labelled photos.
+// The live pass's time goes with its maps' area. With fewer lines and quads, the full pass misses faint outer edges.
 export const LIVE_EFFORT: Effort = { mapEdge: 128, lines: 12, bentLines: 4, quads: 160 };
-export const FULL_EFFORT: Effort = { mapEdge: 192, lines: 24, bentLines: 6, quads: 600 };
+export const FULL_EFFORT: Effort = { mapEdge: 192, lines: 28, bentLines: 6, quads: 700 };
