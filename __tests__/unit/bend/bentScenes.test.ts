@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 
 import { between } from '@/__tests__/support/arbitraries';
 import { area, drawLandscape } from '@/__tests__/support/markedPage';
+import { median } from '@/lib/imaging/bend/curve';
 import { gridOf, sidesOf } from '@/lib/imaging/bend/bend';
 import { bendBetween, followPaper } from '@/lib/imaging/bend/followPaper';
 import { pointAt, tightestSqueeze } from '@/lib/imaging/bend/grid';
 import { fromUnitSquare, invert, project, trueAspect } from '@/lib/imaging/flatten/perspective';
 import { distance, FULL_FRAME, mapQuad } from '@/lib/imaging/geometry';
-import { median } from '@/scripts/bench/timing';
 import { handwriting, prose } from '@/scripts/scenes/marks';
 import { SHEET_MILLIMETRES } from '@/scripts/scenes/paper';
 import { seededRandom } from '@/scripts/scenes/random';
@@ -100,13 +100,24 @@ test.each(Object.keys(BENT))('%s comes out flat with no touch', (name) => {
   expect(Math.abs(trueAspect(PHOTO, crop) / (paper.width / paper.height) - 1)).toBeLessThan(0.02);
 });
 
-test("a rumpled sheet's rows come level, though its sides cannot say where each belongs", () => {
-  const scene = photograph({ bends: [{ shape: 'rumpled', slope: 16 }] });
-  const [before, after] = [scene.plain, automaticCrop(graphics, scene.image)].map((crop) =>
-    errorsOf(scene, a4, crop),
-  );
-  expect(after.wave).toBeLessThan(before.wave / 4);
-  expect(after.drift).toBeLessThan(0.7 * before.drift);
+describe('a rumpled sheet', () => {
+  let before, after;
+  beforeAll(() => {
+    const scene = photograph({ bends: [{ shape: 'rumpled', slope: 16 }] });
+    [before, after] = [scene.plain, automaticCrop(graphics, scene.image)].map((crop) =>
+      errorsOf(scene, a4, crop),
+    );
+  });
+
+  test('has its rows levelled', () => {
+    expect(after.wave).toBeLessThan(before.wave / 4);
+    expect(after.drift).toBeLessThan(0.7 * before.drift);
+  });
+
+  // Not met: its sides cannot say where each row belongs.
+  test.failing('comes out as flat as a curled one', () => {
+    expect(after.drift).toBeLessThan(1.3);
+  });
 });
 
 const thumb = (pen) => pen.box('#D9A585', -25, 130, 40, 22, 11);

@@ -35,13 +35,26 @@ function shareKept({ truth, found }) {
   return polygonArea(clipTo(found.corners, visible)) / polygonArea(visible);
 }
 
-test('scenes of every kind that misleads are mostly cropped well, and a sure crop keeps the page', () => {
-  const outcomes = Object.entries(HARD_SCENES).flatMap(([kind, make], index) => {
-    const random = seededRandom(-10 - index);
-    return [1, 2].map(() => ({ kind, ...outcomeOf(make(random, 448)) }));
+describe('scenes of every kind that misleads', () => {
+  let outcomes;
+  beforeAll(() => {
+    outcomes = Object.entries(HARD_SCENES).flatMap(([kind, make], index) => {
+      const random = seededRandom(-10 - index);
+      return [1, 2].map(() => ({ kind, ...outcomeOf(make(random, 448)) }));
+    });
   });
-  expect(accuracyOf(outcomes).usable).toBeGreaterThan(0.8);
-  expect(outcomes.filter((outcome) => outcome.found?.sure && shareKept(outcome) < 0.9)).toEqual([]);
+  const sureButUnder = (share) =>
+    outcomes.filter((outcome) => outcome.found?.sure && shareKept(outcome) < share);
+
+  test('are mostly cropped well, and a sure crop keeps 90% of the page', () => {
+    expect(accuracyOf(outcomes).usable).toBeGreaterThan(0.8);
+    expect(sureButUnder(0.9)).toEqual([]);
+  });
+
+  // Not met: a distant page can lose a thin dark letterhead or a margin.
+  test.failing('have no sure crop that keeps under 95%', () => {
+    expect(sureButUnder(0.95)).toEqual([]);
+  });
 });
 
 const seeded = () => seededRandom(-5);

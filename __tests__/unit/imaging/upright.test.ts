@@ -22,6 +22,7 @@ const SHEET = { x: 0, y: 0, width: 480, height: 480 };
 const WHOLE = { corners: FULL_FRAME, rotation: 0, focalLength: null } as const;
 const SET_UPRIGHT = [0, 270, 180, 90];
 const LEFT_ALONE = [0, 0, 0, 0];
+const GREEK = 'το συμβόλαιο ισχύει από την ημέρα της υπογραφής και για δώδεκα μήνες';
 const PROSE = SAMPLE_PAGES['page-3.jpg'].paper.lines.filter((line) => line.length > 50);
 
 let graphics: Graphics;
@@ -139,13 +140,18 @@ test.each<[string, Fill[]]>([
 });
 
 test.each([
-  ['Greek', 'το συμβόλαιο ισχύει από την ημέρα της υπογραφής και για δώδεκα μήνες', ' '],
+  ['Greek', GREEK, ' '],
   ['figures that look alike both ways up', '0 8 69 96 609 888 6009 9806 80 600', '     '],
   ['one sum over and over', '0.00', '     '],
 ])('a page of %s is never turned wrongly', (_, words, gap) => {
   rotationsOf(sheetOf(shuffled(words, gap))).forEach((rotation, turn) =>
     expect([0, SET_UPRIGHT[turn]]).toContain(rotation),
   );
+});
+
+// Not met: one turn gets too few votes, and is left alone.
+test.failing('a page of Greek comes upright from every turn', () => {
+  expect(rotationsOf(sheetOf(shuffled(GREEK)))).toEqual(SET_UPRIGHT);
 });
 
 test("the answer does not depend on the crop's own rotation", () => {
