@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { between, cameraWith } from '@/__tests__/support/arbitraries';
+import { median } from '@/lib/imaging/bend/curve';
 import { ROTATIONS, type Crop } from '@/lib/imaging/edits';
 import { flattenedSize } from '@/lib/imaging/flatten/flatten';
 import { photoToPage, trueAspect } from '@/lib/imaging/flatten/perspective';
@@ -14,7 +15,6 @@ import {
   type Point,
   type Quad,
 } from '@/lib/imaging/geometry';
-import { median } from '@/scripts/bench/timing';
 import { aimCamera } from '@/scripts/scenes/camera';
 import { SHEET_MILLIMETRES } from '@/scripts/scenes/paper';
 

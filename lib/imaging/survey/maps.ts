@@ -97,7 +97,8 @@ export interface Cells extends Size {
   outside: Pixels;
 }
 
-export const seesOutside = ({ outside }: Cells, cell: number) => outside.rgba[4 * cell + 3] === 255;
+export const seesOutside = ({ outside }: Pick<Cells, 'outside'>, cell: number) =>
+  outside.rgba[4 * cell + 3] === 255;
 
 const gridOf = (page: Size) => shrinkToEdge(page, CELLS_EDGE);
 

@@ -3,6 +3,7 @@ import type { Size } from '@/lib/imaging/geometry';
 import { LUMA } from '@/lib/imaging/luma';
 
 import { IN_SHADOW, isAlike } from './desk';
+import { seesOutside } from './maps';
 import { colorAt } from './sample';
 
 // In pixels of the overview, which are 0.3 mm on A4.
@@ -64,8 +65,8 @@ function sliverDepths(page: Pixels, white: Pixels, outside: Pixels, side: number
       page.rgba[own + 2] < TINTED * white.rgba[point + 2]
     );
   }
-  const seen = Array.from({ length: beyond.length }, (_, cell) => cell).filter(
-    (cell) => outside.rgba[4 * beyond.at(cell, 0) + 3] === 255,
+  const seen = Array.from({ length: beyond.length }, (_, cell) => cell).filter((cell) =>
+    seesOutside({ outside }, beyond.at(cell, 0)),
   );
   if (seen.length === 0) return [];
   const scale = fine.length / beyond.length;
